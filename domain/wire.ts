@@ -1,0 +1,96 @@
+import type { Change } from './changes';
+import type {
+  Operator,
+  Place,
+  PositionFix,
+  RecordKind,
+  RecordTypes,
+  Task,
+  TicketMessage,
+  WeighRequest,
+} from './records';
+import type { Instant } from './time';
+
+export interface WireError {
+  code: string;
+  message: string;
+}
+
+export interface SignInRequest {
+  email: string;
+  password: string;
+  /** Shown to the office in the operator's list of sign-ins. */
+  device?: string;
+}
+
+export interface SignInAnswer {
+  token: string;
+  operator: Operator;
+  serverTime: Instant;
+}
+
+interface Upload {
+  /** The time of sending, on the clock that stamped the contents. */
+  sentAt?: Instant;
+}
+
+export interface ChangesRequest extends Upload {
+  changes: Change[];
+}
+
+export interface ChangeResult {
+  id: string;
+  status: 'applied' | 'duplicate' | 'refused';
+  error?: WireError;
+}
+
+export interface ChangesAnswer {
+  results: ChangeResult[];
+}
+
+export interface FixesRequest extends Upload {
+  vehicleSessionId: string;
+  fixes: PositionFix[];
+}
+
+export interface FixesAnswer {
+  refused: { index: number; error: WireError }[];
+}
+
+export interface Delta {
+  changed: { [K in RecordKind]?: RecordTypes[K][] };
+  removed: { [K in RecordKind]?: string[] };
+}
+
+export interface SyncPage extends Delta {
+  /** This page starts a full copy, which replaces everything pulled before. */
+  reset: boolean;
+  cursor: string;
+  more: boolean;
+  serverTime: Instant;
+  /** Today in the company's time zone. */
+  day: { start: Instant; end: Instant };
+}
+
+export interface AddressSuggestion extends Place {
+  customerName: string;
+  address: string;
+}
+
+/** Socket.IO events that reach a driver's phone. */
+export interface DriverEvents {
+  'task:upsert': Task;
+  'task:cancel': { id: string; reason: 'cancelled' | 'reassigned' };
+  'ticket:message': TicketMessage;
+  'weigh:result': WeighRequest;
+  /** Something else that the phone keeps a copy of has changed. */
+  'sync:hint': Record<string, never>;
+}
+
+export const DRIVER_EVENTS = [
+  'task:upsert',
+  'task:cancel',
+  'ticket:message',
+  'weigh:result',
+  'sync:hint',
+] as const satisfies (keyof DriverEvents)[];

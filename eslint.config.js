@@ -1,0 +1,45 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const globals = require('globals');
+
+// Imports run one way: each folder may import only those listed for it.
+const mayImport = {
+  domain: [],
+  utils: ['domain'],
+  stores: ['domain'],
+  services: ['domain', 'utils', 'stores', 'assets'],
+  contexts: ['domain', 'utils', 'stores', 'services'],
+  hooks: ['domain', 'utils', 'stores', 'services', 'contexts'],
+  components: ['domain', 'utils', 'stores', 'services', 'contexts', 'hooks', 'assets'],
+  app: ['domain', 'utils', 'stores', 'services', 'contexts', 'hooks', 'components', 'assets'],
+  backend: ['domain'],
+  plugins: [],
+};
+const tooling = ['dev', 'test', 'bench'];
+const folders = [...Object.keys(mayImport), 'assets', ...tooling];
+
+const zones = [
+  ...Object.entries(mayImport).map(([target, allowed]) => ({
+    target,
+    from: folders.filter((folder) => folder !== target && !allowed.includes(folder)),
+  })),
+  { target: ['index.ts', 'app.config.ts'], from: [...tooling, 'backend'] },
+];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', '**/.cache', 'android', 'ios', 'test-results'] },
+  expo,
+  prettier,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      // tsc checks these, in a fraction of the time.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['*.js', 'plugins/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+]);
