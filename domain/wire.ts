@@ -57,12 +57,11 @@ export interface FixesAnswer {
   refused: { index: number; error: WireError }[];
 }
 
-export interface Delta {
-  changed: { [K in RecordKind]?: RecordTypes[K][] };
-  removed: { [K in RecordKind]?: string[] };
-}
+export type RecordLists = { [K in RecordKind]?: RecordTypes[K][] };
 
-export interface SyncPage extends Delta {
+export interface SyncPage {
+  /** A removal arrives as the record itself: cancelled, reassigned or no longer active. */
+  changed: RecordLists;
   /** This page starts a full copy, which replaces everything pulled before. */
   reset: boolean;
   cursor: string;
@@ -94,3 +93,6 @@ export const DRIVER_EVENTS = [
   'weigh:result',
   'sync:hint',
 ] as const satisfies (keyof DriverEvents)[];
+
+/** Refuses one item, dated after its token was cut off. A fresh token can still send it. */
+export const SIGN_IN_AGAIN = 'sign_in_again';

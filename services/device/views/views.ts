@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { Coordinates, TaskStatus, TaskType } from '../../../domain/records';
 
@@ -19,6 +19,11 @@ export interface MapViewProps {
   camera: 'follow' | 'fit' | 'free';
   /** The parts of the view that the screen covers with its own controls. */
   padding: { top: number; bottom: number };
+  /** 48 by 48. */
+  renderPin(pin: MapPin): ReactElement;
+  /** 56 by 56 and pointing north; the map turns it by the heading. */
+  vehicleMarker: ReactElement;
+  colours: { trail: string; ring: string };
   onPan(): void;
   onPinPress(taskId: string): void;
 }

@@ -1,0 +1,66 @@
+import type { ProximityBand } from './records';
+import { SECOND } from './time';
+
+export const EDDYSTONE_SERVICE = '0000feaa-0000-1000-8000-00805f9b34fb';
+/** Yard mode goes off by itself this far from where it was switched on. */
+export const YARD_RADIUS_M = 300;
+
+const DANGER_DBM = -60;
+const NEAR_DBM = -75;
+const READS_TO_ALERT = 2;
+const SUPPRESSION = 20 * SECOND;
+const OUT_OF_RANGE_AFTER = 8 * SECOND;
+
+/** The namespace and instance of an Eddystone-UID frame; null for any other frame. */
+export function eddystoneTagId(frame: Uint8Array | undefined): string | null {
+  if (frame?.[0] !== 0x00 || (frame.length !== 18 && frame.length !== 20)) return null;
+  const hex = Array.from(frame.subarray(2, 18), (byte) => byte.toString(16).padStart(2, '0'));
+  return hex.join('').toUpperCase();
+}
+
+/** iOS reports 127 when it has no figure. */
+export const isSignalReading = (rssi: number | null): rssi is number => rssi !== null && rssi < 0;
+
+export function bandOf(rssi: number): ProximityBand | null {
+  if (rssi >= DANGER_DBM) return 'danger';
+  return rssi >= NEAR_DBM ? 'near' : null;
+}
+
+/** What has been heard from one worker tag. */
+export interface TagWatch {
+  closeReads: number;
+  lastCloseAt: number;
+  alertedAt: number;
+  /** Null until two reads in a row confirm that the tag is close. */
+  band: ProximityBand | null;
+}
+
+const UNHEARD: TagWatch = {
+  closeReads: 0,
+  lastCloseAt: -Infinity,
+  alertedAt: -Infinity,
+  band: null,
+};
+
+const isInRange = (watch: TagWatch, now: number) => now - watch.lastCloseAt < OUT_OF_RANGE_AFTER;
+
+export const liveBand = (watch: TagWatch, now: number) =>
+  isInRange(watch, now) ? watch.band : null;
+
+export function hearTag(previous: TagWatch | undefined, rssi: number, now: number) {
+  const known = previous ?? UNHEARD;
+  const before = isInRange(known, now) ? known : { ...UNHEARD, alertedAt: known.alertedAt };
+  const band = bandOf(rssi);
+  if (band === null) return { watch: { ...before, closeReads: 0 }, alert: null };
+
+  const closeReads = before.closeReads + 1;
+  const confirmed = closeReads >= READS_TO_ALERT;
+  const alert = confirmed && now - before.alertedAt >= SUPPRESSION ? band : null;
+  const watch: TagWatch = {
+    closeReads,
+    lastCloseAt: now,
+    alertedAt: alert ? now : before.alertedAt,
+    band: confirmed || before.band ? band : null,
+  };
+  return { watch, alert };
+}

@@ -1,0 +1,88 @@
+import type { Change } from '../changes';
+import { where } from '../collections';
+import type { Operator, Vehicle, VehicleHolder, VehicleSession } from '../records';
+import { isLaterScan, sessionEnd, type Scan, type SessionEnd } from '../sessions';
+import { breaksUpTo } from '../shifts';
+import { earlierOf, type Instant } from '../time';
+import type { Draft } from './recordSet';
+
+const heldBy = (vehicle: Vehicle, holder: VehicleHolder | null): Partial<Vehicle> => ({
+  holder,
+  status: vehicle.status === 'off_road' ? 'off_road' : holder ? 'in_use' : 'available',
+});
+
+function settle(draft: Draft, session: VehicleSession, given: SessionEnd[], laterScans: Scan[]) {
+  const { endAt, endedBy } = session;
+  const known = endAt && endedBy ? [{ at: endAt, cause: endedBy }] : [];
+  const end = sessionEnd(session, [...known, ...given], laterScans);
+  if (!end) return;
+  draft.edit('sessions', session.id, () => ({ endAt: end.at, endedBy: end.cause }));
+  draft.edit('vehicles', session.vehicleId, (vehicle) =>
+    vehicle.holder?.sessionId === session.id ? heldBy(vehicle, null) : {},
+  );
+}
+
+export function startSession(draft: Draft, { at, data }: Change<'session.start'>, by: Operator) {
+  const { sessionId, ...fields } = data;
+  const session: VehicleSession = {
+    ...fields,
+    id: sessionId,
+    operatorId: by.id,
+    startAt: at,
+    endAt: null,
+    endedBy: null,
+    takenOverBy: null,
+    startOdometer: null,
+    endOdometer: null,
+    flags: [],
+  };
+  const rivals = where(
+    draft.records.sessions,
+    (other) => other.operatorId === by.id || other.vehicleId === data.vehicleId,
+  );
+  if (!draft.add('sessions', session)) return;
+
+  const holder = { sessionId, operatorId: by.id, operatorName: by.name, since: at };
+  draft.edit('vehicles', data.vehicleId, (vehicle) =>
+    vehicle.holder && vehicle.holder.since > at ? {} : heldBy(vehicle, holder),
+  );
+  for (const rival of rivals) if (isLaterScan(session, rival)) settle(draft, rival, [], [session]);
+  settle(
+    draft,
+    session,
+    [],
+    rivals.filter((rival) => isLaterScan(rival, session)),
+  );
+
+  const running = { vehicleSessionId: sessionId, clockOut: null };
+  const shift = { id: data.shiftId, operatorId: by.id, clockIn: at, confirmedAt: null };
+  draft.add('shifts', { ...shift, ...running, breaks: [], flags: [] });
+  // A scan after the clock-out means that the driver is still at work.
+  draft.edit('shifts', data.shiftId, ({ clockOut }) => (clockOut && clockOut >= at ? {} : running));
+}
+
+export function noteOdometer(
+  draft: Draft,
+  sessionId: string,
+  reading: 'startOdometer' | 'endOdometer',
+  value: number | null | undefined,
+) {
+  const session = draft.records.sessions.get(sessionId);
+  if (!session || value == null) return;
+  draft.put('sessions', { ...session, [reading]: value });
+  draft.edit('vehicles', session.vehicleId, () => ({ lastOdometer: value }));
+}
+
+export function endSession(draft: Draft, sessionId: string, at: Instant) {
+  const session = draft.records.sessions.get(sessionId);
+  if (session) settle(draft, session, [{ at, cause: 'driver' }], []);
+}
+
+export function endShift(draft: Draft, { at, data }: Change<'shift.end'>) {
+  const shift = draft.records.shifts.get(data.shiftId);
+  if (!shift) return;
+  const clockOut = earlierOf(data.trueEnd ?? at, shift.clockOut ?? at);
+  draft.put('shifts', { ...shift, clockOut, breaks: breaksUpTo(clockOut, shift.breaks) });
+  endSession(draft, shift.vehicleSessionId, clockOut);
+  noteOdometer(draft, shift.vehicleSessionId, 'endOdometer', data.endOdometer);
+}

@@ -1,0 +1,62 @@
+import type { Change } from './changes';
+import { sortedBy } from './collections';
+import type { WeighKind, WeighRequest } from './records';
+import { SECOND, toEpochMs, type Instant } from './time';
+
+export const WEIGH_TIME_OUT = 120 * SECOND;
+
+export const weighDeadline = (weigh: WeighRequest) => toEpochMs(weigh.requestedAt) + WEIGH_TIME_OUT;
+
+/** A time-out follows from the clock and is never stored, so it holds across restarts. */
+export function weighAsOf(weigh: WeighRequest, now: number): WeighRequest {
+  const expired = weigh.status === 'requested' && now >= weighDeadline(weigh);
+  return expired ? { ...weigh, status: 'timed_out' } : weigh;
+}
+
+export function requestedWeigh({
+  at,
+  data,
+}: Change<'weigh.request' | 'weigh.manual'>): WeighRequest {
+  const { weighId, taskId, weighbridgeId, vehicleId, kind } = data;
+  return {
+    id: weighId,
+    taskId,
+    weighbridgeId,
+    vehicleId,
+    kind,
+    status: 'requested',
+    weightKg: null,
+    bridgeWeightKg: null,
+    ticketNo: null,
+    requestedAt: at,
+    weighedAt: null,
+  };
+}
+
+export function manualWeighEffect({ at, data }: Change<'weigh.manual'>): Partial<WeighRequest> {
+  return { status: 'manual', weightKg: data.weightKg, ticketNo: data.ticketNo, weighedAt: at };
+}
+
+/** A weight the driver typed stands; the bridge's is kept beside it. */
+export function bridgeResultEffect(
+  weigh: WeighRequest,
+  { weightKg, ticketNo }: { weightKg: number; ticketNo: string },
+  at: Instant,
+): Partial<WeighRequest> {
+  if (weigh.status === 'manual') return { bridgeWeightKg: weightKg };
+  return { status: 'weighed', weightKg, bridgeWeightKg: weightKg, ticketNo, weighedAt: at };
+}
+
+function latestWeightKg(weighs: WeighRequest[], kind: WeighKind): number | null {
+  const weighed = weighs.filter((weigh) => weigh.kind === kind && weigh.weightKg !== null);
+  return sortedBy(weighed, (weigh) => weigh.requestedAt).at(-1)?.weightKg ?? null;
+}
+
+/** From one task's weighs. A tare above the gross gives no net and asks for a re-weigh. */
+export function netWeight(weighs: WeighRequest[]) {
+  const grossKg = latestWeightKg(weighs, 'gross');
+  const tareKg = latestWeightKg(weighs, 'tare');
+  const difference = grossKg !== null && tareKg !== null ? grossKg - tareKg : null;
+  const needsReweigh = difference !== null && difference < 0;
+  return { grossKg, tareKg, netKg: needsReweigh ? null : difference, needsReweigh };
+}
