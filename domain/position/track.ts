@@ -1,0 +1,73 @@
+import type { Coordinates, PositionFix } from '../records';
+import { type Instant, toEpochMs } from '../time';
+import { isCoarse, isGap, splitWhere, withinReach } from './reach';
+import type { Sample } from './reading';
+import { findRests, pathLengthM } from './rests';
+import { type Stop, stopsDuring } from './stops';
+import { withoutJumps } from './suspects';
+
+export type SuspectReason = 'future' | 'inaccurate' | 'jump';
+
+export interface TrackFix extends PositionFix {
+  suspect: SuspectReason | null;
+}
+
+export interface Track {
+  distanceM: number;
+  fixes: TrackFix[];
+  stops: Stop[];
+  gaps: { start: Instant; end: Instant }[];
+}
+
+type GivenFix = PositionFix & Partial<TrackFix>;
+
+const plausibleSamples = (fixes: TrackFix[]) =>
+  fixes
+    .filter((fix) => !fix.suspect)
+    .map((fix) => {
+      const { lat, lng, speedKmh, heading, accuracyM } = fix;
+      return { lat, lng, speedKmh, heading, accuracyM, ms: toEpochMs(fix.at), fix };
+    });
+
+const outOfReach = (a: Sample, b: Sample) => !withinReach(a, b);
+
+/** Puts fixes in time order and gives each implausible one its reason. */
+function judge(given: readonly GivenFix[]) {
+  const fixes = given
+    .map((fix): TrackFix => ({
+      ...fix,
+      suspect: fix.suspect ?? (isCoarse(fix) ? 'inaccurate' : null),
+    }))
+    .sort((a, b) => (a.at < b.at ? -1 : 1));
+  const candidates = plausibleSamples(fixes);
+  const samples = withoutJumps(candidates);
+  const kept = new Set(samples);
+  for (const sample of candidates) if (!kept.has(sample)) sample.fix.suspect = 'jump';
+  return { fixes, samples };
+}
+
+export function buildTrack(given: readonly GivenFix[]): Track {
+  const { fixes, samples } = judge(given);
+  let distanceM = 0;
+  const stops: Stop[] = [];
+  // Where both sides of an impossible leg are believed, the leg itself was still never driven.
+  for (const { items } of splitWhere(samples, outOfReach)) {
+    const path: Coordinates[] = [...items];
+    for (const rest of findRests(items)) {
+      path.fill(rest.place, rest.from, rest.to);
+      stops.push(...stopsDuring(rest, items));
+    }
+    distanceM += pathLengthM(path);
+  }
+  const gaps = samples.flatMap((sample, index) => {
+    const next = samples[index + 1];
+    return next && isGap(sample, next) ? [{ start: sample.fix.at, end: next.fix.at }] : [];
+  });
+  return { distanceM: Math.round(distanceM), fixes, stops, gaps };
+}
+
+/** The stretches of a track that can be drawn as roads. */
+export const trackLines = (track: Track): TrackFix[][] =>
+  splitWhere(plausibleSamples(track.fixes), (a, b) => isGap(a, b) || outOfReach(a, b)).map(
+    ({ items }) => items.map(({ fix }) => fix),
+  );
