@@ -1,0 +1,12 @@
+// A pattern, because the build and the phone have different URL parsers and must agree.
+const HTTPS_ADDRESS = /^https:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/i;
+
+export const NO_API_ADDRESS =
+  "Set BINNACLE_API_URL to your server's https:// address, in .env or the environment (see docs/phones.md).";
+
+/** The server's address with no closing slash, or null unless it is an HTTPS one. */
+export function parseApiAddress(setting: string | undefined): string | null {
+  const address = setting?.trim() ?? '';
+  if (!HTTPS_ADDRESS.test(address)) return null;
+  return address.replace(/^https/i, 'https').replace(/\/+$/, '');
+}
