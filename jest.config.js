@@ -1,3 +1,20 @@
+const { transform: expoTransform } = require('jest-expo/jest-preset');
+
+const SOURCE_FILES = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = expoTransform[SOURCE_FILES];
+
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/native'],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/phone/setUp.ts'],
+  // The presets for one platform drop Expo's Babel preset when there is no Babel file.
+  transform: {
+    [SOURCE_FILES]: [babelJest, { ...babelOptions, caller: { ...babelOptions.caller, platform } }],
+  },
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -9,15 +26,7 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
       transform: { '\\.tsx?$': '@swc/jest' },
     },
-    {
-      displayName: 'android',
-      preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
-    },
-    {
-      displayName: 'ios',
-      preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
-    },
+    phoneProject('android'),
+    phoneProject('ios'),
   ],
 };

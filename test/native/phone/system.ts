@@ -1,0 +1,23 @@
+import { AppState, type AppStateStatus, Platform } from 'react-native';
+
+export const isAndroid = Platform.OS === 'android';
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+export function installAppState(): void {
+  AppState.addEventListener = (_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+}
+
+export function setAppState(state: AppStateStatus): void {
+  [...appStateListeners].forEach((listener) => listener(state));
+}
+
+export function setAndroidApiLevel(level: number): void {
+  if (isAndroid) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(level);
+}
+
+/** Lets every native call made so far answer. Needs fake timers. */
+export const settle = () => jest.advanceTimersByTimeAsync(0);
