@@ -11,6 +11,9 @@ const UNROUNDED = 0;
 
 export const distanceM = (a: Coordinates, b: Coordinates): number => getDistance(a, b, UNROUNDED);
 
+export const pathLengthM = (points: readonly Coordinates[]): number =>
+  points.reduce((sum, point, index) => sum + distanceM(points[index - 1] ?? point, point), 0);
+
 const nearestTurn = (lng: number, aroundLng: number) =>
   lng - 360 * Math.round((lng - aroundLng) / 360);
 

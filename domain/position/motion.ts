@@ -1,11 +1,13 @@
 import type { Coordinates } from '../records';
 import { distanceM, partWay } from './geometry';
-import { paceMps, reportedMps, STANDSTILL } from './reach';
+import { paceMps, PARKED_DRIFT_M, reportedMps, STANDSTILL } from './reach';
 import type { Sample } from './reading';
 
 /** What the readings so far say about whether the vehicle is going anywhere. */
 export interface Motion {
   last: Sample;
+  /** The pace at which it reached `last`. */
+  paceMps: number;
   /** The reading before `last`, if the vehicle has not moved since. */
   beforeLast: Sample | null;
   /** Where and when it last moved, or was first seen. */
@@ -17,14 +19,17 @@ export interface Motion {
   jitterM: number;
   /** How many readings in a row have reported some speed. */
   rolling: number;
+  /** Until this receiver has shown a speed, its 0 may only mean "unknown". */
+  knowsSpeed: boolean;
 }
 
 const DRIFT_M = 25;
-const ROLLING_MPS = 0.7;
+const PARKED = 2 * STANDSTILL;
+const ROLLING_MPS = 0.4;
 /** A parked receiver reports bursts of speed, but not this fast and not for this long. */
 const DRIVING_MPS = 5.5;
-const ROLLING_READINGS = 3;
-const FIRST_JITTER_M = 10;
+const ROLLING_READINGS = 4;
+const FIRST_JITTER_M = 7;
 const JITTER_WEIGHT = 0.05;
 
 export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
@@ -42,28 +47,36 @@ function jitterWith({ beforeLast, last, jitterM }: Motion, sample: Sample) {
   if (!beforeLast) return jitterM;
   const share = (last.ms - beforeLast.ms) / (sample.ms - beforeLast.ms);
   const offLineM = distanceM(last, partWay(beforeLast, sample, share));
-  return jitterM + (offLineM - jitterM) * JITTER_WEIGHT;
+  return jitterM + (Math.min(offLineM, PARKED_DRIFT_M) - jitterM) * JITTER_WEIGHT;
+}
+
+function driftM({ anchor, hasMoved, jitterM, knowsSpeed, last }: Motion, sample: Sample) {
+  const standing = knowsSpeed && sample.speedKmh !== null && reportedMps(sample) < ROLLING_MPS;
+  const parked = standing || !hasMoved || sample.ms - anchor.ms > PARKED;
+  const accuracyM = Math.max(sample.accuracyM ?? 0, last.accuracyM ?? 0);
+  return Math.max(parked ? PARKED_DRIFT_M : DRIFT_M, 2.5 * accuracyM, 3.5 * jitterM);
 }
 
 /** Speed alone never counts as movement, but it makes a shorter displacement convincing. */
-function hasLeft(motion: Motion, sample: Sample, rolling: number) {
+function hasLeft(motion: Motion, sample: Sample, hasSpeed: boolean) {
   const from = isMoving(motion, motion.last.ms) ? motion.anchor : motion.centre;
-  const accuracyM = Math.max(sample.accuracyM ?? 0, motion.last.accuracyM ?? 0);
-  const doubtM = Math.max(DRIFT_M, 2.5 * accuracyM, 3.5 * motion.jitterM);
-  const hasSpeed = rolling >= ROLLING_READINGS || reportedMps(sample) >= DRIVING_MPS;
-  if (distanceM(from, sample) > doubtM) return true;
-  const speedShows = paceMps(motion.last, sample) > reportedMps(sample) / 3;
-  return hasSpeed && speedShows && distanceM(from, sample) > doubtM * 0.6;
+  const speedShows = hasSpeed && paceMps(motion.last, sample) > reportedMps(sample) / 3;
+  return distanceM(from, sample) > driftM(motion, sample) / (speedShows ? 2 : 1);
 }
 
 export function followMotion(motion: Motion | null, sample: Sample): Motion {
   const rolling = reportedMps(sample) >= ROLLING_MPS ? (motion?.rolling ?? 0) + 1 : 0;
+  const hasSpeed = rolling >= ROLLING_READINGS || reportedMps(sample) >= DRIVING_MPS;
+  const speed = {
+    rolling,
+    paceMps: paceMps(motion?.last, sample),
+    knowsSpeed: hasSpeed || (motion?.knowsSpeed ?? false),
+  };
   if (!motion) {
-    const hasMoved = reportedMps(sample) >= DRIVING_MPS;
-    return { ...anchoredAt(sample), hasMoved, jitterM: FIRST_JITTER_M, rolling };
+    return { ...anchoredAt(sample), ...speed, hasMoved: hasSpeed, jitterM: FIRST_JITTER_M };
   }
-  if (hasLeft(motion, sample, rolling)) {
-    return { ...anchoredAt(sample), hasMoved: true, jitterM: motion.jitterM, rolling };
+  if (hasLeft(motion, sample, hasSpeed)) {
+    return { ...anchoredAt(sample), ...speed, hasMoved: true, jitterM: motion.jitterM };
   }
   const share = (sample.ms - motion.last.ms) / (sample.ms - motion.anchor.ms);
   return {
@@ -72,6 +85,6 @@ export function followMotion(motion: Motion | null, sample: Sample): Motion {
     beforeLast: motion.last,
     centre: partWay(motion.centre, sample, Math.min(share, 0.5)),
     jitterM: jitterWith(motion, sample),
-    rolling,
+    ...speed,
   };
 }

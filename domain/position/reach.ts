@@ -6,17 +6,21 @@ import type { CleanReading, Sample } from './reading';
 export const SILENCE = 5 * MINUTE;
 /** This long in one place is a stop, and slows the cadence. */
 export const STANDSTILL = MINUTE;
+/** How far a parked receiver's position wanders, given time. */
+export const PARKED_DRIFT_M = 45;
 
 /** Worse than this comes from phone masts, and cannot tell one street from the next. */
 const COARSE_M = 150;
 const USUAL_ACCURACY_M = 15;
 const TOP_SPEED_MPS = 60;
 /** How much faster than it reported at either end a vehicle may have averaged in between. */
-const UNSEEN_SPEED_MPS = 35;
+const UNSEEN_SPEED_MPS = 40;
+const ACCELERATION_MPS2 = 2.5;
+const SURGE_MPS = 20;
 
 export const isCoarse = ({ accuracyM }: CleanReading) => (accuracyM ?? 0) > COARSE_M;
 
-export const isGap = (from: Sample, to: Sample) => to.ms - from.ms > SILENCE;
+export const isGap = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) > SILENCE;
 
 export const secondsBetween = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) / SECOND;
 
@@ -38,21 +42,14 @@ export function withinReach(a: Sample, b: Sample): boolean {
   return distanceM(a, b) <= topMps * secondsBetween(a, b) + errorBetweenM(a, b);
 }
 
-/** Cuts a list wherever two neighbours do not belong together. */
-export function splitWhere<T>(items: readonly T[], apart: (a: T, b: T) => boolean): Run<T>[] {
-  const runs: Run<T>[] = [];
-  for (const item of items) {
-    const run = runs.at(-1);
-    if (run && !apart(run.last, item)) {
-      run.items.push(item);
-      run.last = item;
-    } else runs.push({ first: item, last: item, items: [item] });
-  }
-  return runs;
-}
+export const outOfReach = (a: Sample, b: Sample) => !withinReach(a, b);
 
-export interface Run<T> {
-  first: T;
-  last: T;
-  items: T[];
+/** The part of a leg that neither this pace nor the reported speeds account for. */
+export const unexplainedM = (a: Sample, b: Sample, mps: number) =>
+  distanceM(a, b) - Math.max(mps, reportedMps(a), reportedMps(b)) * secondsBetween(a, b);
+
+/** How much further than its pace explains a vehicle can get by speeding up and slowing again. */
+export function surgeM(a: Sample, b: Sample): number {
+  const seconds = secondsBetween(a, b);
+  return Math.min((ACCELERATION_MPS2 * seconds) / 4, SURGE_MPS) * seconds + errorBetweenM(a, b);
 }

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../records';
-import { distanceM, median, middleOf, partWay } from './geometry';
-import { paceMps, SILENCE } from './reach';
+import { SECOND } from '../time';
+import { distanceM, median, middleOf, partWay, pathLengthM } from './geometry';
+import { paceMps, PARKED_DRIFT_M, reportedMps, SILENCE } from './reach';
 import type { Sample } from './reading';
 
 /** Fixes `from` up to but not including `to` were all taken in one place. */
@@ -13,11 +14,20 @@ export interface Rest {
 const PLACE_M = 20;
 /** Drift may carry fixes this many times a place's radius away, so long as they come back. */
 const DRIFT_FACTOR = 3;
+const SLOW_CADENCE = 110 * SECOND;
 const HALTED_M = 6;
 const CRAWL_MPS = 0.3;
 const STRAIGHT = 0.7;
 
-const radiusM = ({ accuracyM }: Sample) => Math.max(PLACE_M, 2 * (accuracyM ?? 0));
+const isSlowCadence = (a?: Sample, b?: Sample) => !a || !b || b.ms - a.ms > SLOW_CADENCE;
+
+/** The slow cadence on both sides of a fix means that the phone itself saw no movement. */
+function radiusM(samples: Sample[], index: number) {
+  const sample = samples[index];
+  const parked =
+    isSlowCadence(samples[index - 1], sample) && isSlowCadence(sample, samples[index + 1]);
+  return Math.max(parked ? PARKED_DRIFT_M : PLACE_M, 2 * (sample?.accuracyM ?? 0));
+}
 
 /** Where the fixes that stay around the one at `from` come to an end. */
 function endOfCluster(samples: Sample[], from: number, first: Sample) {
@@ -26,7 +36,8 @@ function endOfCluster(samples: Sample[], from: number, first: Sample) {
   let to = from + 1;
   let leftMs: number | null = null;
   for (let index = to, sample; (sample = samples[index]); index++) {
-    const radii = distanceM(centre, sample) / Math.max(radiusM(sample), radiusM(first) / count);
+    const radii =
+      distanceM(centre, sample) / Math.max(radiusM(samples, index), radiusM(samples, from) / count);
     if (radii <= 1) {
       centre = partWay(centre, sample, 1 / ++count);
       to = index + 1;
@@ -39,18 +50,13 @@ function endOfCluster(samples: Sample[], from: number, first: Sample) {
   return to;
 }
 
-export function pathLengthM(points: readonly Coordinates[]): number {
-  return points.reduce(
-    (sum, point, index) => sum + distanceM(points[index - 1] ?? point, point),
-    0,
-  );
-}
-
 /** Drift doubles back on itself; a vehicle at walking pace keeps going one way. */
 function isCrawl(samples: Sample[]) {
   const [first, last] = [samples[0], samples.at(-1)];
   if (!first || !last || paceMps(first, last) < CRAWL_MPS) return false;
-  return distanceM(first, last) > STRAIGHT * pathLengthM(samples);
+  if (samples.every((sample) => reportedMps(sample) > CRAWL_MPS)) return true;
+  const leastM = Math.min(PLACE_M, HALTED_M * (samples.length - 1));
+  return distanceM(first, last) > Math.max(leastM, STRAIGHT * pathLengthM(samples));
 }
 
 /** Leaves out the fixes at either end that were taken while drawing up or pulling away. */
@@ -75,7 +81,7 @@ export function findRests(samples: Sample[]): Rest[] {
     const to = endOfCluster(samples, from, first);
     const rest = to - from > 1 ? restWithin(samples, from, to) : null;
     if (rest) rests.push(rest);
-    from = rest?.to ?? from + 1;
+    from = rest?.to ?? from + Math.ceil((to - from) / 4);
   }
   return rests;
 }

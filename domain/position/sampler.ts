@@ -1,7 +1,8 @@
 import type { PositionFix } from '../records';
 import { MINUTE, SECOND, toInstant } from '../time';
+import { distanceM } from './geometry';
 import { followMotion, isMoving, type Motion } from './motion';
-import { isCoarse, withinReach } from './reach';
+import { isCoarse, paceMps, surgeM, unexplainedM, withinReach } from './reach';
 import { cleanReading, type Reading, type Sample } from './reading';
 import { type Delivery, FRESH, type ReceiverClock, stampReadings } from './readingTime';
 
@@ -18,19 +19,23 @@ export interface SamplerState {
   doubtfulDueMs: number;
   /** The last reading, if it was out of reach. It is believed once the next one agrees. */
   stray: Sample | null;
+  /** The times of the last two fixes. */
+  takenMs: number[];
   motion: Motion | null;
   clock: ReceiverClock | null;
 }
 
 interface Step {
   state: SamplerState;
-  sample: Sample;
-  take: boolean;
+  taken: Sample[];
 }
 
 const MOVING_INTERVAL = 15 * SECOND;
 const STATIONARY_INTERVAL = 2 * MINUTE;
 const CADENCE_TOLERANCE = 2 * SECOND;
+/** Reflections between tall buildings throw readings about by less than this. */
+const LEAP_M = 100;
+const CLEARLY_DRIVING_MPS = 5;
 
 const intervalWhen = (moving: boolean) => (moving ? MOVING_INTERVAL : STATIONARY_INTERVAL);
 
@@ -43,6 +48,7 @@ export const startSampling = (sessionStartMs: number): SamplerState => ({
   resting: true,
   doubtfulDueMs: sessionStartMs,
   stray: null,
+  takenMs: [],
   motion: null,
   clock: null,
 });
@@ -52,33 +58,56 @@ function stepDoubtful(state: SamplerState, sample: Sample): Step {
   const moving = isMoving(state.motion, sample.ms);
   const take = sample.ms >= Math.max(state.dueMs, state.doubtfulDueMs);
   const doubtfulDueMs = take ? sample.ms + intervalWhen(moving) : state.doubtfulDueMs;
-  return { state: { ...state, moving, doubtfulDueMs }, sample, take };
+  return { state: { ...state, moving, doubtfulDueMs }, taken: take ? [sample] : [] };
+}
+
+/** Android gives 0 for an unknown speed, which shows once the vehicle is plainly driving. */
+function withHonestSpeed(sample: Sample, motion: Motion | null): Sample {
+  const driving =
+    sample.speedKmh === 0 &&
+    isMoving(motion, sample.ms) &&
+    paceMps(motion?.last, sample) > CLEARLY_DRIVING_MPS;
+  return driving ? { ...sample, speedKmh: null } : sample;
 }
 
 function stepGood(state: SamplerState, read: Sample): Step {
-  const motion = followMotion(state.motion, read);
-  const moving = isMoving(motion, read.ms);
-  const sinceLast = read.ms - (state.motion?.last.ms ?? read.ms);
+  const sample = withHonestSpeed(read, state.motion);
+  const motion = followMotion(state.motion, sample);
+  const moving = isMoving(motion, sample.ms);
+  const sinceLast = sample.ms - (state.motion?.last.ms ?? sample.ms);
   const tolerance = Math.min(CADENCE_TOLERANCE, sinceLast / 2);
-  const lateMs = read.ms - state.dueMs;
-  const take = lateMs >= -tolerance || (moving && state.resting);
+  const lateMs = sample.ms - state.dueMs;
+  if (lateMs < -tolerance && !(moving && state.resting)) {
+    return { state: { ...state, moving, motion }, taken: [] };
+  }
   // Counting from when it was due keeps the average right at any rate of readings.
-  const dueMs = (Math.abs(lateMs) <= tolerance ? state.dueMs : read.ms) + intervalWhen(moving);
-  return {
-    state: { ...state, moving, motion, ...(take && { dueMs, resting: !moving }) },
-    sample: read,
-    take,
-  };
+  const dueMs = (Math.abs(lateMs) <= tolerance ? state.dueMs : sample.ms) + intervalWhen(moving);
+  return { state: { ...state, moving, motion, dueMs, resting: !moving }, taken: [sample] };
+}
+
+const followsOn = ({ last, paceMps: pace }: Motion, sample: Sample) =>
+  withinReach(last, sample) && unexplainedM(last, sample, pace) <= surgeM(last, sample) + LEAP_M;
+
+/** Both sides of the jump are recorded, or the track could take it for a brisk drive. */
+function stepAfterJump(state: SamplerState, motion: Motion, stray: Sample, sample: Sample): Step {
+  const next = stepGood({ ...state, motion: { ...motion, last: stray, beforeLast: null } }, sample);
+  const sides = distanceM(motion.last, stray) > LEAP_M ? [motion.last, stray] : [];
+  const untaken = sides.filter(({ ms }) => !state.takenMs.includes(ms));
+  return { state: next.state, taken: [...untaken, ...next.taken] };
 }
 
 function step(before: SamplerState, sample: Sample): Step {
+  const { motion, stray } = before;
   const state = { ...before, fromMs: sample.ms + 1, stray: null };
   if (isCoarse(sample)) return stepDoubtful(state, sample);
-  const believable =
-    !before.motion ||
-    withinReach(before.motion.last, sample) ||
-    (before.stray !== null && withinReach(before.stray, sample));
-  return believable ? stepGood(state, sample) : stepDoubtful({ ...state, stray: sample }, sample);
+  if (!motion) return stepGood(state, sample);
+  const agreesWithStray =
+    stray &&
+    withinReach(stray, sample) &&
+    distanceM(stray, sample) < distanceM(motion.last, sample);
+  if (agreesWithStray) return stepAfterJump(state, motion, stray, sample);
+  if (followsOn(motion, sample)) return stepGood(state, sample);
+  return stepDoubtful({ ...state, stray: sample }, sample);
 }
 
 /** Thins the system's readings to a fix every 15 s while moving and every 2 min while not. */
@@ -100,10 +129,11 @@ export function sampleReadings(
   let latest: Sample | null = null;
   for (const { values, time } of stamped) {
     if (time < state.fromMs) continue;
-    const next = step(state, { ...values, ms: time });
-    state = next.state;
-    if (next.take) fixes.push(toFix(next.sample));
-    if (!state.stray) latest = next.sample;
+    const sample = { ...values, ms: time };
+    const { state: after, taken } = step(state, sample);
+    state = { ...after, takenMs: [...after.takenMs, ...taken.map(({ ms }) => ms)].slice(-2) };
+    fixes.push(...taken.map(toFix));
+    if (!state.stray) latest = state.motion?.last.ms === time ? state.motion.last : sample;
   }
   return { state: { ...state, clock }, fixes, latest: latest && toFix(latest) };
 }

@@ -2,30 +2,24 @@ import { distanceM } from './geometry';
 import {
   errorBetweenM,
   isGap,
+  outOfReach,
   paceMps,
-  reportedMps,
-  type Run,
-  secondsBetween,
   SILENCE,
-  splitWhere,
+  surgeM,
+  unexplainedM,
   withinReach,
 } from './reach';
 import type { Sample } from './reading';
+import { splitWhere } from './runs';
 
 /** The longest run of bad fixes that is recognised by its jump out and its jump back. */
 const LONGEST_DETOUR = 40;
-const ACCELERATION_MPS2 = 2.5;
-const SURGE_MPS = 20;
 const STANDING_MPS = 1;
+const CONVINCING_FIXES = 3;
 
-/** How much further than its pace explains a vehicle can get by speeding up and slowing again. */
-function surgeM(a: Sample, b: Sample) {
-  const seconds = secondsBetween(a, b);
-  return Math.min((ACCELERATION_MPS2 * seconds) / 4, SURGE_MPS) * seconds + errorBetweenM(a, b);
-}
+const reaches = (a?: Sample, b?: Sample) => !!a && !!b && withinReach(a, b);
 
-const unexplainedM = (a: Sample, b: Sample, mps: number) =>
-  distanceM(a, b) - Math.max(mps, reportedMps(a), reportedMps(b)) * secondsBetween(a, b);
+const believablePace = (a?: Sample, b?: Sample) => (reaches(a, b) ? paceMps(a, b) : 0);
 
 /** One fix away from a standing vehicle. Had it really driven off, more would have followed. */
 function isBlip(samples: Sample[], index: number) {
@@ -55,13 +49,17 @@ function detourLength(samples: Sample[], start: number) {
   let paceWithin = 0;
   for (const [passed, to] of samples.slice(start + 1, start + 1 + LONGEST_DETOUR).entries()) {
     travelledM += distanceM(last, to);
-    const pace = Math.max(paceBefore, paceWithin, paceMps(from, to));
+    const pace = Math.max(paceWithin, paceMps(from, to));
+    const paceAfter = believablePace(to, samples[start + passed + 2]);
     const undone =
-      unexplainedM(last, to, pace) > jumpM / 2 && travelledM - distanceM(from, to) > jumpM / 2;
+      unexplainedM(last, to, Math.max(pace, paceAfter)) > jumpM / 2 &&
+      travelledM - distanceM(from, to) > jumpM / 2;
     if (undone && withinReach(from, to)) {
       return unexplainedM(from, first, pace) > surgeM(from, first) ? passed + 1 : 0;
     }
-    if (passed === 0 && withinReach(last, to)) paceWithin = paceMps(last, to);
+    paceWithin = believablePace(last, to);
+    // It kept up the pace of the "jump", so that was only a brisk start.
+    if (passed === 0 && unexplainedM(from, first, paceWithin) <= surgeM(from, first)) return 0;
     last = to;
   }
   return 0;
@@ -73,34 +71,41 @@ function withoutDetours<T extends Sample>(samples: T[]): T[] {
   return kept;
 }
 
-/** A receiver's first answer is often a guess, with no fix before it to show that up. */
-function withoutFalseStart<T extends Sample>(samples: T[]): T[] {
-  const [first, second, third] = samples;
-  if (!first || !second || !third || isGap(first, second)) return samples;
-  const jumped = unexplainedM(first, second, paceMps(second, third)) > surgeM(first, second);
-  return jumped ? samples.slice(1) : samples;
+/** A jump at either end of a track has no jump back to show it up, so it must be a plainer one. */
+function isLooseEnd(end?: Sample, next?: Sample, beyond?: Sample) {
+  if (!end || !next || !beyond || isGap(end, next)) return false;
+  return unexplainedM(end, next, paceMps(next, beyond)) > 2 * surgeM(end, next);
 }
 
-const isEstablished = ({ first, last, items }: Run<Sample>) =>
-  items.length > 2 && last.ms - first.ms >= SILENCE;
+const withoutLooseEnds = <T extends Sample>(samples: T[]): T[] =>
+  samples.slice(
+    isLooseEnd(samples[0], samples[1], samples[2]) ? 1 : 0,
+    isLooseEnd(samples.at(-1), samples.at(-2), samples.at(-3)) ? -1 : undefined,
+  );
 
-/** Works outwards from the longest run, keeping those that join on or last long enough. */
+/** Adds each run that joins on, misses by no more than a fix, or lasts too long to doubt. */
+function extended<T extends Sample>(trusted: T[], following: T[]): T[] {
+  const parts = [trusted];
+  for (const { first, last, items } of splitWhere(following, outOfReach)) {
+    const before = parts.at(-1) ?? [];
+    const convincing =
+      items.length >= CONVINCING_FIXES &&
+      (reaches(before.at(-1), items[1]) ||
+        reaches(before.at(-2), first) ||
+        Math.abs(last.ms - first.ms) >= SILENCE);
+    if (convincing || reaches(before.at(-1), first)) parts.push(items);
+  }
+  return parts.flat();
+}
+
+/** Trusts the longest unbroken run, and works outwards from it. */
 function withoutStrandedRuns<T extends Sample>(samples: T[]): T[] {
-  const runs = splitWhere(samples, (a, b) => !withinReach(a, b));
+  const runs = splitWhere(samples, outOfReach);
   if (runs.length < 2) return samples;
   const main = runs.reduce((best, run) => (run.items.length > best.items.length ? run : best));
-  const kept = new Set([main]);
-  const extend = (outwards: Run<T>[], near: 'first' | 'last', far: 'first' | 'last') => {
-    let edge = main[far];
-    for (const run of outwards) {
-      if (!withinReach(edge, run[near]) && !isEstablished(run)) continue;
-      kept.add(run);
-      edge = run[far];
-    }
-  };
-  extend(runs.slice(runs.indexOf(main) + 1), 'first', 'last');
-  extend(runs.slice(0, runs.indexOf(main)).reverse(), 'last', 'first');
-  return runs.flatMap((run) => (kept.has(run) ? run.items : []));
+  const onwards = extended(main.items, samples.slice(samples.indexOf(main.last) + 1));
+  const earlier = samples.slice(0, samples.indexOf(main.first));
+  return extended(onwards.reverse(), earlier.reverse()).reverse();
 }
 
 /** The fixes, in time order, that tell one story of where a vehicle went. */
@@ -108,5 +113,5 @@ export function withoutJumps<T extends Sample>(samples: T[]): T[] {
   const steady = samples.filter((_, index) => !isBlip(samples, index));
   // Either end of a detour may be the sudden one.
   const direct = withoutDetours(withoutDetours(steady).reverse()).reverse();
-  return withoutFalseStart(withoutStrandedRuns(direct));
+  return withoutLooseEnds(withoutStrandedRuns(direct));
 }

@@ -1,8 +1,9 @@
 import type { Coordinates, PositionFix } from '../records';
 import { type Instant, toEpochMs } from '../time';
-import { isCoarse, isGap, splitWhere, withinReach } from './reach';
-import type { Sample } from './reading';
-import { findRests, pathLengthM } from './rests';
+import { pathLengthM } from './geometry';
+import { isCoarse, isGap, outOfReach } from './reach';
+import { findRests } from './rests';
+import { splitWhere } from './runs';
 import { type Stop, stopsDuring } from './stops';
 import { withoutJumps } from './suspects';
 
@@ -29,8 +30,6 @@ const plausibleSamples = (fixes: TrackFix[]) =>
       return { lat, lng, speedKmh, heading, accuracyM, ms: toEpochMs(fix.at), fix };
     });
 
-const outOfReach = (a: Sample, b: Sample) => !withinReach(a, b);
-
 /** Puts fixes in time order and gives each implausible one its reason. */
 function judge(given: readonly GivenFix[]) {
   const fixes = given
@@ -53,10 +52,9 @@ export function buildTrack(given: readonly GivenFix[]): Track {
   // Where both sides of an impossible leg are believed, the leg itself was still never driven.
   for (const { items } of splitWhere(samples, outOfReach)) {
     const path: Coordinates[] = [...items];
-    for (const rest of findRests(items)) {
-      path.fill(rest.place, rest.from, rest.to);
-      stops.push(...stopsDuring(rest, items));
-    }
+    const rests = findRests(items);
+    for (const { place, from, to } of rests) path.fill(place, from, to);
+    stops.push(...findStops(rests, items));
     distanceM += pathLengthM(path);
   }
   const gaps = samples.flatMap((sample, index) => {
