@@ -4,7 +4,7 @@ import { pathLengthM } from './geometry';
 import { isCoarse, isGap, outOfReach } from './reach';
 import { findRests } from './rests';
 import { splitWhere } from './runs';
-import { type Stop, stopsDuring } from './stops';
+import { type Stop, findStops } from './stops';
 import { withoutJumps } from './suspects';
 
 export type SuspectReason = 'future' | 'inaccurate' | 'jump';
