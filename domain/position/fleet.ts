@@ -1,0 +1,33 @@
+import type { TrackingReport } from '../changes';
+import type { Operator, PositionFix, Vehicle, VehicleSession } from '../records';
+import { type Instant, toEpochMs } from '../time';
+import { SILENCE } from './reach';
+
+export const TRACKING_STATES = ['live', 'stale', 'off'] as const;
+
+/** One vehicle as the office sees it. All but `vehicle` and `tracking` are null with no driver. */
+export interface FleetEntry {
+  vehicle: Vehicle;
+  operator: Operator | null;
+  session: VehicleSession | null;
+  position: PositionFix | null;
+  tracking: (typeof TRACKING_STATES)[number];
+  report: (TrackingReport & { at: Instant }) | null;
+}
+
+/** An item of the `fleet:positions` event. */
+export interface FleetPosition extends PositionFix {
+  vehicleId: string;
+  operatorId: string;
+  vehicleSessionId: string;
+}
+
+/** `off` when no position is to be expected, and `stale` when one is overdue. */
+export function trackingState(
+  { session, position, report }: Pick<FleetEntry, 'session' | 'position' | 'report'>,
+  now: Instant,
+): FleetEntry['tracking'] {
+  const blocked = report?.problem && report.problem !== 'no_readings';
+  if (!session || (blocked && (!position || report.at >= position.at))) return 'off';
+  return position && toEpochMs(now) - toEpochMs(position.at) <= SILENCE ? 'live' : 'stale';
+}
