@@ -107,8 +107,8 @@ export interface Task extends Place {
   scheduledDate: string | null;
   /** When `scheduledDate` begins. The server works it out, so the phone needs no zone data. */
   dueFrom: Instant | null;
-  /** The office's order, lowest first; ties go by `createdAt`. */
-  sortOrder: number;
+  /** The office's order, lowest first and null last; ties go by `createdAt`. */
+  sortOrder: number | null;
   status: TaskStatus;
   failReason: string | null;
   noOneOnSite: boolean;

@@ -1,7 +1,7 @@
 import type { Change } from './changes';
 import { sortedBy } from './collections';
 import type { Task } from './records';
-import { laterOf, type Instant } from './time';
+import type { Instant } from './time';
 
 export type TaskStep = Change<
   'task.start' | 'task.arrive' | 'task.noOneOnSite' | 'task.complete' | 'task.fail'
@@ -32,19 +32,18 @@ export function missingProof(task: Task, has: { photo: boolean; signature: boole
  * Status never goes backwards, and of two outcomes the later one holds.
  */
 export function stepEffect(task: Task, step: TaskStep, operatorId: string): Partial<Task> {
-  const updatedAt = laterOf(task.updatedAt, step.at);
   const finish = (outcome: Partial<Task>) =>
     task.finishedAt !== null && task.finishedAt > step.at
-      ? { updatedAt }
-      : { ...outcome, updatedAt, finishedAt: step.at, finishedBy: operatorId };
+      ? {}
+      : { ...outcome, finishedAt: step.at, finishedBy: operatorId };
 
   switch (step.type) {
     case 'task.start':
-      return { updatedAt, status: task.status === 'assigned' ? 'en_route' : task.status };
+      return { status: task.status === 'assigned' ? 'en_route' : task.status };
     case 'task.arrive':
-      return { updatedAt, status: isFinished(task) ? task.status : 'on_site' };
+      return { status: isFinished(task) ? task.status : 'on_site' };
     case 'task.noOneOnSite':
-      return { updatedAt, noOneOnSite: step.data.noOneOnSite };
+      return { noOneOnSite: step.data.noOneOnSite };
     case 'task.complete':
       return finish({ status: 'completed', completedAt: step.at, failReason: null });
     case 'task.fail':
@@ -58,7 +57,6 @@ export type NewTask = Pick<
 > &
   Partial<Task>;
 
-/** Without a `sortOrder` a task goes last. */
 export function newTask(fields: NewTask, at: Instant): Task {
   return {
     assignedVehicleId: null,
@@ -70,7 +68,7 @@ export function newTask(fields: NewTask, at: Instant): Task {
     orderRef: null,
     scheduledDate: null,
     dueFrom: null,
-    sortOrder: Number.MAX_SAFE_INTEGER,
+    sortOrder: null,
     status: 'assigned',
     failReason: null,
     noOneOnSite: false,
@@ -115,7 +113,7 @@ export function tasksOfTheDay(tasks: Iterable<Task>, day: WorkingDay) {
   return {
     open: sortedBy(
       sortedBy(open, (task) => task.createdAt),
-      (task) => task.sortOrder,
+      (task) => task.sortOrder ?? Infinity,
     ),
     done: sortedBy(done, (task) => task.finishedAt!).reverse(),
   };

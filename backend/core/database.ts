@@ -1,0 +1,61 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+import { SECOND } from '../../domain/time';
+
+export interface Sql {
+  rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+}
+
+const { builtins, getTypeParser } = pg.types;
+const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+
+// Rows come back in the forms that the API sends.
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(builtins.DATE, (text) => text);
+types.setTypeParser(builtins.INT8, Number);
+
+// pg takes the default user from $USER, which services and containers often lack.
+pg.defaults.user ??= userInfo().username;
+
+export function createPool(databaseUrl: string, size: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    types,
+    application_name: 'binnacle',
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    // A server that vanishes mid-write must not keep its company's lock.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+  });
+  // A lost connection fails its own query and is replaced. Unheard, it would end the process.
+  const replacedByThePool = () => {};
+  pool.on('error', replacedByThePool);
+  pool.on('connect', (client) => client.on('error', replacedByThePool));
+  return pool;
+}
+
+export function sqlOn(connection: pg.Pool | pg.PoolClient): Sql {
+  return { rows: async (text, values) => (await connection.query(text, values)).rows };
+}
+
+export async function inTransaction<T>(pool: pg.Pool, work: (sql: Sql) => Promise<T>): Promise<T> {
+  const client = await pool.connect();
+  let broken = false;
+  try {
+    await client.query('begin');
+    const result = await work(sqlOn(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
+export const isUniqueViolation = (error: unknown) =>
+  error instanceof pg.DatabaseError && error.code === '23505';

@@ -1,0 +1,48 @@
+import type { Server } from 'socket.io';
+
+import type { DriverEvents } from '../../domain/wire';
+
+export const rooms = {
+  office: (companyId: string) => `office:${companyId}`,
+  company: (companyId: string) => `company:${companyId}`,
+  /** The company's drivers who hold no vehicle: the only ones who need holders at once. */
+  onFoot: (companyId: string) => `on-foot:${companyId}`,
+  vehicle: (vehicleId: string) => `vehicle:${vehicleId}`,
+  operator: (operatorId: string) => `operator:${operatorId}`,
+  signIn: (signInId: string) => `sign-in:${signInId}`,
+};
+
+type MoveListener = (operatorId: string) => Promise<void>;
+
+/** Speaks to sockets, whichever server process they are on. */
+export function createLive(io: Server) {
+  const moveListeners: MoveListener[] = [];
+
+  return {
+    toDrivers<E extends keyof DriverEvents>(room: string, event: E, payload: DriverEvents[E]) {
+      io.to(room).emit<string>(event, payload);
+    },
+    hint(room: string) {
+      this.toDrivers(room, 'sync:hint', {});
+    },
+    toOffice(companyId: string, event: 'fleet:session' | 'fleet:positions', payload: unknown) {
+      io.to(rooms.office(companyId)).emit(event, payload);
+    },
+    disconnect(room: string) {
+      // This server's sockets go at once, without waiting for the others to be told.
+      io.local.in(room).disconnectSockets(true);
+      io.in(room).disconnectSockets(true);
+    },
+    /** The operator has taken or left a vehicle, so their sockets belong in other rooms. */
+    async operatorMoved(operatorId: string) {
+      io.serverSideEmit('operator:moved', operatorId);
+      await Promise.all(moveListeners.map((listener) => listener(operatorId)));
+    },
+    onOperatorMoved(listener: MoveListener) {
+      moveListeners.push(listener);
+      io.on('operator:moved', listener);
+    },
+  };
+}
+
+export type Live = ReturnType<typeof createLive>;

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import { runner } from 'node-pg-migrate';
+
+import { StartupError } from '../config/startup';
+import { createPool } from './database';
+
+/** Brings the schema up to date. Servers that start together take turns. */
+export async function migrate(databaseUrl: string) {
+  const pool = createPool(databaseUrl, 1);
+  let client;
+  try {
+    client = await pool.connect();
+  } catch (cause) {
+    throw new StartupError(
+      'Cannot open the database. Start PostgreSQL, create the database and check DATABASE_URL.',
+      cause,
+    );
+  }
+  try {
+    await runner({
+      dbClient: client,
+      dir: path.join(__dirname, '../migrations'),
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: () => {},
+    });
+  } catch (cause) {
+    throw new StartupError(
+      'Cannot update the schema. Use PostgreSQL 14 or later, as the owner of the database.',
+      cause,
+    );
+  } finally {
+    client.release();
+    await pool.end();
+  }
+}

@@ -1,0 +1,73 @@
+import type Joi from 'joi';
+
+import { version } from '../../package.json';
+import type { Route } from './route';
+import { id, shape, wireError } from './schemas';
+
+interface ObjectSchema {
+  properties?: Record<string, object>;
+  required?: string[];
+}
+
+const jsonSchema = (schema: Joi.Schema): ObjectSchema =>
+  schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+
+const content = (json: Joi.Schema | undefined, fileTypes: string[] = []) => ({
+  ...(json && { 'application/json': { schema: jsonSchema(json) } }),
+  ...Object.fromEntries(fileTypes.map((type) => [type, {}])),
+});
+
+function parameters({ path, query }: Route) {
+  const { properties = {}, required = [] } = query ? jsonSchema(query) : {};
+  return [
+    ...(path.includes(':id')
+      ? [{ in: 'path', name: 'id', required: true, schema: jsonSchema(id) }]
+      : []),
+    ...Object.entries(properties).map(([name, schema]) => ({
+      in: 'query',
+      name,
+      required: required.includes(name),
+      schema,
+    })),
+  ];
+}
+
+function operation(route: Route) {
+  const { access, summary, accepts, answer, produces } = route;
+  const body = route.documentedBody ?? route.body;
+  const isOffice = access === 'office';
+  return {
+    summary,
+    tags: [isOffice ? 'Office' : route.path.startsWith('/v1/') ? 'Driver' : 'Service'],
+    security: access === 'public' ? [] : [{ [isOffice ? 'officeKey' : 'driverToken']: [] }],
+    parameters: parameters(route),
+    requestBody: body && { required: true, content: content(accepts ? undefined : body, accepts) },
+    responses: {
+      [route.status ?? 200]: { description: 'Done', content: content(answer, produces) },
+      default: { $ref: '#/components/responses/Error' },
+    },
+  };
+}
+
+export function describeApi(routes: Route[]) {
+  const paths: Record<string, object> = {};
+  for (const route of routes) {
+    const path = route.path.replace(':id', '{id}');
+    paths[path] = { ...paths[path], [route.method]: operation(route) };
+  }
+  const bearer = { type: 'http', scheme: 'bearer' };
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Binnacle API', version },
+    paths,
+    components: {
+      securitySchemes: { driverToken: bearer, officeKey: bearer },
+      responses: {
+        Error: {
+          description: 'The message names the cause',
+          content: content(shape({ error: wireError })),
+        },
+      },
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import Joi from 'joi';
+
+import { isStorable } from '../../domain/input/text';
+import { LIMITS } from '../../domain/limits';
+import type { Place } from '../../domain/records';
+import { toInstant, type Instant } from '../../domain/time';
+import { invalid } from './errors';
+
+/** An object with exactly the fields of `T`. Each is required unless optional or given a default. */
+export function shape<T>(fields: Record<keyof T, Joi.Schema>): Joi.ObjectSchema<T> {
+  const withPresence = Object.entries<Joi.Schema>(fields).map(([name, schema]) => {
+    const flags = schema.describe().flags ?? {};
+    return [name, 'presence' in flags || 'default' in flags ? schema : schema.required()];
+  });
+  return Joi.object(Object.fromEntries(withPresence));
+}
+
+/** The body of a PATCH: any of these fields, and at least one. */
+export function edits<T>(fields: Record<keyof T, Joi.Schema>): Joi.ObjectSchema<Partial<T>> {
+  return Joi.object(fields).min(1).prefs({ noDefaults: true });
+}
+
+export function checked<T>(schema: Joi.Schema<T>, input: unknown): T {
+  const { value, error } = schema.validate(input);
+  if (!error) return value;
+  const { type, context, message } = error.details[0]!;
+  // A field's name is the caller's own text, and could be any length.
+  const cause =
+    type === 'any.custom' ? `"${context?.label}": ${context?.error.message}` : `${message}.`;
+  throw invalid(cause.slice(0, 300));
+}
+
+const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const DATE = /^(?:19[6-9]\d|2\d{3})-\d{2}-\d{2}$/;
+const TIME = /^T(?:[01]\d|2[0-3]):\d{2}(?::\d{2}(?:\.\d+)?)?(?:Z|[+-]\d{2}:\d{2})$/;
+
+// Date.parse lets 30 February run on into March.
+const isCalendarDate = (text: string) =>
+  DATE.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+
+/** NaN unless the text is a real ISO 8601 instant with its offset. */
+export const parseInstant = (text: string) =>
+  isCalendarDate(text.slice(0, 10)) && TIME.test(text.slice(10)) ? Date.parse(text) : NaN;
+
+export const id = Joi.string()
+  .trim()
+  .lowercase()
+  .pattern(UUID)
+  .message('{{#label}} must be a UUID');
+
+export const instant = Joi.string()
+  .trim()
+  .custom((text: string): Instant => {
+    const epochMs = parseInstant(text);
+    if (Number.isNaN(epochMs))
+      throw invalid('Give a real time in ISO 8601, like 2027-01-07T05:30:00Z.');
+    return toInstant(epochMs);
+  })
+  .description('ISO 8601 time');
+
+export const calendarDate = Joi.string()
+  .trim()
+  .custom((text: string) => {
+    if (!isCalendarDate(text)) throw invalid('Give a real date, like 2027-01-07.');
+    return text;
+  })
+  .description('YYYY-MM-DD');
+
+export const text = (max: number) =>
+  Joi.string()
+    .trim()
+    .max(max)
+    .custom((value: string) => {
+      if (!isStorable(value)) throw invalid('This holds a NUL or a broken character.');
+      return value;
+    });
+
+export const name = text(LIMITS.name);
+export const oneOf = (values: readonly string[]) =>
+  Joi.string()
+    .trim()
+    .lowercase()
+    .valid(...values);
+// Strict, or the text "18.000" would be read as 18.
+export const wholeNumber = (max: number) => Joi.number().strict().integer().min(0).max(max);
+export const flagNames = Joi.array().items(Joi.string());
+
+export const coordinates = {
+  lat: Joi.number().min(-90).max(90),
+  lng: Joi.number().min(-180).max(180),
+};
+
+export const place = {
+  lat: coordinates.lat.allow(null).default(null),
+  lng: coordinates.lng.allow(null).default(null),
+};
+
+/** Half a position is no position. */
+export const withWholePlace = <T extends Partial<Place>>(schema: Joi.ObjectSchema<T>) =>
+  schema.custom((value: T) => {
+    if (typeof value.lat === typeof value.lng) return value;
+    throw invalid('Give both "lat" and "lng", or neither.');
+  });
+
+export const pageQuery = {
+  cursor: id.empty('').optional().description('The "next" of the page before'),
+};
+
+export const cursorOnly = shape<{ cursor?: string }>(pageQuery);
+
+export const pageOf = (item: Joi.Schema) =>
+  shape({ items: Joi.array().items(item), next: Joi.string().allow(null) });
+
+export const wireError = shape({ code: Joi.string(), message: Joi.string() });

@@ -1,0 +1,85 @@
+import { linksOf } from '../../../domain/changeLinks';
+import type { Change, ChangeType } from '../../../domain/changes';
+import { Refusal } from '../../../domain/refusal';
+import { CLOCK_TOLERANCE, toEpochMs, toInstant, type Instant } from '../../../domain/time';
+import type { ChangeResult, ChangesAnswer } from '../../../domain/wire';
+import type { Write } from '../../core/companyWrite';
+import type { Driver } from '../../core/context';
+import { toWireError } from '../../core/errors';
+import type { Call } from '../../core/route';
+import { clockShiftFor, refuseIfAfterCutOff } from '../auth/auth.uploads';
+import { raiseFlag } from '../flags/flags.model';
+import { CHANGE_TYPES } from './changes.types';
+import { checkedChange, type Batch } from './changes.validation';
+
+/** One phone's backlog lets go of the company's lock this often. */
+const CHANGES_PER_TRANSACTION = 25;
+
+function shifted(change: Change, shiftMs: number): Change {
+  const shift = (at: Instant) => toInstant(toEpochMs(at) + shiftMs);
+  if (change.type === 'shift.end' && change.data.trueEnd) {
+    return {
+      ...change,
+      at: shift(change.at),
+      data: { ...change.data, trueEnd: shift(change.data.trueEnd) },
+    };
+  }
+  return { ...change, at: shift(change.at) };
+}
+
+/** False if the id was applied before. It commits with the change's effect, or not at all. */
+async function claimChangeId(write: Write, operatorId: string, change: Change, shiftMs: number) {
+  const claimed = await write.sql.rows(
+    `insert into applied_changes (operator_id, id, type, phone_at, clock_shift_ms, data, received_at)
+     values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing returning id`,
+    [operatorId, change.id, change.type, change.at, shiftMs, change.data, write.now],
+  );
+  return claimed.length > 0;
+}
+
+const runHandler = <T extends ChangeType>(write: Write, change: Change<T>, operatorId: string) =>
+  CHANGE_TYPES[change.type].apply(write, change, operatorId);
+
+async function applyChange(write: Write, driver: Driver, asSent: Change, shiftMs: number) {
+  if (!(await claimChangeId(write, driver.operatorId, asSent, shiftMs))) return 'duplicate';
+  const change = shifted(asSent, shiftMs);
+  refuseIfAfterCutOff(driver, change.at);
+  await runHandler(write, change, driver.operatorId);
+
+  const { kind, id } = linksOf(change);
+  const inFuture = toEpochMs(change.at) - toEpochMs(write.now) > CLOCK_TOLERANCE;
+  if (shiftMs !== 0) await raiseFlag(write, kind, id, 'clock');
+  if (inFuture) await raiseFlag(write, kind, id, 'future');
+  if (driver.cutOffAt !== null) await raiseFlag(write, kind, id, 'after_cut_off');
+  return 'applied';
+}
+
+async function resultFor(
+  write: Write,
+  driver: Driver,
+  item: unknown,
+  shiftMs: number,
+): Promise<ChangeResult> {
+  const sentId = (item as { id?: unknown } | null)?.id;
+  const id = typeof sentId === 'string' ? sentId : '';
+  try {
+    const change = checkedChange(item);
+    return { id, status: await write.attempt(() => applyChange(write, driver, change, shiftMs)) };
+  } catch (error) {
+    if (error instanceof Refusal) return { id, status: 'refused', error: toWireError(error) };
+    throw error;
+  }
+}
+
+export async function applyChanges(call: Call<'uploader', Batch>): Promise<ChangesAnswer> {
+  const { context, driver, body } = call;
+  const shiftMs = await clockShiftFor(context, driver, body.sentAt);
+  const results: ChangeResult[] = [];
+  while (results.length < body.changes.length) {
+    const items = body.changes.slice(results.length, results.length + CHANGES_PER_TRANSACTION);
+    await call.write(async (write) => {
+      for (const item of items) results.push(await resultFor(write, driver, item, shiftMs));
+    });
+  }
+  return { results };
+}

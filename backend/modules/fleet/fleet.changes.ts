@@ -1,0 +1,3 @@
+import type { ChangeHandler } from '../changes/changes.handler';
+
+export const reportTracking: ChangeHandler<'tracking.report'> = async () => {};

@@ -1,0 +1,23 @@
+import Joi from 'joi';
+
+import { HttpRefusal } from '../../core/errors';
+import { publicRoute } from '../../core/route';
+import { shape } from '../../core/schemas';
+
+export const healthRoutes = [
+  publicRoute('GET /health', {
+    summary: 'Answer 200 when the database is reachable',
+    answer: shape({ status: Joi.valid('ok') }),
+    async handle({ context }) {
+      await context.sql.rows('select 1').catch(() => {
+        throw new HttpRefusal(503, 'database_unreachable', 'The database cannot be reached.');
+      });
+      return { status: 'ok' };
+    },
+  }),
+  publicRoute('GET /ping', {
+    summary: 'Let a phone check that it can reach the server',
+    status: 204,
+    handle: () => undefined,
+  }),
+];

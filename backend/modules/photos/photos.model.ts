@@ -1,0 +1,28 @@
+import type { Photo } from '../../../domain/records';
+import { defineTable, type Authored } from '../../core/table';
+
+const photosServedFrom = (root: string) =>
+  defineTable<Authored<Photo>>({
+    name: 'photos',
+    noun: 'photo',
+    columns: ['id', 'operatorId', 'parentType', 'parentId', 'takenAt', 'lat', 'lng'],
+    computed: {
+      remoteUrl: `case when r.file is not null then '${root}/' || r.id || '/file' end`,
+      uploadState: "case when r.file is null then 'pending' else 'uploaded' end",
+    },
+    orderBy: 'taken_at',
+  });
+
+export const photos = photosServedFrom('/v1/photos');
+export const officePhotos = photosServedFrom('/v1/office/photos');
+
+export const photoFiles = defineTable<{
+  id: string;
+  mediaType: string | null;
+  file: Buffer | null;
+}>({
+  name: 'photos',
+  noun: 'photo',
+  columns: ['id', 'mediaType', 'file'],
+  orderBy: 'taken_at',
+});

@@ -1,0 +1,36 @@
+import { disableTypes, imageSize, types } from 'image-size';
+
+import type { ChangeData } from '../../../domain/changes';
+import { PHOTO_PARENTS, type Photo } from '../../../domain/records';
+import { HttpRefusal } from '../../core/errors';
+import { id, instant, name, oneOf, place, shape, withWholePlace } from '../../core/schemas';
+import type { Authored } from '../../core/table';
+
+const MEDIA_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png' };
+export const PHOTO_MEDIA_TYPES = Object.values(MEDIA_TYPES);
+
+disableTypes(types.filter((type) => !(type in MEDIA_TYPES)));
+
+/** Judged from the bytes, never from the header that came with them. */
+export function photoMediaType(file: Buffer): string {
+  try {
+    return MEDIA_TYPES[imageSize(file).type!]!;
+  } catch {
+    throw new HttpRefusal(415, 'not_a_photo', 'The file is not a JPEG or PNG picture.');
+  }
+}
+
+const fields = { parentType: oneOf(PHOTO_PARENTS), parentId: id, ...place };
+
+export const photoTaken = withWholePlace(
+  shape<ChangeData['photo.add']>({ ...fields, photoId: id }),
+);
+
+export const photoRecord = shape<Authored<Photo>>({
+  ...fields,
+  id,
+  operatorId: id,
+  takenAt: instant,
+  remoteUrl: name.allow(null).description('The path of the file on this API, once it has arrived'),
+  uploadState: oneOf(['pending', 'uploaded']),
+});

@@ -1,0 +1,3 @@
+import type { Context } from '../../core/context';
+
+export async function maintainPositions(_context: Context) {}

@@ -1,0 +1,14 @@
+import { ownedBy } from '../../core/table';
+import type { ChangeHandler } from '../changes/changes.handler';
+import { sessions } from '../sessions/sessions.model';
+import { proximityEvents } from './proximity.model';
+
+export const recordProximity: ChangeHandler<'proximity.record'> = async (
+  write,
+  { id, at, data },
+  operatorId,
+) => {
+  const { sessionId, ...heard } = data;
+  await sessions.get(write, sessionId, ownedBy(operatorId));
+  await proximityEvents.insert(write, { ...heard, id, at, vehicleSessionId: sessionId });
+};

@@ -1,0 +1,54 @@
+import type { Context } from '../core/context';
+import type { Route } from '../core/route';
+import { addressRoutes } from './addresses/addresses.routes';
+import { forgetOldAttempts } from './auth/auth.throttle';
+import { authRoutes } from './auth/auth.routes';
+import { changeRoutes } from './changes/changes.routes';
+import { companyRoutes } from './companies/companies.routes';
+import { flagRoutes } from './flags/flags.routes';
+import { fleetRoutes } from './fleet/fleet.routes';
+import { healthRoutes } from './health/health.routes';
+import { operatorRoutes } from './operators/operators.routes';
+import { photoRoutes } from './photos/photos.routes';
+import { maintainPositions } from './positions/positions.housekeeping';
+import { positionRoutes } from './positions/positions.routes';
+import { proofRoutes } from './proof/proof.routes';
+import { proximityRoutes } from './proximity/proximity.routes';
+import { sessionRoutes } from './sessions/sessions.routes';
+import { shiftRoutes } from './shifts/shifts.routes';
+import { trimFeed } from './sync/sync.model';
+import { syncRoutes } from './sync/sync.routes';
+import { taskRoutes } from './tasks/tasks.routes';
+import { ticketRoutes } from './tickets/tickets.routes';
+import { vehicleRoutes } from './vehicles/vehicles.routes';
+import { weighingRoutes } from './weighing/weighing.routes';
+
+/** Express tries routes in order, so the busiest come first. */
+export const routes = (context: Context): Route[] => [
+  ...positionRoutes(context),
+  ...syncRoutes,
+  ...changeRoutes,
+  ...healthRoutes,
+  ...authRoutes,
+  ...addressRoutes,
+  ...companyRoutes,
+  ...operatorRoutes,
+  ...vehicleRoutes,
+  ...fleetRoutes,
+  ...sessionRoutes,
+  ...shiftRoutes,
+  ...flagRoutes,
+  ...taskRoutes,
+  ...proofRoutes,
+  ...photoRoutes,
+  ...weighingRoutes,
+  ...ticketRoutes,
+  ...proximityRoutes,
+];
+
+/** Run at start and every hour, by every server process. */
+export const housekeeping: ((context: Context) => Promise<unknown>)[] = [
+  maintainPositions,
+  trimFeed,
+  forgetOldAttempts,
+];

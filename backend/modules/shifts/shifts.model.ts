@@ -1,0 +1,87 @@
+import type { Break, Shift } from '../../../domain/records';
+import { breaksUpTo, workedMinutes, type ShiftTimes } from '../../../domain/shifts';
+import type { Instant } from '../../../domain/time';
+import type { Sql } from '../../core/database';
+import { defineTable } from '../../core/table';
+import { flagsOn } from '../flags/flags.model';
+
+export type ShiftRecord = Shift & { workedMinutes: number; uncorrectedEndAt: Instant | null };
+
+const OTHERS_OVERLAPPING = `from shifts other
+  where other.operator_id = r.operator_id and other.id <> r.id
+    and tstzrange(other.clock_in, other.clock_out) && tstzrange(r.clock_in, r.clock_out)`;
+
+export const shifts = defineTable<ShiftRecord & { earlierShifts?: ShiftTimes[] }>({
+  name: 'shifts',
+  noun: 'shift',
+  columns: [
+    'id',
+    'operatorId',
+    'vehicleSessionId',
+    'clockIn',
+    'clockOut',
+    'breaks',
+    'confirmedAt',
+    'uncorrectedEndAt',
+  ],
+  computed: {
+    flags: flagsOn('shifts'),
+    earlierShifts: `array(
+      select json_build_object('clockIn', iso(clock_in), 'clockOut', iso(clock_out), 'breaks', breaks)
+      ${OTHERS_OVERLAPPING} and (other.clock_in, other.id) < (r.clock_in, r.id))`,
+  },
+  orderBy: 'clock_in',
+  finish: ({ earlierShifts, ...shift }, now) => ({
+    ...shift,
+    breaks: breaksUpTo(shift.clockOut, shift.breaks),
+    workedMinutes: workedMinutes(shift, now, earlierShifts),
+  }),
+});
+
+/**
+ * A shift runs from its first scan to the earliest end given after its last. An end that a later
+ * scan followed does not count: the driver was still at work.
+ */
+export async function deriveShift(sql: Sql, shiftId: string) {
+  const [derived] = await sql.rows<
+    Pick<Shift, 'operatorId' | 'clockIn' | 'clockOut'> & { reopened: boolean }
+  >(
+    `update shifts set
+       clock_in = scans.first_at,
+       vehicle_session_id = scans.last_id,
+       clock_out = (select min(at) from unnest(driver_ends || office_end_at) at where at >= scans.last_at)
+     from (
+       select min(start_at) as first_at, max(start_at) as last_at,
+         (array_agg(id order by start_at desc, id desc))[1] as last_id
+       from vehicle_sessions where shift_id = $1
+     ) scans
+     where id = $1
+     returning operator_id as "operatorId", clock_in as "clockIn", clock_out as "clockOut",
+       (scans.last_at > any(driver_ends || office_end_at)) is true as reopened`,
+    [shiftId],
+  );
+  return derived!;
+}
+
+/** The shift, and each other of its operator that had not ended when it began. */
+export const overlapsAround = (sql: Sql, shiftId: string) =>
+  sql.rows<{ id: string; flagged: boolean }>(
+    `select r.id, exists(select ${OTHERS_OVERLAPPING}) as flagged
+     from shifts changed join shifts r using (operator_id)
+     where changed.id = $1 and (r.clock_out is null or r.clock_out >= changed.clock_in)`,
+    [shiftId],
+  );
+
+export const addDriverEnd = (sql: Sql, shiftId: string, at: Instant) =>
+  sql.rows('update shifts set driver_ends = driver_ends || $2::timestamptz where id = $1', [
+    shiftId,
+    at,
+  ]);
+
+/** As given, before the clock-out cuts them. */
+export async function storedBreaks(sql: Sql, shiftId: string) {
+  const [shift] = await sql.rows<{ breaks: Break[] }>('select breaks from shifts where id = $1', [
+    shiftId,
+  ]);
+  return shift!.breaks;
+}

@@ -1,0 +1,59 @@
+import { withBreakEnded, withBreakStarted } from '../../../domain/shifts';
+import { earlierOf, laterOf, type Instant } from '../../../domain/time';
+import type { Write } from '../../core/companyWrite';
+import { ownedBy } from '../../core/table';
+import type { ChangeHandler } from '../changes/changes.handler';
+import { raiseFlag } from '../flags/flags.model';
+import { sessions } from '../sessions/sessions.model';
+import { noteOdometer, officeEnd } from '../sessions/sessions.service';
+import { settleSessions } from '../sessions/sessions.settle';
+import { addDriverEnd, shifts, storedBreaks } from './shifts.model';
+import { settleShift } from './shifts.settle';
+
+export const noteBreak: ChangeHandler<'break.start' | 'break.end'> = async (
+  write,
+  { type, at, data },
+  operatorId,
+) => {
+  const { id } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
+  const rule = type === 'break.start' ? withBreakStarted : withBreakEnded;
+  const breaks = rule(await storedBreaks(write.sql, id), data.breakId, at);
+  await shifts.update(write, id, { breaks: JSON.stringify(breaks) });
+  await settleShift(write, id);
+};
+
+export const confirmShift: ChangeHandler<'shift.confirm'> = async (
+  write,
+  { at, data },
+  operatorId,
+) => {
+  const { id, confirmedAt } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
+  await shifts.update(write, id, { confirmedAt: laterOf(at, confirmedAt ?? at) });
+  await settleShift(write, id);
+};
+
+export const endShift: ChangeHandler<'shift.end'> = async (write, { at, data }, operatorId) => {
+  const { id, clockIn } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
+  const endAt = laterOf(clockIn, earlierOf(at, data.trueEnd ?? at));
+  await addDriverEnd(write.sql, id, endAt);
+  if (data.trueEnd) {
+    await shifts.update(write, id, { uncorrectedEndAt: at });
+    await raiseFlag(write, 'shifts', id, 'corrected');
+  }
+  // The reading is of the vehicle driven last before this end, whatever was scanned afterwards.
+  const driven = await sessions.all(write, { 'r.shift_id = ?': id, 'r.start_at <= ?': endAt });
+  const lastSessionId = driven.at(-1)!.id;
+  await noteOdometer(write, lastSessionId, 'endOdometer', data.endOdometer);
+  await settleSessions(write, id, lastSessionId);
+  await settleShift(write, id);
+};
+
+export async function endShiftAsOffice(write: Write, id: string, at?: Instant) {
+  const { vehicleSessionId } = await shifts.get(write, id);
+  const lastScan = await sessions.get(write, vehicleSessionId);
+  await shifts.update(write, id, { officeEndAt: officeEnd(write, lastScan.startAt, at) });
+  await raiseFlag(write, 'shifts', id, 'ended_by_office');
+  await settleSessions(write, id, vehicleSessionId);
+  await settleShift(write, id);
+  return shifts.get(write, id);
+}

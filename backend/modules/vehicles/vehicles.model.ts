@@ -1,0 +1,27 @@
+import type { Vehicle } from '../../../domain/records';
+import { defineTable } from '../../core/table';
+
+/** The vehicle's latest odometer reading, from sessions that started before a time. */
+export const odometerBefore = (vehicleId: string, before: string) =>
+  `select coalesce(end_odometer, start_odometer) from vehicle_sessions
+   where vehicle_id = ${vehicleId} and start_at < ${before}
+     and coalesce(end_odometer, start_odometer) is not null
+   order by start_at desc limit 1`;
+
+export const vehicles = defineTable<Vehicle>({
+  name: 'vehicles',
+  noun: 'vehicle',
+  columns: ['id', 'companyId', 'registration', 'nfcTagUid', 'type', 'odometerUnit'],
+  computed: {
+    status: `case when r.off_road then 'off_road'
+      when (select true from vehicle_sessions where vehicle_id = r.id and end_at is null limit 1) then 'in_use'
+      else 'available' end`,
+    lastOdometer: odometerBefore('r.id', "'infinity'"),
+    holder: `select json_build_object(
+        'sessionId', s.id, 'operatorId', o.id, 'operatorName', o.name, 'since', iso(s.start_at))
+      from vehicle_sessions s join operators o on o.id = s.operator_id
+      where s.vehicle_id = r.id and s.end_at is null limit 1`,
+  },
+  orderBy: 'created_at',
+  clash: 'Another vehicle already has this tag.',
+});

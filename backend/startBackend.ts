@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { HOUR, SECOND } from '../domain/time';
+import type { Log } from './config/logger';
+import { StartupError } from './config/startup';
+import { createCompanyWriter } from './core/companyWrite';
+import type { Context } from './core/context';
+import { createPool, sqlOn } from './core/database';
+import { createHttpApp, type HttpOptions } from './core/httpApp';
+import { createLive } from './core/live';
+import { migrate } from './core/migrate';
+import { repeat } from './core/repeat';
+import { createSocketServer } from './core/socketServer';
+import { createIdentify } from './modules/auth/auth.identity';
+import { housekeeping, routes } from './modules/registry';
+import { admitSockets } from './modules/sockets/sockets.service';
+
+const POOL_SIZE = 10;
+const SOCKET_REVIEW_INTERVAL = 30 * SECOND;
+const DRAIN_LIMIT = 20 * SECOND;
+/** Longer than the 2 min between parked fixes, so a phone pays for one TLS handshake, not many. */
+const KEEP_ALIVE = 150 * SECOND;
+
+export interface BackendOptions extends HttpOptions {
+  /** Not yet listening. The entry point decides whether it speaks TLS. */
+  server: Server;
+  host: string;
+  port: number;
+  databaseUrl: string;
+  now(): number;
+  log: Log;
+}
+
+/** Migrates, then serves the API and sockets. */
+export async function startBackend(options: BackendOptions) {
+  const { server, host, port, databaseUrl, now, log } = options;
+  await migrate(databaseUrl);
+
+  const pool = createPool(databaseUrl, POOL_SIZE);
+  const sockets = createSocketServer(options);
+  const live = createLive(sockets.io);
+  const write = createCompanyWriter(pool, now, live);
+  const context: Context = { pool, sql: sqlOn(pool), now, log, live, write };
+  const identify = createIdentify(context);
+  const reviewSockets = admitSockets(sockets.io, context, identify);
+  await sockets.ready;
+
+  server.keepAliveTimeout = KEEP_ALIVE;
+  server.on('request', createHttpApp(context, routes(context), identify, options));
+  sockets.io.attach(server);
+  const jobs = [
+    repeat(SOCKET_REVIEW_INTERVAL, log, reviewSockets),
+    ...housekeeping.map((job) => repeat(HOUR, log, () => job(context))),
+  ];
+
+  /** Lets requests that are under way finish first. */
+  async function close() {
+    // A kept-alive connection would otherwise hold the server open, or bring it new work.
+    server.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
+    const sweep = setInterval(() => server.closeIdleConnections(), 100);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT);
+    await Promise.all([sockets.close(), ...jobs.map((stop) => stop())]);
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await pool.end();
+  }
+
+  try {
+    await once(server.listen({ host, port, backlog: 4096 }), 'listening');
+  } catch (cause) {
+    await close();
+    throw new StartupError(`Cannot listen on ${host}:${port}. Set another HOST or PORT.`, cause);
+  }
+  return { context, port: (server.address() as AddressInfo).port, close };
+}
