@@ -42,7 +42,9 @@ const UNHEARD: TagWatch = {
   band: null,
 };
 
-const isInRange = (watch: TagWatch, now: number) => now - watch.lastCloseAt < OUT_OF_RANGE_AFTER;
+// Spans are absolute, so that a clock corrected backwards cannot silence a tag.
+const isInRange = (watch: TagWatch, now: number) =>
+  Math.abs(now - watch.lastCloseAt) < OUT_OF_RANGE_AFTER;
 
 export const liveBand = (watch: TagWatch, now: number) =>
   isInRange(watch, now) ? watch.band : null;
@@ -55,7 +57,7 @@ export function hearTag(previous: TagWatch | undefined, rssi: number, now: numbe
 
   const closeReads = before.closeReads + 1;
   const confirmed = closeReads >= READS_TO_ALERT;
-  const alert = confirmed && now - before.alertedAt >= SUPPRESSION ? band : null;
+  const alert = confirmed && Math.abs(now - before.alertedAt) >= SUPPRESSION ? band : null;
   const watch: TagWatch = {
     closeReads,
     lastCloseAt: now,

@@ -164,6 +164,7 @@ export type WeighKind = (typeof WEIGH_KINDS)[number];
 
 export interface WeighRequest {
   id: string;
+  operatorId: string;
   taskId: string;
   weighbridgeId: string | null;
   vehicleId: string;

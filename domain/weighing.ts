@@ -13,13 +13,14 @@ export function weighAsOf(weigh: WeighRequest, now: number): WeighRequest {
   return expired ? { ...weigh, status: 'timed_out' } : weigh;
 }
 
-export function requestedWeigh({
-  at,
-  data,
-}: Change<'weigh.request' | 'weigh.manual'>): WeighRequest {
+export function requestedWeigh(
+  { at, data }: Change<'weigh.request' | 'weigh.manual'>,
+  operatorId: string,
+): WeighRequest {
   const { weighId, taskId, weighbridgeId, vehicleId, kind } = data;
   return {
     id: weighId,
+    operatorId,
     taskId,
     weighbridgeId,
     vehicleId,
@@ -47,15 +48,16 @@ export function bridgeResultEffect(
   return { status: 'weighed', weightKg, bridgeWeightKg: weightKg, ticketNo, weighedAt: at };
 }
 
-function latestWeightKg(weighs: WeighRequest[], kind: WeighKind): number | null {
-  const weighed = weighs.filter((weigh) => weigh.kind === kind && weigh.weightKg !== null);
-  return sortedBy(weighed, (weigh) => weigh.requestedAt).at(-1)?.weightKg ?? null;
+export function latestWeigh(weighs: WeighRequest[], kind: WeighKind): WeighRequest | undefined {
+  const ofKind = weighs.filter((weigh) => weigh.kind === kind);
+  return sortedBy(ofKind, (weigh) => weigh.requestedAt).at(-1);
 }
 
 /** From one task's weighs. A tare above the gross gives no net and asks for a re-weigh. */
 export function netWeight(weighs: WeighRequest[]) {
-  const grossKg = latestWeightKg(weighs, 'gross');
-  const tareKg = latestWeightKg(weighs, 'tare');
+  const weighed = weighs.filter((weigh) => weigh.weightKg !== null);
+  const grossKg = latestWeigh(weighed, 'gross')?.weightKg ?? null;
+  const tareKg = latestWeigh(weighed, 'tare')?.weightKg ?? null;
   const difference = grossKg !== null && tareKg !== null ? grossKg - tareKg : null;
   const needsReweigh = difference !== null && difference < 0;
   return { grossKg, tareKg, netKg: needsReweigh ? null : difference, needsReweigh };

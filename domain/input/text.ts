@@ -8,16 +8,15 @@ export const isStorable = (text: string) => !UNSTORABLE.test(text);
 
 export interface TextRule {
   field: string;
-  /** As it reads after "Enter". */
-  name: string;
+  /** As it reads after "Enter". Only text that is required has one. */
+  name?: string;
   max: number;
-  optional?: boolean;
 }
 
-export function typedText(typed: string, { field, name, max, optional }: TextRule): string {
+export function typedText(typed: string, { field, name, max }: TextRule): string {
   const text = typed.trim();
   const refuse = (message: string) => new Refusal('invalid_input', message, field);
-  if (!optional && text.replace(INVISIBLE, '').trim() === '') throw refuse(`Enter ${name}.`);
+  if (name && text.replace(INVISIBLE, '').trim() === '') throw refuse(`Enter ${name}.`);
   if (text.length > max) throw refuse(`Shorten this to ${max} characters. It has ${text.length}.`);
   if (!isStorable(text))
     throw refuse('This holds a character that cannot be saved. Type it again.');

@@ -51,9 +51,9 @@ function replayChange(draft: Draft, change: Change, by: Operator): unknown {
     case 'signature.add':
       return draft.add('signatures', newSignature(change));
     case 'weigh.request':
-      return draft.add('weighs', requestedWeigh(change));
+      return draft.add('weighs', requestedWeigh(change, by.id));
     case 'weigh.manual':
-      draft.add('weighs', requestedWeigh(change));
+      draft.add('weighs', requestedWeigh(change, by.id));
       return draft.edit('weighs', change.data.weighId, () => manualWeighEffect(change));
     case 'ticket.create':
       return draft.add('tickets', newTicket(change, by.id));

@@ -1,9 +1,9 @@
 import type { Weighbridge, WeighRequest } from '../../../domain/records';
 import { toEpochMs } from '../../../domain/time';
 import { weighAsOf } from '../../../domain/weighing';
-import { defineTable, type Authored } from '../../core/table';
+import { defineTable } from '../../core/table';
 
-export type WeighRecord = Authored<WeighRequest> & { registration: string };
+export type WeighRecord = WeighRequest & { registration: string };
 
 export const weighbridges = defineTable<Weighbridge>({
   name: 'weighbridges',

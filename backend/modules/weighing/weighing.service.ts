@@ -23,11 +23,11 @@ export async function requestWeigh(
   change: Change<'weigh.request' | 'weigh.manual'>,
   operatorId: string,
 ) {
-  const weigh = requestedWeigh(change);
+  const weigh = requestedWeigh(change, operatorId);
   await tasks.get(write, weigh.taskId);
   await vehicles.get(write, weigh.vehicleId);
   if (weigh.weighbridgeId) await weighbridges.get(write, weigh.weighbridgeId);
-  await weighs.insert(write, { ...weigh, operatorId });
+  await weighs.insert(write, weigh);
   await publish(write, 'weighs', weigh.id, { rootId: weigh.taskId });
 }
 

@@ -1,0 +1,110 @@
+import { SECOND } from '../domain/time';
+import { createStores } from '../stores/createStores';
+import { messageOf } from '../utils/errors';
+import { createAccounts } from './account/accounts';
+import { createChipReader, NORDIC_UART } from './bluetooth/chipReader';
+import { createRadio } from './bluetooth/radio';
+import type { Core, Platform } from './core';
+import { createProximity } from './proximity/proximity';
+import { checkFormat } from './store/format';
+import { createSyncControl } from './sync/syncControl';
+import { createStampClock } from './time/stampClock';
+import { resultWithin } from './time/timers';
+import { createTracker } from './tracking/tracker';
+import { createAddressSearch } from './work/addresses';
+import { createPhotos } from './work/photos';
+import { createProofActions } from './work/proofActions';
+import { createTaskActions } from './work/taskActions';
+import { createTicketActions } from './work/ticketActions';
+import { createWeighActions } from './work/weighActions';
+import { createWorkContext } from './work/workContext';
+import { createScanner } from './workday/scanner';
+import { createShiftActions } from './workday/shiftActions';
+
+/** Android ends a location task after 15 s. */
+const UPLOAD_WINDOW = 10 * SECOND;
+
+/** The whole app apart from its screens. It runs with none mounted, and under Node. */
+export function createServices(platform: Platform) {
+  const { device, readerProfile = NORDIC_UART } = platform;
+  const stores = createStores();
+  const time = createStampClock(device);
+  const core: Core = { ...platform, stores, time };
+
+  const accounts = createAccounts(core);
+  const sync = createSyncControl(accounts);
+  const tracker = createTracker(core, accounts);
+  const radio = createRadio(device, readerProfile.serviceUuid);
+  const proximity = createProximity(core, accounts, radio);
+  const chipReader = createChipReader(core, radio, readerProfile);
+  const work = createWorkContext(core, accounts);
+  const photos = createPhotos(work);
+
+  async function readStorage() {
+    await checkFormat(device.storage);
+    await Promise.all([time.open(), proximity.load(), chipReader.load()]);
+    await accounts.open();
+    // Stray files only take up room, and the next start sweeps again.
+    await photos.sweep(accounts.queuedPhotoIds()).catch(() => {});
+    stores.account.setState({ storage: 'open' });
+    void tracker.refresh();
+    void sync.hurry();
+    return true;
+  }
+
+  let opening: Promise<boolean> | null = null;
+  /** Resolves to whether the stored data could be read. After a failure, calling it tries again. */
+  const open = () =>
+    (opening ??= readStorage().catch((error: unknown) => {
+      opening = null;
+      stores.account.setState({ storage: { problem: messageOf(error) } });
+      return false;
+    }));
+  void open();
+
+  const hurry = async () => void ((await open()) && (await sync.hurry()));
+  const subscriptions = [
+    device.location.onReadings(async (readings) => {
+      if (!(await open())) return;
+      await tracker.deliver(readings);
+      await resultWithin(device.clock, UPLOAD_WINDOW, sync.catchUp());
+    }),
+    device.lifecycle.onForeground(async () => {
+      if (await open()) await Promise.all([tracker.refresh(), sync.hurry()]);
+    }),
+    device.lifecycle.onBackgroundRun(hurry),
+    device.network.watch((connected) => void (connected && hurry())),
+  ];
+
+  return {
+    device,
+    stores,
+    open,
+    now: time.now,
+    signIn: accounts.signIn,
+    sync,
+    scanner: createScanner(core, accounts),
+    shift: createShiftActions(core, accounts),
+    restartTracking: tracker.refresh,
+    currentPosition: work.whereabouts.now,
+    proximity,
+    chipReader,
+    photos,
+    tasks: createTaskActions(work),
+    findAddresses: createAddressSearch(work),
+    proof: createProofActions(work),
+    weighing: createWeighActions(work),
+    tickets: createTicketActions(work),
+
+    /** Stops every timer and listener. Stored work is untouched. */
+    async close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await opening;
+      tracker.close();
+      proximity.close();
+      await accounts.close();
+    },
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;

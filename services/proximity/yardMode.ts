@@ -1,0 +1,52 @@
+import { distanceM } from '../../domain/position/geometry';
+import { YARD_RADIUS_M } from '../../domain/proximity';
+import type { Coordinates } from '../../domain/records';
+import type { Core } from '../core';
+import { KEYS } from '../store/format';
+import { readJson, writeJson } from '../store/json';
+
+/** A rougher position could put the vehicle outside a yard that it has not left. */
+const ROUGHEST_POSITION_M = 100;
+
+interface YardMode {
+  sessionId: string;
+  on: boolean;
+  /** Where it was switched on, once that is known. */
+  centre: Coordinates | null;
+}
+
+/** On at the start of each session, and off by itself once the vehicle has left the yard. */
+export function createYardMode({ device: { storage }, stores }: Core) {
+  let stored: YardMode | null = null;
+
+  function current(): YardMode | null {
+    const sessionId = stores.records.getState().workday.session?.id;
+    if (!sessionId) return null;
+    return stored?.sessionId === sessionId ? stored : { sessionId, on: true, centre: null };
+  }
+
+  function update(change: Partial<YardMode>) {
+    const mode = current();
+    stored = mode && { ...mode, ...change };
+    // The switch must work on a full phone too; all that is lost is its state after a restart.
+    writeJson(storage, KEYS.yardMode, stored).catch(() => {});
+  }
+
+  function follow() {
+    const mode = current();
+    const { latest } = stores.tracking.getState();
+    if (mode?.on && latest && (latest.accuracyM ?? 0) <= ROUGHEST_POSITION_M) {
+      if (!mode.centre) update({ centre: { lat: latest.lat, lng: latest.lng } });
+      else if (distanceM(mode.centre, latest) >= YARD_RADIUS_M) update({ on: false, centre: null });
+    }
+    stores.proximity.setState({ yardMode: current()?.on ?? false });
+  }
+
+  return {
+    follow,
+    async load() {
+      stored = await readJson(storage, KEYS.yardMode);
+    },
+    set: (on: boolean) => update({ on, centre: null }),
+  };
+}

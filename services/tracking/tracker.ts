@@ -1,0 +1,88 @@
+import { Mutex } from 'async-mutex';
+
+import type { Reading } from '../../domain/position/reading';
+import type { VehicleSession } from '../../domain/records';
+import { needsSettling } from '../../domain/shifts';
+import type { Accounts } from '../account/accounts';
+import type { Core } from '../core';
+import type { Workspace } from '../sync/workspace';
+import { every } from '../time/timers';
+import { HEALTH_CHECK_EVERY, watchHealth } from './health';
+import { createSessionRecorder } from './sessionRecorder';
+import { openTrail, type Trail } from './trail';
+
+/** Keeps the stream of readings running during a vehicle session, and at no other time. */
+export function createTracker(core: Core, accounts: Accounts) {
+  const { location, clock } = core.device;
+  const { records, tracking } = core.stores;
+  const switching = new Mutex();
+  const trails = new WeakMap<Workspace, Promise<Trail | null>>();
+  let active: ReturnType<typeof begin> | null = null;
+
+  function begin(session: VehicleSession) {
+    const workspace = accounts.signedIn();
+    // Tracking never depends on the map's trail.
+    if (!trails.has(workspace))
+      trails.set(
+        workspace,
+        openTrail(core, workspace.operator.id).catch(() => null),
+      );
+    const health = watchHealth(core, workspace, session.id);
+    return {
+      sessionId: session.id,
+      health,
+      recorder: createSessionRecorder(core, workspace, session, trails.get(workspace)!),
+      stopChecking: every(clock, HEALTH_CHECK_EVERY, () => {
+        // A stream that is not working may only need asking for again.
+        void (tracking.getState().problem ? refresh() : health.checkNow());
+      }),
+    };
+  }
+
+  /** A session forgotten overnight must not start tracking again at the driver's home. */
+  function isUnsettled() {
+    const { shift } = records.getState().workday;
+    return active && shift && !tracking.getState().started && needsSettling(shift, core.time.now());
+  }
+
+  /** A failed start shows up as a health problem, and a failed stop is repeated at the next reading. */
+  const refresh = (): Promise<void> =>
+    switching.runExclusive(async () => {
+      if (isUnsettled()) return;
+      await (active ? location.start() : location.stop()).catch(() => {});
+      if (!active) return;
+      tracking.setState({ started: true });
+      await active.health.checkNow();
+    });
+
+  function followSession() {
+    const { session } = records.getState().workday;
+    if (!accounts.workspace()) tracking.setState({ trail: [] });
+    if (session?.id === active?.sessionId) {
+      if (active && !tracking.getState().started) void refresh();
+      return;
+    }
+    active?.stopChecking();
+    void active?.recorder.finish();
+    tracking.setState({ ...tracking.getInitialState(), trail: tracking.getState().trail });
+    active = session && begin(session);
+    void refresh();
+  }
+
+  const unsubscribe = records.subscribe(followSession);
+
+  return {
+    refresh,
+
+    async deliver(readings: Reading[]) {
+      const current = active;
+      if (!current) return refresh();
+      if (await current.recorder.record(readings)) await current.health.heardReading();
+    },
+
+    close() {
+      unsubscribe();
+      active?.stopChecking();
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { typedOdometer } from '../../domain/input/numbers';
+import { Refusal } from '../../domain/refusal';
+import { openBreak } from '../../domain/shifts';
+import { toEpochMs, toInstant } from '../../domain/time';
+import { previousOdometer } from '../../domain/workday';
+import type { Accounts } from '../account/accounts';
+import type { Core } from '../core';
+
+export const ODOMETER_LOWER = 'odometer_lower';
+
+export interface OdometerEntry {
+  typed: string;
+  /** The driver has been told that it is below the last reading, and stands by it. */
+  lowerConfirmed?: boolean;
+}
+
+export function createShiftActions({ stores, device, time }: Core, accounts: Accounts) {
+  const workday = () => stores.records.getState().workday;
+
+  function openShift() {
+    const { shift } = workday();
+    if (!shift) throw new Refusal('no_shift', 'This shift has already ended.');
+    return shift;
+  }
+
+  function reading({ typed, lowerConfirmed }: OdometerEntry): number {
+    const value = typedOdometer(typed);
+    const previous = previousOdometer(workday());
+    if (previous === null || value >= previous || lowerConfirmed) return value;
+    throw new Refusal(
+      ODOMETER_LOWER,
+      'That is lower than the last reading. Check it, or confirm it.',
+      'odometer',
+    );
+  }
+
+  async function leaveVehicle(odometer?: OdometerEntry) {
+    const { session } = workday();
+    if (!session) return;
+    const endOdometer = odometer?.typed.trim() ? reading(odometer) : null;
+    await accounts
+      .signedIn()
+      .commit({ type: 'session.end', data: { sessionId: session.id, endOdometer } });
+  }
+
+  return {
+    leaveVehicle,
+
+    async noteStartOdometer(odometer: OdometerEntry) {
+      const data = { sessionId: openShift().vehicleSessionId, startOdometer: reading(odometer) };
+      await accounts.signedIn().commit({ type: 'session.odometer', data });
+    },
+
+    async startBreak() {
+      const shift = openShift();
+      if (openBreak(shift)) return;
+      await accounts
+        .signedIn()
+        .commit({ type: 'break.start', data: { shiftId: shift.id, breakId: device.newId() } });
+    },
+
+    async endBreak() {
+      const { id: shiftId, breaks } = openShift();
+      // Two phones can each have started one.
+      const ends = breaks
+        .filter(({ end }) => end === null)
+        .map(({ id: breakId }) => ({ type: 'break.end' as const, data: { shiftId, breakId } }));
+      if (ends.length > 0) await accounts.signedIn().commit(...ends);
+    },
+
+    async confirmStillWorking() {
+      await accounts
+        .signedIn()
+        .commit({ type: 'shift.confirm', data: { shiftId: openShift().id } });
+    },
+
+    /** `trueEnd` is for a shift that was left running. Resolves to the id of the ended shift. */
+    async endShift(odometer: OdometerEntry, trueEnd?: number) {
+      const { id: shiftId, clockIn } = openShift();
+      const lastScan = toEpochMs(workday().lastSession?.startAt ?? clockIn);
+      if (trueEnd !== undefined && (trueEnd < lastScan || trueEnd > time.now())) {
+        throw new Refusal('invalid_input', 'Enter a time between your last scan and now.', 'time');
+      }
+      const correction = trueEnd === undefined ? {} : { trueEnd: toInstant(trueEnd) };
+      const data = { shiftId, endOdometer: reading(odometer), ...correction };
+      await accounts.signedIn().commit({ type: 'shift.end', data });
+      return shiftId;
+    },
+
+    /** Tracking stops with the sign-in, so the vehicle is left too. An open shift keeps running. */
+    async signOut() {
+      await leaveVehicle();
+      await accounts.signOut();
+    },
+  };
+}

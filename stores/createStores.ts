@@ -1,0 +1,22 @@
+import { createAccountStore } from './accountStore';
+import { createProximityStore } from './proximityStore';
+import { createReaderStore } from './readerStore';
+import { createRecordStore } from './recordStore';
+import { createScanStore } from './scanStore';
+import { createSyncStore } from './syncStore';
+import { createToastStore } from './toastStore';
+import { createTrackingStore } from './trackingStore';
+
+/** Services write to these, and screens read them. None is persisted as a whole. */
+export const createStores = () => ({
+  account: createAccountStore(),
+  records: createRecordStore(),
+  sync: createSyncStore(),
+  scan: createScanStore(),
+  tracking: createTrackingStore(),
+  proximity: createProximityStore(),
+  reader: createReaderStore(),
+  toast: createToastStore(),
+});
+
+export type Stores = ReturnType<typeof createStores>;
