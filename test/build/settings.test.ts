@@ -7,7 +7,8 @@ const readConfig = (settings: Record<string, string>) =>
 test.each([
   ['https://binnacle.example', 'https://binnacle.example'],
   [' HTTPS://binnacle.example/ \r', 'https://binnacle.example'],
-  ['https://binnacle.example:8443/drivers/', 'https://binnacle.example:8443/drivers'],
+  ['https://binnacle.example:8443', 'https://binnacle.example:8443'],
+  ['https://binnacle.example/v1', null],
   ['http://binnacle.example', null],
   ['binnacle.example', null],
   ['https://', null],

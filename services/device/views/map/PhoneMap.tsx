@@ -14,7 +14,7 @@ const VEHICLE_SIZE = 56;
 export function PhoneMap(props: MapViewProps) {
   const { vehicle, trail, pins, padding, colours } = props;
   const map = useRef<MapView>(null);
-  // Android throws on padding a map that is not ready, and on fitting one that has no size.
+  // A map that is not ready ignores a move, and Android throws on fitting one that has no size.
   const [ready, setReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
   useMapCamera(map, ready && hasSize, props);
@@ -30,7 +30,7 @@ export function PhoneMap(props: MapViewProps) {
       style={StyleSheet.absoluteFill}
       provider={PROVIDER_GOOGLE}
       customMapStyle={DARK_STYLE}
-      mapPadding={ready ? { ...padding, left: 0, right: 0 } : undefined}
+      mapPadding={{ ...padding, left: 0, right: 0 }}
       rotateEnabled={false}
       pitchEnabled={false}
       showsIndoors={false}
