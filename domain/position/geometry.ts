@@ -48,6 +48,25 @@ export const partWay = (from: Coordinates, to: Coordinates, share: number): Coor
   lng: nearestTurn(from.lng + (nearestTurn(to.lng, from.lng) - from.lng) * share, 0),
 });
 
+/** Ends a line at the date line, and starts another there, wherever it crosses. */
+export function cutAtDateLine(line: readonly Coordinates[]): Coordinates[][] {
+  let part: Coordinates[] = [];
+  const parts = [part];
+  for (const to of line) {
+    const from = part.at(-1);
+    if (from && Math.abs(to.lng - from.lng) > 180) {
+      const edge = Math.sign(from.lng) * 180;
+      const share = (edge - from.lng) / (nearestTurn(to.lng, from.lng) - from.lng) || 0;
+      const { lat } = partWay(from, to, share);
+      part.push({ lat, lng: edge });
+      part = [{ lat, lng: -edge }];
+      parts.push(part);
+    }
+    part.push(to);
+  }
+  return parts;
+}
+
 export function median(values: readonly number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;

@@ -25,11 +25,14 @@ const rounded = (value: number, steps: number) => Math.round(value * steps) / st
 const known = (value: number | null, most: number) =>
   value !== null && value >= 0 && value <= most ? rounded(value, 100) : null;
 
+/** 0,0 is what a receiver gives when it has no position. */
+export const isRealPlace = ({ lat, lng }: Coordinates) =>
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
+
 /** Turns each platform's way of saying "unknown" into null. Null if there is no real position. */
 export function cleanReading(reading: CleanReading): CleanReading | null {
   const { lat, lng } = reading;
-  const onEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-  if (!onEarth || (lat === 0 && lng === 0)) return null;
+  if (!isRealPlace(reading)) return null;
   const speedKmh = known(reading.speedKmh, TOP_SPEED_KMH);
   const heading = known(reading.heading === 360 ? 0 : reading.heading, 360);
   return {

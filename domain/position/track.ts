@@ -7,10 +7,10 @@ import { splitWhere } from './runs';
 import { type Stop, findStops } from './stops';
 import { withoutJumps } from './suspects';
 
-export type SuspectReason = 'future' | 'inaccurate' | 'jump';
+export const SUSPECT_REASONS = ['future', 'inaccurate', 'jump'] as const;
 
 export interface TrackFix extends PositionFix {
-  suspect: SuspectReason | null;
+  suspect: (typeof SUSPECT_REASONS)[number] | null;
 }
 
 export interface Track {
@@ -31,7 +31,7 @@ const plausibleSamples = (fixes: TrackFix[]) =>
     });
 
 /** Puts fixes in time order and gives each implausible one its reason. */
-function judge(given: readonly GivenFix[]) {
+export function judgeFixes(given: readonly GivenFix[]) {
   const fixes = given
     .map((fix): TrackFix => ({
       ...fix,
@@ -46,7 +46,7 @@ function judge(given: readonly GivenFix[]) {
 }
 
 export function buildTrack(given: readonly GivenFix[]): Track {
-  const { fixes, samples } = judge(given);
+  const { fixes, samples } = judgeFixes(given);
   let distanceM = 0;
   const stops: Stop[] = [];
   // Where both sides of an impossible leg are believed, the leg itself was still never driven.
