@@ -7,9 +7,21 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { NO_API_ADDRESS, parseApiAddress } from './services/device/buildSettings/apiAddress';
+import { parseBluetoothUuid } from './services/device/buildSettings/bluetoothUuid';
 import type { BuildExtra } from './services/device/buildSettings/buildSettings';
 
 const setting = (value: string | undefined) => value?.trim() || undefined;
+
+function readerProfile(): BuildExtra['readerProfile'] {
+  const given = [process.env.RFID_SERVICE_UUID, process.env.RFID_CHARACTERISTIC_UUID];
+  if (!given.some(setting)) return undefined;
+  const [serviceUuid, characteristicUuid] = given.map(parseBluetoothUuid);
+  assert(
+    serviceUuid && characteristicUuid,
+    "Set both RFID_SERVICE_UUID and RFID_CHARACTERISTIC_UUID from the reader's manual, as 4, 8 or 32 hex digits.",
+  );
+  return { serviceUuid, characteristicUuid };
+}
 
 const apiUrl = parseApiAddress(process.env.BINNACLE_API_URL);
 // Expo prints a failed assertion without a stack trace.
@@ -22,6 +34,7 @@ const mapKeys = {
 };
 const extra: BuildExtra = {
   apiUrl,
+  readerProfile: readerProfile(),
   platformsWithMapKey: (['android', 'ios'] as const).filter((platform) => mapKeys[platform]),
 };
 

@@ -19,6 +19,8 @@ export function expo(cwd: string, args: string[], settings: Record<string, strin
     BINNACLE_APP_ID: '',
     GOOGLE_MAPS_ANDROID_KEY: '',
     GOOGLE_MAPS_IOS_KEY: '',
+    RFID_SERVICE_UUID: '',
+    RFID_CHARACTERISTIC_UUID: '',
     ...settings,
   };
   return promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {

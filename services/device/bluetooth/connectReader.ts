@@ -1,5 +1,4 @@
 import { toByteArray } from 'base64-js';
-import { fullUUID } from 'react-native-ble-plx';
 
 import { SECOND } from '../../../domain/time';
 import { bleManager } from './bleManager';
@@ -21,7 +20,7 @@ async function open(deviceId: string, profile: ReaderProfile): Promise<void> {
   try {
     await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
     const offered = await manager.characteristicsForDevice(deviceId, profile.serviceUuid);
-    if (!offered.some(({ uuid }) => uuid === fullUUID(profile.characteristicUuid))) {
+    if (!offered.some(({ uuid }) => uuid === profile.characteristicUuid)) {
       throw new Error(`The reader has no characteristic ${profile.characteristicUuid}.`);
     }
   } catch (error) {

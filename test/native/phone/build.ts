@@ -1,0 +1,4 @@
+/** The app config that the build would have embedded. */
+export const build = {
+  extra: { apiUrl: 'https://binnacle.example', platformsWithMapKey: ['android', 'ios'] },
+};
