@@ -1,0 +1,98 @@
+import { useCallback, useEffect, useState, type ComponentProps } from 'react';
+
+import { Screen } from '../../components/shell/Screen';
+import { BinList } from '../../components/tasks/BinList';
+import { ReaderPanel } from '../../components/tasks/ReaderPanel';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { Notice } from '../../components/ui/Notice';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { useTask } from '../../hooks/useAppStore';
+import { messageOf } from '../../utils/errors';
+import type { ScreenProps } from '../routes';
+
+type Verdict = ComponentProps<typeof Notice>;
+
+function verdictOn({
+  chipCode,
+  matched,
+  isRepeat,
+}: {
+  chipCode: string;
+  matched: boolean;
+  isRepeat: boolean;
+}): Verdict {
+  if (matched)
+    return {
+      tone: 'success',
+      title: isRepeat ? 'Already scanned' : 'Bin scanned',
+      detail: chipCode,
+    };
+  return {
+    tone: 'warning',
+    title: 'This bin is not expected here',
+    detail: `${chipCode} is recorded for the office. You can still complete the task.`,
+  };
+}
+
+export function ScanBinScreen({ route, navigation }: ScreenProps<'ScanBin'>) {
+  const { taskId } = route.params;
+  const { proof, chipReader, device } = useServices();
+  const task = useTask(taskId);
+  const action = useAction();
+  const [typed, setTyped] = useState('');
+  const [verdict, setVerdict] = useState<Verdict>();
+
+  const scan = useCallback(
+    async (code: string) => {
+      const result = await proof.scanBin(taskId, code);
+      if (!result.isRepeat) device.alerts.haptic(result.matched ? 'success' : 'error');
+      // A reader held to one chip repeats it, which is no news.
+      setVerdict((shown) =>
+        result.isRepeat && shown?.detail === result.chipCode ? shown : verdictOn(result),
+      );
+    },
+    [proof, device, taskId],
+  );
+  useEffect(() => {
+    const showFailure = (error: unknown) => setVerdict({ tone: 'danger', title: messageOf(error) });
+    return chipReader.open((code) => void scan(code).catch(showFailure));
+  }, [chipReader, scan]);
+
+  const add = (code: string) => scan(code).then(() => setTyped(''));
+  const finish = () =>
+    action.run(async () => {
+      if (typed.trim()) await add(typed);
+      navigation.goBack();
+    });
+
+  return (
+    <Screen
+      back
+      title="Scan bin"
+      subtitle={task?.customerName}
+      footer={<Button label="Done" onPress={finish} />}
+    >
+      {verdict && <Notice {...verdict} />}
+      <ReaderPanel />
+      <Field
+        label="Or type the chip code"
+        icon="barcode-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="enter"
+        submitBehavior="submit"
+        // The web build knows only the older name of the same setting.
+        blurOnSubmit={false}
+        value={typed}
+        onChangeText={setTyped}
+        // A keyboard-mode reader types faster than state updates, so the event's own text is used.
+        onSubmitEditing={({ nativeEvent }) => action.run(() => add(nativeEvent.text))}
+        error={action.errorFor('chipCode')}
+        trailing={<Button kind="link" label="Add" onPress={() => action.run(() => add(typed))} />}
+      />
+      {task && <BinList task={task} />}
+    </Screen>
+  );
+}

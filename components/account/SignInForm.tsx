@@ -1,0 +1,70 @@
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+
+export function SignInForm({
+  knownEmail = '',
+  onSignedIn,
+}: {
+  knownEmail?: string;
+  onSignedIn?(): void;
+}) {
+  const { signIn } = useServices();
+  const action = useAction({ showsOwnErrors: true });
+  const passwordInput = useRef<TextInput>(null);
+  const [email, setEmail] = useState(knownEmail);
+  const [password, setPassword] = useState('');
+  const [shown, setShown] = useState(false);
+  const submit = () => action.run(() => signIn(email, password).then(onSignedIn));
+  const failure = action.errorFor();
+
+  return (
+    <>
+      <Field
+        label="Company e-mail"
+        icon="mail-outline"
+        placeholder="name@company.com"
+        value={email}
+        onChangeText={setEmail}
+        error={action.errorFor('email')}
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <Field
+        ref={passwordInput}
+        label="Password"
+        icon="lock-closed-outline"
+        value={password}
+        onChangeText={setPassword}
+        error={action.errorFor('password')}
+        secureTextEntry={!shown}
+        autoComplete="current-password"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        trailing={
+          <Button
+            kind="link"
+            round
+            icon={shown ? 'eye-off-outline' : 'eye-outline'}
+            label={shown ? 'Hide password' : 'Show password'}
+            onPress={() => setShown(!shown)}
+          />
+        }
+      />
+      {failure && <Notice tone="danger" title={failure.message} />}
+      <Button label="Sign in" busy={action.busy} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+
+import { useOverlay } from '../../contexts/OverlayContext';
+import { useServices } from '../../contexts/ServicesContext';
+import type { Task } from '../../domain/records';
+import { missingProof } from '../../domain/tasks';
+import { useAction } from '../../hooks/useAction';
+import { usePhotoIds } from '../photos/PhotoStrip';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { space } from '../ui/theme/tokens';
+import { FailSheet } from './FailSheet';
+import { useSignature } from './SignatureCard';
+
+/** The next step takes the last one's place, so a bouncing thumb must not hit both. */
+const BOUNCE_MS = 350;
+
+const NEXT_STEP = {
+  assigned: { label: 'Start', icon: 'play', step: 'start' },
+  en_route: { label: 'Arrive', icon: 'location', step: 'arrive' },
+  on_site: { label: 'Complete', icon: 'checkmark', step: 'complete' },
+} as const;
+
+export function TaskSteps({ task, onFinished }: { task: Task; onFinished(): void }) {
+  const { tasks, device, stores } = useServices();
+  const overlay = useOverlay();
+  const action = useAction({ showsOwnErrors: true });
+  const has = {
+    photo: usePhotoIds(task.id).length > 0,
+    signature: useSignature(task.id) !== undefined,
+  };
+  const { label, icon, step } = NEXT_STEP[task.status as keyof typeof NEXT_STEP];
+  // What is missing shrinks as the driver adds it.
+  const problem =
+    action.refusal?.code === 'proof_missing' ? missingProof(task, has) : action.refusal?.message;
+
+  async function takeStep() {
+    await tasks[step](task.id);
+    device.alerts.haptic('success');
+    if (step !== 'complete') return new Promise((resolve) => setTimeout(resolve, BOUNCE_MS));
+    stores.toast.setState({ toast: { tone: 'success', text: `Completed: ${task.customerName}` } });
+    onFinished();
+  }
+
+  return (
+    <>
+      {problem ? <Notice tone="danger" title={problem} /> : null}
+      <View style={{ flexDirection: 'row', gap: space.sm }}>
+        <Button
+          kind="danger"
+          label="Fail"
+          onPress={() => overlay.open(<FailSheet taskId={task.id} onFailed={onFinished} />)}
+          style={{ minWidth: 88 }}
+        />
+        <Button
+          icon={icon}
+          label={label}
+          disabled={action.busy}
+          onPress={() => action.run(takeStep)}
+          style={{ flex: 1 }}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+
+import { useAppStore } from '../../hooks/useAppStore';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { inRow, space } from '../ui/theme/tokens';
+
+/** A driver can always see whether their position is being recorded. */
+export function TrackingMark() {
+  const isOn = useAppStore(
+    'tracking',
+    ({ started, problem }) => started && (!problem || problem === 'no_readings'),
+  );
+  return (
+    <View style={{ ...inRow, gap: space.xs }}>
+      <Icon name={isOn ? 'navigate' : 'navigate-outline'} size={13} />
+      <Text variant="caption" maxFontSizeMultiplier={1.3}>
+        {isOn ? 'Tracking on' : 'Tracking off'}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from './Card';
+import { Chip, type ChipProps } from './Chip';
+import { IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { inRow, space } from './theme/tokens';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  text: string;
+  note: string;
+  chip: ChipProps;
+  onPress(): void;
+}
+
+export function ListCard({ icon, title, text, note, chip, onPress }: Props) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <IconTile name={icon} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="small" muted numberOfLines={2}>
+          {text}
+        </Text>
+        <View style={styles.foot}>
+          <Text variant="small" muted numberOfLines={1}>
+            {note}
+          </Text>
+          <Chip {...chip} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...inRow, gap: space.snug },
+  words: { flex: 1 },
+  foot: {
+    ...inRow,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    marginTop: space.xs,
+  },
+});

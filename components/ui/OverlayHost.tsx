@@ -1,0 +1,46 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+
+import { IsCoveredContext, OverlayContext, type Overlay } from '../../contexts/OverlayContext';
+import { CrashGuard } from './CrashGuard';
+import { covering } from './theme/tokens';
+
+/** Sheets and the camera are plain views: a system dialog could hide the proximity alert. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [content, setContent] = useState<ReactElement | null>(null);
+  const isCovered = content !== null;
+  const overlay = useMemo<Overlay>(
+    () => ({
+      open(next) {
+        Keyboard.dismiss();
+        setContent(next);
+      },
+      close: () => setContent(null),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!isCovered || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      overlay.close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isCovered, overlay]);
+
+  return (
+    <OverlayContext value={overlay}>
+      <View style={{ flex: 1 }}>
+        <View aria-hidden={isCovered} style={{ flex: 1 }}>
+          <IsCoveredContext value={isCovered}>{children}</IsCoveredContext>
+        </View>
+        {content && (
+          <View style={covering}>
+            <CrashGuard onBack={overlay.close}>{content}</CrashGuard>
+          </View>
+        )}
+      </View>
+    </OverlayContext>
+  );
+}

@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { centred, colours, corners, hairline, sizes, space, tones } from './theme/tokens';
+import { Touchable } from './Touchable';
+
+export const useBottomMargin = () => Math.max(useSafeAreaInsets().bottom, space.md);
+
+/** How much of the bottom of a tab's screen must be left free. */
+export const useDockClearance = () => useBottomMargin() + sizes.dock + space.snug;
+
+export function TabDock({
+  state,
+  navigation,
+  icons,
+}: BottomTabBarProps & { icons: Record<string, IconName> }) {
+  const { alerts } = useServices().device;
+  return (
+    <BlurView tint="dark" intensity={40} style={[styles.dock, { bottom: useBottomMargin() }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const active = index === state.index;
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={active}
+              onPress={() => {
+                alerts.haptic('tap');
+                navigation.navigate(name);
+              }}
+              style={[styles.tab, active && styles.active]}
+            >
+              <Icon
+                name={icons[name]!}
+                size={24}
+                colour={active ? colours.accent : colours.muted}
+              />
+              <Text variant="caption" muted={!active} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </BlurView>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    ...hairline,
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    height: sizes.dock,
+    overflow: 'hidden',
+    borderRadius: corners.card,
+  },
+  tabs: { flex: 1, flexDirection: 'row', padding: 6, backgroundColor: colours.dock },
+  tab: { ...centred, flex: 1, borderRadius: corners.button },
+  active: { backgroundColor: tones.accent.wash },
+});
