@@ -1,0 +1,96 @@
+import type { Reading } from '../../domain/position/reading';
+import type { Coordinates } from '../../domain/records';
+import { SECOND } from '../../domain/time';
+import type { Clock } from '../../services/device/clock/clock';
+import { DEPOT } from '../demo/company';
+import { DEMO_ROUTES } from '../routes/demoRoutes';
+import { createLastingStore } from './hardware';
+
+const HOME_ROUTE = 'leeds';
+const PARKED_ACCURACY_M = 5;
+
+interface JourneyState {
+  parkedAt: Coordinates;
+  routeId: string;
+  /** How much of the route had been driven at `setOffAt`, or when the vehicle pulled over. */
+  drivenMs: number;
+  setOffAt: number | null;
+}
+
+const standingAt = ({ lat, lng }: Coordinates, time: number): Reading => ({
+  lat,
+  lng,
+  time,
+  speedKmh: 0,
+  heading: null,
+  accuracyM: PARKED_ACCURACY_M,
+  mocked: false,
+});
+
+const routeReadings = (routeId: string, startMs: number) =>
+  DEMO_ROUTES.find(({ id }) => id === routeId)?.readings(startMs) ?? [];
+
+/** Where the vehicle is at any time. It keeps moving while the page reloads or the clock jumps. */
+export function createJourney(storeName: string, clock: Clock) {
+  const atRest = { drivenMs: 0, setOffAt: null };
+  const store = createLastingStore<JourneyState>(storeName, {
+    ...atRest,
+    parkedAt: DEPOT,
+    routeId: HOME_ROUTE,
+  });
+
+  const plan = ({ routeId, drivenMs, setOffAt }: JourneyState) =>
+    setOffAt === null
+      ? []
+      : routeReadings(routeId, setOffAt - drivenMs).filter(({ time }) => time >= setOffAt);
+  let ahead = plan(store.getState());
+  store.subscribe((state) => (ahead = plan(state)));
+
+  const isDrivingAt = (time: number) => time < (ahead.at(-1)?.time ?? 0) + SECOND;
+
+  function here(): Reading {
+    const now = clock.now();
+    const latest = ahead.findLast(({ time }) => time <= now);
+    return latest && isDrivingAt(now)
+      ? latest
+      : standingAt(latest ?? store.getState().parkedAt, now);
+  }
+
+  function parkAt({ lat, lng }: Coordinates) {
+    store.setState({ ...atRest, parkedAt: { lat, lng } });
+  }
+
+  function moveToStartOf(routeId: string) {
+    const [start] = routeReadings(routeId, clock.now());
+    if (!start) throw new Error(`There is no demo route called "${routeId}".`);
+    parkAt(start);
+    store.setState({ routeId });
+  }
+
+  return {
+    store,
+    here,
+    isDrivingAt,
+    parkAt,
+    moveToStartOf,
+    passedSince: (sinceMs: number) =>
+      ahead.filter(({ time }) => time > sinceMs && time <= clock.now()),
+    /** Carries on if the vehicle pulled over on this route, and otherwise starts it afresh. */
+    drive(routeId = store.getState().routeId) {
+      const state = store.getState();
+      if (state.routeId !== routeId || state.setOffAt !== null) moveToStartOf(routeId);
+      store.setState({ setOffAt: clock.now() });
+    },
+    pullOver() {
+      const { drivenMs, setOffAt } = store.getState();
+      if (setOffAt === null || !isDrivingAt(clock.now())) return;
+      store.setState({
+        parkedAt: here(),
+        drivenMs: drivenMs + clock.now() - setOffAt,
+        setOffAt: null,
+      });
+    },
+  };
+}
+
+export type Journey = ReturnType<typeof createJourney>;

@@ -1,0 +1,3 @@
+/** `off_road` as "Off road". */
+export const inWords = (code: string) =>
+  code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');

@@ -1,0 +1,33 @@
+import { UNREGISTERED_TAG } from '../../demo/company';
+import { useFleet } from '../office/officeContext';
+import { Action } from '../parts/controls';
+import { Panel } from '../parts/Panel';
+import { useEndNfcRead } from '../parts/useEndNfcRead';
+import { inWords } from '../parts/words';
+
+export function TagStep({ onDone }: { onDone(): void }) {
+  const fleet = useFleet();
+  const endRead = useEndNfcRead();
+
+  function tap(uid: string) {
+    endRead({ outcome: 'tag', uid });
+    onDone();
+  }
+
+  return (
+    <Panel mark={2} title="Tap a cab tag" hint="Holds the phone to that NFC tag.">
+      <div className="pairs">
+        {fleet.map(({ vehicle }) => (
+          <Action key={vehicle.id} className="tile" run={() => tap(vehicle.nfcTagUid)}>
+            {vehicle.registration}
+            <small>{inWords(vehicle.status === 'off_road' ? vehicle.status : vehicle.type)}</small>
+          </Action>
+        ))}
+        <Action className="tile" run={() => tap(UNREGISTERED_TAG)}>
+          Stray tag
+          <small>Unregistered</small>
+        </Action>
+      </div>
+    </Panel>
+  );
+}

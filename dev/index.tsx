@@ -1,0 +1,59 @@
+import { registerRootComponent } from 'expo';
+import { useMemo } from 'react';
+
+import { App } from '../app/App';
+import { createHttpApi } from '../services/api/httpApi';
+import { createSocketRealtime } from '../services/api/socketRealtime';
+import { createServices, type Services } from '../services/createServices';
+import { createSwitchedHttp, switchRealtime } from './browser/connection';
+import { PhoneContext, useSwitch } from './browser/phoneContext';
+import { joinSharedClock } from './browser/sharedClock';
+import { createStandInPhone } from './browser/standInPhone';
+import { standInViews } from './browser/views/standInViews';
+import { connectOffice } from './desk/office/connectOffice';
+import { OfficeContext } from './desk/office/officeContext';
+import type { DeskSetup } from './desk/setup';
+import { Workbench } from './desk/Workbench';
+
+function AppWithStandInViews({ services }: { services: Services }) {
+  const [noMapKey] = useSwitch('noMapKey');
+  const views = useMemo(() => ({ ...standInViews, ...(noMapKey && { Map: null }) }), [noMapKey]);
+  return <App services={services} views={views} />;
+}
+
+async function start() {
+  const setup: DeskSetup = window.deskSetup ?? JSON.parse(process.env.EXPO_PUBLIC_DESK_SETUP ?? '');
+  const clock = await joinSharedClock(setup.clockUrl);
+  const phone = createStandInPhone(setup.companyId, clock, setup.firstSwitches);
+  const office = connectOffice(setup);
+  const services = createServices({
+    device: phone.device,
+    api: createHttpApi(setup.apiUrl, createSwitchedHttp(phone.hardware, clock)),
+    realtime: switchRealtime(createSocketRealtime(setup.apiUrl), phone.device.network),
+  });
+
+  window.standInPhone = phone;
+  registerRootComponent(() => (
+    <PhoneContext value={phone}>
+      <OfficeContext value={office}>
+        <Workbench>
+          <AppWithStandInViews services={services} />
+        </Workbench>
+      </OfficeContext>
+    </PhoneContext>
+  ));
+}
+
+const showNotice = (text: string) => document.getElementById('notice')?.replaceChildren(text);
+
+// Two tabs would be two copies of the app on one storage, which no phone allows.
+async function startInOneTab() {
+  const { held = [] } = await navigator.locks.query();
+  if (held.length > 0) showNotice('Binnacle is open in another tab. Close it to carry on here.');
+  await navigator.locks.request('phone', () => start().then(() => new Promise(() => {})));
+}
+
+startInOneTab().catch((error: unknown) => {
+  showNotice('Binnacle could not start. Run “npm run dev”, then reload this page.');
+  console.error(error);
+});
