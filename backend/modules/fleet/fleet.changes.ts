@@ -1,3 +1,14 @@
+import { ownedBy } from '../../core/table';
 import type { ChangeHandler } from '../changes/changes.handler';
+import { sessions } from '../sessions/sessions.model';
+import { saveReport } from './fleet.model';
 
-export const reportTracking: ChangeHandler<'tracking.report'> = async () => {};
+export const reportTracking: ChangeHandler<'tracking.report'> = async (
+  write,
+  { at, data },
+  operatorId,
+) => {
+  const { sessionId, ...report } = data;
+  await sessions.get(write, sessionId, ownedBy(operatorId));
+  await saveReport(write, sessionId, { ...report, at });
+};

@@ -1,0 +1,39 @@
+import { type FleetEntry, trackingState } from '../../../domain/position/fleet';
+import type { Scope } from '../../core/context';
+import type { Page } from '../../core/table';
+import { operators } from '../operators/operators.model';
+import { sessions } from '../sessions/sessions.model';
+import { vehicles } from '../vehicles/vehicles.model';
+import { whereaboutsOf } from './fleet.model';
+
+async function finderFor<T extends { id: string }>(records: Promise<T[]>) {
+  const byId = new Map((await records).map((record) => [record.id, record]));
+  return (id = '') => byId.get(id) ?? null;
+}
+
+export async function listFleet(scope: Scope, cursor?: string): Promise<Page<FleetEntry>> {
+  const page = await vehicles.page(scope, cursor);
+  const holders = page.items.flatMap(({ holder }) => holder ?? []);
+  const sessionIds = holders.map(({ sessionId }) => sessionId);
+  const operatorIds = holders.map(({ operatorId }) => operatorId);
+  const [findSession, findOperator, findWhereabouts] = await Promise.all([
+    finderFor(sessions.all(scope, { 'r.id = any(?)': sessionIds })),
+    finderFor(operators.all(scope, { 'r.id = any(?)': operatorIds })),
+    finderFor(whereaboutsOf(scope.sql, sessionIds)),
+  ]);
+
+  const items = page.items.map((vehicle): FleetEntry => {
+    const session = findSession(vehicle.holder?.sessionId);
+    const { position = null, report = null } = findWhereabouts(session?.id) ?? {};
+    const tracking = trackingState({ session, position, report }, scope.now);
+    return {
+      vehicle,
+      operator: findOperator(session?.operatorId),
+      session,
+      position,
+      tracking,
+      report,
+    };
+  });
+  return { items, next: page.next };
+}

@@ -1,0 +1,80 @@
+import { Refusal } from '../../../domain/refusal';
+import { CLOCK_TOLERANCE, toInstant } from '../../../domain/time';
+import type { FixesAnswer } from '../../../domain/wire';
+import type { Context, Driver } from '../../core/context';
+import { notFound, toWireError } from '../../core/errors';
+import { grouped } from '../../core/grouped';
+import type { Call } from '../../core/route';
+import { clockShiftFor, refuseIfAfterCutOff } from '../auth/auth.uploads';
+import { type FlagName, raiseFlag } from '../flags/flags.model';
+import { createPositionFeed } from '../fleet/fleet.feed';
+import { sessions } from '../sessions/sessions.model';
+import { liveStateAfter } from './positions.live';
+import { findTrackedSessions } from './positions.model';
+import { type JudgedUpload, storeUploads } from './positions.store';
+import { checkedFix, type FixBatch, type SentFix } from './positions.validation';
+
+type UploadCall = Call<'uploader', FixBatch>;
+
+/** Larger uploads are stored apart, so that a live fix never waits behind a backlog. */
+const LARGEST_LIVE_UPLOAD = 20;
+const BACKLOGS_PER_COMMIT = 4;
+
+function sortOut(items: unknown[], driver: Driver, shiftMs: number) {
+  const fixes: SentFix[] = [];
+  const refused: FixesAnswer['refused'] = [];
+  items.forEach((item, index) => {
+    try {
+      const fix = checkedFix(item);
+      if (driver.cutOffAt) refuseIfAfterCutOff(driver, toInstant(fix.phoneMs + shiftMs));
+      fixes.push(fix);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refused.push({ index, error: toWireError(error) });
+    }
+  });
+  return { fixes: fixes.sort((a, b) => a.phoneMs - b.phoneMs), refused };
+}
+
+/** Looks first, so that only the first such upload waits for the company's write lock. */
+async function flagSession({ scope, write, body }: UploadCall, name: FlagName) {
+  const { id, flags } = await sessions.get(scope, body.vehicleSessionId);
+  if (!flags.includes(name)) await write((tx) => raiseFlag(tx, 'sessions', id, name));
+}
+
+export function createFixIntake(context: Context) {
+  const findSession = grouped((ids: string[]) => findTrackedSessions(context.sql, ids));
+  const store = (uploads: JudgedUpload[]) => storeUploads(context, uploads);
+  const storeLive = grouped(store);
+  const storeBacklog = grouped(store, BACKLOGS_PER_COMMIT);
+  const announce = createPositionFeed(context);
+
+  return async (call: UploadCall): Promise<FixesAnswer> => {
+    const { driver, body } = call;
+    const shiftMs = await clockShiftFor(context, driver, body.sentAt);
+    const session = await findSession(body.vehicleSessionId);
+    if (session?.operatorId !== driver.operatorId) throw notFound('session');
+    const { fixes, refused } = sortOut(body.fixes, driver, shiftMs);
+    if (fixes.length === 0) return { refused };
+
+    if (shiftMs !== 0) await flagSession(call, 'clock');
+    if (driver.cutOffAt) await flagSession(call, 'after_cut_off');
+    if (fixes.some(({ mocked }) => mocked)) await flagSession(call, 'mocked');
+
+    const upload = {
+      session,
+      fixes,
+      shiftMs,
+      futureMs: Math.round(context.now()) + CLOCK_TOLERANCE,
+    };
+    const live = await liveStateAfter(context.sql, upload);
+    await (fixes.length > LARGEST_LIVE_UPLOAD ? storeBacklog : storeLive)({ ...upload, live });
+
+    const position = live.trail.at(-1);
+    if (position && position.at !== session.trail.at(-1)?.at) {
+      const { id, companyId, vehicleId, operatorId } = session;
+      announce(companyId, { vehicleId, operatorId, vehicleSessionId: id, ...position });
+    }
+    return { refused };
+  };
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import request from 'supertest';
+
+import { createVirtualClock } from '../../dev/node/virtualClock';
+import { startScratchBackend } from '../../dev/server/loopbackBackend';
+import type { FleetEntry } from '../../domain/position/fleet';
+import type { Track } from '../../domain/position/track';
+import type { PositionFix, Vehicle } from '../../domain/records';
+import { HOUR, SECOND, toInstant } from '../../domain/time';
+import { createCompany, type TestCompany } from '../support/company';
+import { fixAt, START } from './drives';
+
+interface Scan {
+  company?: TestCompany;
+  vehicle?: Vehicle;
+  secondsAgo?: number;
+}
+
+/** A real backend on a virtual clock, for all the tests of a file. */
+export function depotForTests() {
+  const clock = createVirtualClock(START + HOUR);
+  let backend: Awaited<ReturnType<typeof startScratchBackend>>;
+  beforeAll(async () => void (backend = await startScratchBackend({ now: clock.now })));
+  afterAll(() => backend.close());
+
+  /** A driver in a vehicle, speaking to the API directly. Seconds count from the scan. */
+  async function startDriving({ secondsAgo = 60, ...given }: Scan = {}) {
+    const company = given.company ?? (await createCompany(backend));
+    const vehicle = given.vehicle ?? (await company.addVehicle());
+    const driver = await company.addDriver();
+    const login = { email: driver.email, password: driver.password };
+    const { token } = (await request(backend.url).post('/v1/sign-in').send(login)).body;
+    const [sessionId, startMs] = [randomUUID(), clock.now() - secondsAgo * SECOND];
+
+    const post = (path: string, body: object, url = backend.url) =>
+      request(url).post(path).auth(token, { type: 'bearer' }).send(body);
+    const at = (second: number) => toInstant(startMs + second * SECOND);
+    async function change(type: string, second: number, data: object = {}) {
+      const changes = [{ id: randomUUID(), type, at: at(second), data: { sessionId, ...data } }];
+      expect((await post('/v1/changes', { changes })).body.results[0].status).toBe('applied');
+    }
+    await change('session.start', 0, {
+      shiftId: randomUUID(),
+      vehicleId: vehicle.id,
+      method: 'nfc',
+    });
+
+    return {
+      company,
+      vehicle,
+      driver,
+      sessionId,
+      at,
+      change,
+      fix: (second: number, values?: Partial<PositionFix>) => fixAt(second, values, startMs),
+      send: (fixes: unknown[], fields: object = {}, url?: string) =>
+        post('/v1/fixes', { vehicleSessionId: sessionId, fixes, ...fields }, url),
+      track: () => company.office.get<Track>(`/sessions/${sessionId}/track`),
+      async entry() {
+        const fleet = await company.office.list<FleetEntry>('/fleet');
+        return fleet.find((entry) => entry.vehicle.id === vehicle.id)!;
+      },
+      /** The table that holds each of the session's fixes, shown or not. */
+      async stored() {
+        const rows = await backend.context.sql.rows<{ name: string }>(
+          'select tableoid::regclass as name from position_fixes where session_id = $1 order by at',
+          [sessionId],
+        );
+        return rows.map(({ name }) => name);
+      },
+    };
+  }
+
+  return { clock, backend: () => backend, startDriving };
+}
