@@ -9,11 +9,12 @@ import { linkTo, type NodePhone, startNodePhone } from '../node/nodePhone';
 import { createVirtualClock, type VirtualClock } from '../node/virtualClock';
 import { createOfficeClient } from '../office/officeClient';
 import { startScratchBackend } from '../server/loopbackBackend';
+import { type Handover, timetableOf } from './timetable';
 import type { TraceRow } from './trace';
 
 const CAB_TAG = '04000000000001';
 
-async function driveSession(phone: NodePhone, clock: VirtualClock, rows: TraceRow[]) {
+async function driveSession(phone: NodePhone, clock: VirtualClock, timetable: Handover[]) {
   // A request still under way when time leaps would look to both sides like a wrong clock.
   const waitUntil = async (time: number) => {
     await nextTurn();
@@ -21,12 +22,13 @@ async function driveSession(phone: NodePhone, clock: VirtualClock, rows: TraceRo
     clock.advanceTo(time);
   };
 
-  await waitUntil(rows[0]!.phoneTime);
+  await waitUntil(timetable[0]!.time);
   const setback = await phone.tapTag(CAB_TAG);
   if (setback) throw new Error(`The scan did not start a session: ${setback.kind}`);
-  for (const { phoneTime, reading } of rows) {
-    await waitUntil(phoneTime);
-    if (reading) await phone.deliver(reading);
+  for (const { time, clockErrorMs, readings } of timetable) {
+    await waitUntil(time);
+    phone.hardware.set({ clockErrorMs });
+    if (readings.length > 0) await phone.deliver(...readings);
   }
   await waitUntil(clock.now() + SECOND);
   await phone.shift.leaveVehicle();
@@ -38,7 +40,8 @@ async function driveSession(phone: NodePhone, clock: VirtualClock, rows: TraceRo
 
 /** Plays a trace through the phone's services into a real backend, and gives the office's track. */
 export async function replay(rows: TraceRow[]): Promise<Track> {
-  const clock = createVirtualClock(rows[0]!.phoneTime - SECOND);
+  const timetable = timetableOf(rows);
+  const clock = createVirtualClock(timetable[0]!.time - SECOND);
   const backend = await startScratchBackend({ now: clock.now });
   let phone;
   try {
@@ -51,7 +54,7 @@ export async function replay(rows: TraceRow[]): Promise<Track> {
     const device = createMemoryDevice(clock);
     phone = await startNodePhone(device, linkTo(backend.url, device));
     await phone.signIn(login.email, login.password);
-    await driveSession(phone, clock, rows);
+    await driveSession(phone, clock, timetable);
 
     const [session] = await office.list<VehicleSession>('/sessions');
     return await office.get<Track>(`/sessions/${session!.id}/track`);

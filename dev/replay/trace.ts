@@ -1,14 +1,15 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
+import { invalid } from '../../backend/core/errors';
 import { bareCode } from '../../domain/input/text';
 import type { Reading } from '../../domain/position/reading';
-import { Refusal } from '../../domain/refusal';
-import { CLOCK_TOLERANCE, DAY } from '../../domain/time';
 import { type CellKind, degreesUpTo, NUMBER, readCell, TIME } from './cells';
 
 export interface TraceRow {
-  /** When the phone was handed the reading. It never goes back. */
-  phoneTime: number;
+  line: number;
+  time: number;
+  phoneTime: number | null;
+  /** Null for a row without coordinates. */
   reading: Reading | null;
 }
 
@@ -20,9 +21,6 @@ interface Line {
 const REQUIRED = ['time', 'lat', 'lng'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const [LATITUDE, LONGITUDE] = [degreesUpTo(90), degreesUpTo(180)];
-const LONGEST_PAUSE_DAYS = 7;
-
-const unreadable = (message: string) => new Refusal('invalid_input', message);
 
 const isHeader = (cells: string[]) =>
   REQUIRED.every((name) => cells.map(bareCode).includes(bareCode(name)));
@@ -45,22 +43,22 @@ function linesOf(text: string): Line[] {
     });
     return lines;
   }
-  throw unreadable('The file needs a header with the columns time, lat and lng, saved as UTF-8.');
+  throw invalid('The file needs a header with the columns time, lat and lng, saved as UTF-8.');
 }
 
-function readRow(header: string[], { number, cells }: Line) {
+function readRow(header: string[], { number, cells }: Line): TraceRow {
   if (cells.slice(header.length).some(Boolean)) {
-    throw unreadable(`Line ${number} has more cells than the header. Use "." in decimals.`);
+    throw invalid(`Line ${number} has more cells than the header. Use "." in decimals.`);
   }
   const read = (column: string, kind: CellKind) => {
     const cell = cells[header.indexOf(bareCode(column))] ?? '';
     const value = readCell(cell, kind);
     if (!Number.isNaN(value)) return value;
-    throw unreadable(`Line ${number}: ${column} is "${cell.slice(0, 40)}". Give ${kind.expected}.`);
+    throw invalid(`Line ${number}: ${column} is "${cell.slice(0, 40)}". Give ${kind.expected}.`);
   };
   const phoneTime = read('phone_time', TIME);
   const time = read('time', TIME) ?? phoneTime;
-  if (time === null) throw unreadable(`Line ${number} has no time. Give ${TIME.expected}.`);
+  if (time === null) throw invalid(`Line ${number} has no time. Give ${TIME.expected}.`);
   const [lat, lng] = [read('lat', LATITUDE), read('lng', LONGITUDE)];
   const values = {
     speedKmh: read('speed_kmh', NUMBER),
@@ -69,7 +67,7 @@ function readRow(header: string[], { number, cells }: Line) {
   };
   const reading =
     lat === null || lng === null ? null : { time, lat, lng, ...values, mocked: false };
-  return { number, time, phoneTime, reading };
+  return { line: number, time, phoneTime, reading };
 }
 
 export function readTrace(text: string): TraceRow[] {
@@ -77,25 +75,10 @@ export function readTrace(text: string): TraceRow[] {
   try {
     lines = linesOf(text);
   } catch (error) {
-    throw error instanceof CsvError ? unreadable(`This is not valid CSV. ${error.message}`) : error;
+    throw error instanceof CsvError ? invalid(`This is not valid CSV. ${error.message}`) : error;
   }
   const header = lines.shift()?.cells.map(bareCode) ?? [];
   const rows = lines.filter(({ cells }) => !isHeader(cells)).map((line) => readRow(header, line));
-  if (!rows.some(({ reading }) => reading)) throw unreadable('No row has both lat and lng.');
-
-  let clock = rows[0]!.phoneTime ?? rows[0]!.time;
-  return rows.map(({ number, time, phoneTime, reading }, index) => {
-    // Later rows carry on from before this one, so it was its date that leapt, not the clock.
-    const misdated =
-      time - clock > CLOCK_TOLERANCE &&
-      rows.slice(index).some((row) => row.time > clock && row.time < time - CLOCK_TOLERANCE);
-    const delivered = phoneTime ?? (misdated ? clock : time);
-    if (delivered - clock > LONGEST_PAUSE_DAYS * DAY) {
-      throw unreadable(
-        `Line ${number} is over ${LONGEST_PAUSE_DAYS} days after the one before. Split the file there, or give phone_time.`,
-      );
-    }
-    clock = Math.max(clock, delivered);
-    return { phoneTime: clock, reading };
-  });
+  if (!rows.some(({ reading }) => reading)) throw invalid('No row has both lat and lng.');
+  return rows;
 }

@@ -133,7 +133,7 @@ export function sampleReadings(
     const { state: after, taken } = step(state, sample);
     state = { ...after, takenMs: [...after.takenMs, ...taken.map(({ ms }) => ms)].slice(-2) };
     fixes.push(...taken.map(toFix));
-    if (!state.stray) latest = state.motion?.last.ms === time ? state.motion.last : sample;
+    if (state.motion?.last.ms === time) latest = state.motion.last;
   }
   return { state: { ...state, clock }, fixes, latest: latest && toFix(latest) };
 }

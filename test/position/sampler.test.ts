@@ -125,7 +125,7 @@ describe('deliveries', () => {
     expect(sample(driving.slice(200, 250)).fixes.map(secondOf)).toEqual([200, 215, 230, 245]);
   });
 
-  test('the screen gets every believable reading, and no stray one', () => {
+  test('the screen gets every believable reading, and no stray or coarse one', () => {
     const { state } = sample(driving.slice(0, 100));
     const now = onTime(driving[100].time);
     expect(sampleReadings(state, [driving[100]], now)).toMatchObject({
@@ -133,6 +133,7 @@ describe('deliveries', () => {
       latest: cleanReading(driving[100]),
     });
     expect(sampleReadings(state, [thrown(driving[100], 5000)], now).latest).toBeNull();
+    expect(sampleReadings(state, [{ ...driving[100], accuracyM: 900 }], now).latest).toBeNull();
     expect(sampleReadings(state, [], now)).toEqual({ state, fixes: [], latest: null });
   });
 
