@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import axios, { type InternalAxiosRequestConfig } from 'axios';
 
-import type { Operator, PositionFix, Vehicle } from '../../../domain/records';
+import type { Operator, PositionFix, Vehicle, YardWorkerTag } from '../../../domain/records';
 import { NO_RECORDS, type RecordSet } from '../../../domain/replay/recordSet';
 import { replayChanges } from '../../../domain/replay/replayChanges';
 import { HOUR, toInstant } from '../../../domain/time';
@@ -33,9 +33,20 @@ export const vehicle: Vehicle = {
   holder: null,
 };
 
+export const workerTag: YardWorkerTag = {
+  id: randomUUID(),
+  tagId: 'AB'.repeat(16),
+  workerName: 'Yard Worker',
+  active: true,
+};
+
 export const server = {
   reachable: true,
-  records: { ...NO_RECORDS, vehicles: new Map([[vehicle.id, vehicle]]) } as RecordSet,
+  records: {
+    ...NO_RECORDS,
+    vehicles: new Map([[vehicle.id, vehicle]]),
+    workerTags: new Map([[workerTag.id, workerTag]]),
+  } as RecordSet,
   fixes: [] as PositionFix[],
 };
 

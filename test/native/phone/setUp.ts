@@ -1,4 +1,6 @@
 // Stands in for the native side of each library that jest-expo does not cover well enough.
+import 'react-native-gesture-handler/jestSetup';
+
 import { Linking, NativeModules, PermissionsAndroid } from 'react-native';
 
 import { bleModule } from './bleRadio';
@@ -44,13 +46,21 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void keychain.delete(checked(key))),
   };
 });
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(() => ({ play() {}, async seekTo() {} })),
+  setAudioModeAsync: jest.fn(),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-maps', () => jest.requireActual('./nativeViews').maps);
 jest.mock('react-native-webview', () => jest.requireActual('./nativeViews').webView);
 
