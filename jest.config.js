@@ -24,7 +24,9 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
-      transform: { '\\.tsx?$': '@swc/jest' },
+      transform: { [SOURCE_FILES]: '@swc/jest' },
+      // node-pg-migrate is published only as an ES module, which Jest cannot require.
+      transformIgnorePatterns: ['/node_modules/(?!node-pg-migrate/)'],
     },
     phoneProject('android'),
     phoneProject('ios'),

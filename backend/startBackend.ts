@@ -11,6 +11,7 @@ import { createPool, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
 import { migrate } from './core/migrate';
+import { createRelay } from './core/relay';
 import { repeat } from './core/repeat';
 import { createSocketServer } from './core/socketServer';
 import { createIdentify } from './modules/auth/auth.identity';
@@ -39,17 +40,18 @@ export async function startBackend(options: BackendOptions) {
   await migrate(databaseUrl);
 
   const pool = createPool(databaseUrl, POOL_SIZE);
-  const sockets = createSocketServer(options);
-  const live = createLive(sockets.io);
+  const relay = createRelay(databaseUrl, log);
+  const io = createSocketServer(relay, options);
+  const live = createLive(io);
   const write = createCompanyWriter(pool, now, live);
   const context: Context = { pool, sql: sqlOn(pool), now, log, live, write };
   const identify = createIdentify(context);
-  const reviewSockets = admitSockets(sockets.io, context, identify);
-  await sockets.ready;
+  const reviewSockets = admitSockets(io, context, identify);
+  await relay.ready;
 
   server.keepAliveTimeout = KEEP_ALIVE;
   server.on('request', createHttpApp(context, routes(context), identify, options));
-  sockets.io.attach(server);
+  io.attach(server);
   const jobs = [
     repeat(SOCKET_REVIEW_INTERVAL, log, reviewSockets),
     ...housekeeping.map((job) => repeat(HOUR, log, () => job(context))),
@@ -63,10 +65,10 @@ export async function startBackend(options: BackendOptions) {
     );
     const sweep = setInterval(() => server.closeIdleConnections(), 100);
     const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT);
-    await Promise.all([sockets.close(), ...jobs.map((stop) => stop())]);
+    await Promise.all([io.close(), ...jobs.map((stop) => stop())]);
     clearInterval(sweep);
     clearTimeout(deadline);
-    await pool.end();
+    await Promise.all([relay.close(), pool.end()]);
   }
 
   try {

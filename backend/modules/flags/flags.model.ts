@@ -7,6 +7,7 @@ export const FLAG_MEANINGS = {
   manual: 'The vehicle was chosen from a list, not scanned.',
   off_road: 'The vehicle was off the road when it was scanned.',
   conflict: 'One driver took the vehicle while another still held it.',
+  mocked: 'Some of its positions came from an app that fakes them.',
   odometer_lower: 'The odometer reading is lower than the one before.',
   clock: "The phone's clock was wrong, so its times were shifted.",
   future: "It is dated in the server's future.",

@@ -1,8 +1,9 @@
 import Joi from 'joi';
 
+import { toInstant } from '../../../domain/time';
 import { HttpRefusal } from '../../core/errors';
 import { publicRoute } from '../../core/route';
-import { shape } from '../../core/schemas';
+import { instant, shape } from '../../core/schemas';
 
 export const healthRoutes = [
   publicRoute('GET /health', {
@@ -19,5 +20,10 @@ export const healthRoutes = [
     summary: 'Let a phone check that it can reach the server',
     status: 204,
     handle: () => undefined,
+  }),
+  publicRoute('GET /v1/time', {
+    summary: "Tell the server's time, so that a phone can check its clock before it uploads",
+    answer: shape({ serverTime: instant }),
+    handle: ({ context }) => ({ serverTime: toInstant(context.now()) }),
   }),
 ];
