@@ -15,7 +15,7 @@ import { OverlayHost } from '../components/ui/OverlayHost';
 import { Page } from '../components/ui/Page';
 import { FONT_FILES } from '../components/ui/theme/fonts';
 import { colours } from '../components/ui/theme/tokens';
-import { ToastHost } from '../components/ui/ToastHost';
+import { useToastExpiry } from '../components/ui/Toast';
 import { ServicesContext, useServices } from '../contexts/ServicesContext';
 import { useAppStore } from '../hooks/useAppStore';
 import type { Services } from '../services/createServices';
@@ -28,6 +28,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function Screens() {
   const { open } = useServices();
+  useToastExpiry();
   const storage = useAppStore('account', (account) => account.storage);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   // The system's own font is better than no app.
@@ -60,7 +61,6 @@ function Screens() {
           </OverlayHost>
         </NavigationContainer>
       </CrashGuard>
-      <ToastHost />
     </ProximityAlerts>
   );
 }

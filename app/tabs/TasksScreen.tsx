@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { AddButton, Screen, useListStyle } from '../../components/shell/Screen';
+import { Screen, useListStyle } from '../../components/shell/Screen';
 import { TaskCard } from '../../components/tasks/TaskCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Segments } from '../../components/ui/Segments';
@@ -40,6 +40,7 @@ export function TasksScreen() {
   return (
     <Screen
       bare
+      add={{ label: 'New task', onPress: () => stack.navigate('NewTask') }}
       title="Tasks"
       subtitle={dotted(
         vehicle?.registration,
@@ -67,7 +68,6 @@ export function TasksScreen() {
           )
         }
       />
-      <AddButton label="New task" onPress={() => stack.navigate('NewTask')} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { FlatList } from 'react-native';
 
-import { AddButton, Screen, useListStyle } from '../../components/shell/Screen';
+import { Screen, useListStyle } from '../../components/shell/Screen';
 import { TICKET_ICONS, TICKET_STATUS_CHIPS } from '../../components/tickets/ticketLook';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListCard } from '../../components/ui/ListCard';
@@ -20,7 +20,12 @@ export function TicketsScreen() {
   );
 
   return (
-    <Screen bare title="Tickets" subtitle="You and the office">
+    <Screen
+      bare
+      add={{ label: 'New ticket', onPress: () => stack.navigate('NewTicket') }}
+      title="Tickets"
+      subtitle="You and the office"
+    >
       <FlatList
         data={tickets}
         renderItem={({ item }) => (
@@ -42,7 +47,6 @@ export function TicketsScreen() {
           />
         }
       />
-      <AddButton label="New ticket" onPress={() => stack.navigate('NewTicket')} />
     </Screen>
   );
 }

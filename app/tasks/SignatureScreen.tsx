@@ -41,6 +41,7 @@ export function SignatureScreen({
     <Screen
       back
       bare
+      forCustomer
       title="Signature"
       subtitle={useTask(taskId)?.customerName}
       footer={

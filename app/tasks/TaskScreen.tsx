@@ -12,9 +12,10 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
-import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { colours, inRow, space } from '../../components/ui/theme/tokens';
 import { Toggle } from '../../components/ui/Toggle';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Task } from '../../domain/records';
@@ -26,21 +27,24 @@ import type { ScreenProps } from '../routes';
 function Brief({ task }: { task: Task }) {
   return (
     <Card>
+      <View style={{ ...inRow, gap: space.sm }}>
+        <Icon name={taskIcon(task.type)} colour={colours.accent} />
+        <Text variant="label" colour={colours.accent} style={{ flex: 1 }}>
+          {jobOf(task)}
+        </Text>
+        <Chip {...TASK_STATUS_CHIPS[task.status]} />
+      </View>
       <View>
         <Text role="heading" variant="heading">
           {task.customerName}
         </Text>
-        <Text muted selectable>
-          {task.address}
-        </Text>
+        <Text selectable>{task.address}</Text>
+        {task.orderRef ? (
+          <Text variant="small" muted>
+            Order {task.orderRef}
+          </Text>
+        ) : null}
       </View>
-      <Row
-        strong
-        icon={taskIcon(task.type)}
-        title={jobOf(task)}
-        detail={task.orderRef && `Order ${task.orderRef}`}
-        trailing={<Chip {...TASK_STATUS_CHIPS[task.status]} />}
-      />
       {task.instructions ? (
         <Notice tone="info" title="Instructions" detail={task.instructions} />
       ) : null}

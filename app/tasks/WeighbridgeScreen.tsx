@@ -57,7 +57,7 @@ export function WeighbridgeScreen({ route, navigation }: ScreenProps<'Weighbridg
         <>
           {weighbridgeId && latest?.status !== 'requested' && (
             <Button
-              kind={byHandIsBest ? 'plain' : 'main'}
+              kind={byHandIsBest || (latest && !needsReweigh) ? 'plain' : 'main'}
               label={latest ? `Request ${kind} again` : `Request ${kind} weigh`}
               onPress={() => action.run(() => weighing.request(taskId, kind, weighbridgeId))}
             />
@@ -79,16 +79,18 @@ export function WeighbridgeScreen({ route, navigation }: ScreenProps<'Weighbridg
         />
       )}
       {latest && <WeighOutcome weigh={latest} now={now} />}
-      <Card>
-        <Stats
-          variant="heading"
-          figures={{
-            'gross kg': figure(grossKg),
-            'tare kg': figure(tareKg),
-            'net kg': figure(netKg),
-          }}
-        />
-      </Card>
+      {(grossKg ?? tareKg) !== null && (
+        <Card>
+          <Stats
+            variant="heading"
+            figures={{
+              'gross kg': figure(grossKg),
+              'tare kg': figure(tareKg),
+              'net kg': figure(netKg),
+            }}
+          />
+        </Card>
+      )}
       <Card>
         <Text variant="strong">Site</Text>
         {bridges.length === 0 && (

@@ -51,6 +51,7 @@ export function TicketScreen({
   },
 }: ScreenProps<'Ticket'>) {
   const thread = useRef<ScrollView>(null);
+  const showLatest = () => thread.current?.scrollToEnd({ animated: false });
   const ticket = useAppStore('records', ({ tickets }) => tickets.get(ticketId));
   const messages = useAppStore('records', (records) =>
     sortedBy(
@@ -84,7 +85,8 @@ export function TicketScreen({
         ref={thread}
         tabIndex={0}
         contentContainerStyle={contentStyle}
-        onContentSizeChange={() => thread.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={showLatest}
+        onLayout={showLatest}
       >
         <Card>
           <Row

@@ -72,7 +72,7 @@ export function ProximityAlerts({ children }: { children: ReactNode }) {
           </Text>
         </View>
       )}
-      <View aria-hidden={alerting} style={{ flex: 1 }}>
+      <View collapsable={false} aria-hidden={alerting} style={{ flex: 1 }}>
         <SafeAreaInsetsContext value={closest ? { ...insets, top: 0 } : insets}>
           {children}
         </SafeAreaInsetsContext>

@@ -65,7 +65,9 @@ export function VehiclePicker({ consequence }: { consequence: string }) {
         )}
         {found.length === 0 && (
           <Text variant="small" muted centre>
-            No vehicle found. Check the registration, or ask the office.
+            {vehicles.size === 0
+              ? 'Waiting for the vehicle list from the office.'
+              : 'No vehicle found. Check the registration, or ask the office.'}
           </Text>
         )}
       </Card>

@@ -1,75 +1,89 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsCovered } from '../../contexts/OverlayContext';
+import { useKeyboardIsOpen } from '../../hooks/useKeyboardIsOpen';
 import { SyncBadge } from '../sync/SyncBadge';
 import { TrackingMark } from '../tracking/TrackingMark';
 import { Button } from '../ui/Button';
 import { Header, type HeaderProps } from '../ui/Header';
 import { useBottomMargin, useDockClearance } from '../ui/TabDock';
 import { colours, column, gradients, sizes, space } from '../ui/theme/tokens';
+import { Toast } from '../ui/Toast';
 import { StatusStrips } from './StatusStrips';
 
-interface Props extends Pick<HeaderProps, 'title' | 'subtitle' | 'action'> {
-  children: ReactNode;
-  back?: boolean;
-  /** The content does its own scrolling and padding. */
-  bare?: boolean;
-  /** Stays at the bottom, within reach of the thumb. */
-  footer?: ReactNode;
-}
-
-/** The frame of every signed-in screen. */
-export function Screen({ children, back, bare, footer, ...header }: Props) {
-  const navigation = useNavigation();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const [aboveDock, aboveEdge] = [useDockClearance(), useBottomMargin()];
-  const paddingBottom = isTab ? aboveDock : aboveEdge;
-
-  return (
-    <LinearGradient {...gradients.ground} style={styles.fill}>
-      <Header
-        action={isTab && <SyncBadge />}
-        {...header}
-        status={<TrackingMark />}
-        onBack={back ? navigation.goBack : undefined}
-      />
-      <StatusStrips />
-      {bare ? (
-        children
-      ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[contentStyle, !footer && { paddingBottom }]}
-        >
-          {children}
-        </ScrollView>
-      )}
-      {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
-    </LinearGradient>
-  );
-}
+const ADD_BUTTON_ROOM = sizes.main + space.snug;
 
 export const contentStyle = { ...column, flexGrow: 1, gap: space.snug, padding: space.md };
 
 /** For a tab's list, whose last row must scroll clear of the dock and the + button. */
 export const useListStyle = () => [
   contentStyle,
-  { paddingBottom: useDockClearance() + sizes.main + space.snug },
+  { paddingBottom: useDockClearance() + ADD_BUTTON_ROOM },
 ];
 
-export function AddButton({ label, onPress }: { label: string; onPress(): void }) {
+function ToastIfInFront(props: ComponentProps<typeof Toast>) {
+  const [isFocused, isCovered] = [useIsFocused(), useIsCovered()];
+  return isFocused && !isCovered ? <Toast {...props} /> : null;
+}
+
+interface Props extends Pick<HeaderProps, 'title' | 'subtitle' | 'action'> {
+  children: ReactNode;
+  back?: boolean;
+  /** The content does its own scrolling and padding. */
+  bare?: boolean;
+  /** The phone is in a customer's hands, so the driver's warnings give up their room. */
+  forCustomer?: boolean;
+  /** Stays at the bottom, within reach of the thumb. */
+  footer?: ReactNode;
+  /** The + button. */
+  add?: { label: string; onPress(): void };
+}
+
+/** The frame of every signed-in screen. */
+export function Screen({ children, back, bare, forCustomer, footer, add, ...header }: Props) {
+  const navigation = useNavigation();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isTyping = useKeyboardIsOpen();
+  const [aboveDock, aboveEdge] = [useDockClearance(), useBottomMargin()];
+  const bottom = isTab ? aboveDock : aboveEdge;
+
   return (
-    <Button
-      round
-      icon="add"
-      label={label}
-      onPress={onPress}
-      style={[styles.add, { bottom: useDockClearance() }]}
-    />
+    <LinearGradient {...gradients.ground} style={styles.fill}>
+      <Header
+        action={isTab && <SyncBadge />}
+        {...header}
+        compact={isTyping}
+        status={<TrackingMark />}
+        onBack={back ? navigation.goBack : undefined}
+      />
+      {!isTyping && !forCustomer && <StatusStrips />}
+      <View style={styles.fill}>
+        {bare ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[contentStyle, !footer && { paddingBottom: bottom }]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {add && <Button round icon="add" {...add} style={[styles.add, { bottom }]} />}
+        <ToastIfInFront
+          style={{ bottom: footer ? space.sm : bottom, marginRight: add ? ADD_BUTTON_ROOM : 0 }}
+        />
+      </View>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: isTyping ? space.sm : bottom }]}>
+          {footer}
+        </View>
+      )}
+    </LinearGradient>
   );
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { typedTimeOfDay } from '../../domain/input/numbers';
-import { isLongShift } from '../../domain/shifts';
+import { isLongShift, openBreak } from '../../domain/shifts';
 import { useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -24,6 +24,7 @@ export function EndShiftSheet({ afterSummary }: { afterSummary?(): void }) {
   const format = useFormat();
   const now = useNow();
   const { shift, lastSession } = useWorkday();
+  const resting = shift && openBreak(shift);
   const isLong = shift !== null && isLongShift(shift, now);
 
   // Work stopped on the day of the last scan or, on a night shift, the day after.
@@ -88,6 +89,13 @@ export function EndShiftSheet({ afterSummary }: { afterSummary?(): void }) {
         </>
       )}
       {form.field}
+      {resting && (
+        <Notice
+          tone="warning"
+          title={`You have been on a break since ${format.when(resting.start, now)}`}
+          detail="It ends with the shift, and is not counted as work."
+        />
+      )}
       <SyncCheck />
     </Sheet>
   );

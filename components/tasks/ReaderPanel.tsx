@@ -1,5 +1,3 @@
-import { ActivityIndicator } from 'react-native';
-
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
@@ -9,7 +7,6 @@ import { RADIO_PROBLEM_WORDS, RadioSheet } from '../proximity/RadioSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
-import { colours } from '../ui/theme/tokens';
 
 const LINK_WORDS = {
   searching: 'Connecting…',
@@ -68,12 +65,7 @@ export function ReaderPanel() {
   }
   return (
     <Card>
-      <Row
-        icon="bluetooth"
-        title="Looking for a reader"
-        detail="Switch it on and keep it close."
-        trailing={<ActivityIndicator aria-label="Searching" color={colours.accent} />}
-      />
+      <Row icon="bluetooth" title="Looking for a reader" detail="Switch it on and keep it close." />
       {found.map((reader) => (
         <Button
           key={reader.deviceId}

@@ -12,17 +12,17 @@ interface LabelledProps {
   children: ReactNode;
 }
 
-/** A control with its label above, and its error or hint below. */
+/** The error goes above the control, where the keyboard cannot hide it. */
 export function Labelled({ label, hint, error, children }: LabelledProps) {
   return (
     <View style={styles.field}>
       {label ? <Text variant="label">{label}</Text> : null}
-      {children}
       {error && (
         <Text role="alert" variant="small" colour={tones.danger.ink}>
           {error.message}
         </Text>
       )}
+      {children}
       {hint ? (
         <Text variant="small" muted>
           {hint}

@@ -14,13 +14,15 @@ export interface HeaderProps {
   status?: ReactNode;
   action?: ReactNode;
   onBack?(): void;
+  /** Only the title row, to leave room above the keyboard. */
+  compact?: boolean;
 }
 
-export function Header({ title, subtitle, status, action, onBack }: HeaderProps) {
+export function Header({ title, subtitle, status, action, onBack, compact }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient {...gradients.header} style={[styles.header, { paddingTop: top + space.snug }]}>
-      <View style={styles.top}>
+      <View style={[styles.top, compact && { display: 'none' }]}>
         <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.brand}>
           BINNACLE
         </Text>
@@ -32,7 +34,7 @@ export function Header({ title, subtitle, status, action, onBack }: HeaderProps)
           <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
             {title}
           </Text>
-          {subtitle ? (
+          {subtitle && !compact ? (
             <Text variant="small" maxFontSizeMultiplier={1.4} numberOfLines={2}>
               {subtitle}
             </Text>

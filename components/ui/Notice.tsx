@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colours, corners, inRow, sizes, space, tones, type Tone } from './theme/tokens';
+import { colours, corners, inRow, sizes, tones, type Tone } from './theme/tokens';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: sizes.touch,
     paddingLeft: 14,
-    paddingRight: space.sm,
+    paddingRight: 10,
     borderRadius: corners.button,
   },
   words: { flex: 1, paddingVertical: 10 },

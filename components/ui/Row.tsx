@@ -49,5 +49,5 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { ...inRow, gap: space.snug, minHeight: sizes.touch },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
 });

@@ -1,12 +1,22 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { centred, colours, corners, hairline, sizes, space, tones } from './theme/tokens';
+import {
+  centred,
+  colours,
+  corners,
+  gradients,
+  hairline,
+  sizes,
+  space,
+  tones,
+} from './theme/tokens';
 import { Touchable } from './Touchable';
 
 export const useBottomMargin = () => Math.max(useSafeAreaInsets().bottom, space.md);
@@ -20,39 +30,49 @@ export function TabDock({
   icons,
 }: BottomTabBarProps & { icons: Record<string, IconName> }) {
   const { alerts } = useServices().device;
+  const bottom = useBottomMargin();
   return (
-    <BlurView tint="dark" intensity={40} style={[styles.dock, { bottom: useBottomMargin() }]}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
-          const active = index === state.index;
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={active}
-              onPress={() => {
-                alerts.haptic('tap');
-                navigation.navigate(name);
-              }}
-              style={[styles.tab, active && styles.active]}
-            >
-              <Icon
-                name={icons[name]!}
-                size={24}
-                colour={active ? colours.accent : colours.muted}
-              />
-              <Text variant="caption" muted={!active} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </BlurView>
+    <>
+      <LinearGradient {...gradients.fade} style={[styles.fade, { height: bottom + sizes.dock }]} />
+      <BlurView tint="dark" intensity={40} style={[styles.dock, { bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const active = index === state.index;
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-selected={active}
+                onPress={() => {
+                  alerts.haptic('tap');
+                  navigation.navigate(name);
+                }}
+                style={[styles.tab, active && styles.active]}
+              >
+                <Icon
+                  name={icons[name]!}
+                  size={24}
+                  colour={active ? colours.accent : colours.muted}
+                />
+                <Text
+                  variant="caption"
+                  muted={!active}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {name}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </BlurView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   dock: {
     ...hairline,
     position: 'absolute',

@@ -35,6 +35,7 @@ const diagonal = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 export const gradients = {
   ground: { colors: [colours.ground, colours.surface] },
+  fade: { colors: ['rgba(15, 23, 42, 0)', colours.surface, colours.surface] },
   header: { colors: ['#0369a1', colours.deep], ...diagonal },
   accent: { colors: [colours.accent, '#06b6d4'], ...diagonal },
 } as const;
