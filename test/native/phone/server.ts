@@ -54,6 +54,7 @@ const inHours = (hours: number) => toInstant(Date.now() + hours * HOUR);
 
 const routes: Record<string, (body: never) => object> = {
   '/v1/sign-in': () => ({ token, operator: driver, serverTime: inHours(0) }),
+  '/v1/time': () => ({ serverTime: inHours(0) }),
   '/v1/sync': () => ({
     changed: Object.fromEntries(
       Object.entries(server.records).map(([kind, byId]) => [kind, [...byId.values()]]),
@@ -78,7 +79,8 @@ const routes: Record<string, (body: never) => object> = {
 export function installServer(): void {
   axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
     const { baseURL, url = '', headers, data } = config;
-    const known = url === '/v1/sign-in' || headers.Authorization === `Bearer ${token}`;
+    const known =
+      ['/v1/sign-in', '/v1/time'].includes(url) || headers.Authorization === `Bearer ${token}`;
     if (!server.reachable || baseURL !== build.extra.apiUrl || !known) throw new Error('No answer');
     const answer = routes[url](JSON.parse(data ?? '{}') as never);
     return { status: 200, statusText: 'OK', headers: {}, config, data: answer };
