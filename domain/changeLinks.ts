@@ -26,7 +26,8 @@ const adds = (kind: RecordKind, id: string, ...needs: (string | null)[]): Change
 export function linksOf({ type, data }: Action): ChangeLinks {
   switch (type) {
     case 'session.start':
-      return { ...adds('sessions', data.sessionId), creates: [data.sessionId, data.shiftId] };
+      // The shift may be on the server already, so a refused scan must not hold back its hours.
+      return adds('sessions', data.sessionId);
     case 'session.odometer':
     case 'session.end':
     case 'proximity.record':

@@ -5,6 +5,7 @@ import { createAccounts } from './account/accounts';
 import { createChipReader, NORDIC_UART } from './bluetooth/chipReader';
 import { createRadio } from './bluetooth/radio';
 import type { Core, Platform } from './core';
+import { oneAtATime } from './oneAtATime';
 import { createProximity } from './proximity/proximity';
 import { checkFormat } from './store/format';
 import { createSyncControl } from './sync/syncControl';
@@ -28,7 +29,7 @@ const UPLOAD_WINDOW = 10 * SECOND;
 export function createServices(platform: Platform) {
   const { device, readerProfile = NORDIC_UART } = platform;
   const stores = createStores();
-  const time = createStampClock(device);
+  const time = createStampClock(device, platform.api);
   const core: Core = { ...platform, stores, time };
 
   const accounts = createAccounts(core);
@@ -84,15 +85,15 @@ export function createServices(platform: Platform) {
     signIn: accounts.signIn,
     sync,
     scanner: createScanner(core, accounts),
-    shift: createShiftActions(core, accounts),
+    shift: oneAtATime(createShiftActions(core, accounts)),
     restartTracking: tracker.refresh,
     currentPosition: work.whereabouts.now,
     proximity,
     chipReader,
     photos,
-    tasks: createTaskActions(work),
+    tasks: oneAtATime(createTaskActions(work)),
     findAddresses: createAddressSearch(work),
-    proof: createProofActions(work),
+    proof: oneAtATime(createProofActions(work)),
     weighing: createWeighActions(work),
     tickets: createTicketActions(work),
 

@@ -35,7 +35,13 @@ export function createVirtualClock(startMs: number) {
       return () => void timers.delete(timer);
     },
   };
-  return { ...clock, advanceTo, advance: (byMs: number) => advanceTo(now + byMs) };
+  return {
+    ...clock,
+    advanceTo,
+    advance: (byMs: number) => advanceTo(now + byMs),
+    nextDueAt: () => nextDueBy(Infinity)?.dueAt ?? Infinity,
+    sleep: (ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve)),
+  };
 }
 
 export type VirtualClock = ReturnType<typeof createVirtualClock>;

@@ -1,15 +1,21 @@
 import type { Change } from '../changes';
-import { where } from '../collections';
+import { sortedBy, where } from '../collections';
 import type { Operator, Vehicle, VehicleHolder, VehicleSession } from '../records';
 import { isLaterScan, sessionEnd, type Scan, type SessionEnd } from '../sessions';
 import { breaksUpTo } from '../shifts';
-import { earlierOf, type Instant } from '../time';
+import { earlierOf, laterOf, type Instant } from '../time';
 import type { Draft } from './recordSet';
 
 const heldBy = (vehicle: Vehicle, holder: VehicleHolder | null): Partial<Vehicle> => ({
   holder,
   status: vehicle.status === 'off_road' ? 'off_road' : holder ? 'in_use' : 'available',
 });
+
+const sessionsOf = (draft: Draft, shiftId: string) =>
+  sortedBy(
+    where(draft.records.sessions, (session) => session.shiftId === shiftId),
+    ({ startAt, id }) => startAt + id,
+  );
 
 function settle(draft: Draft, session: VehicleSession, given: SessionEnd[], laterScans: Scan[]) {
   const { endAt, endedBy } = session;
@@ -54,11 +60,15 @@ export function startSession(draft: Draft, { at, data }: Change<'session.start'>
     rivals.filter((rival) => isLaterScan(rival, session)),
   );
 
-  const running = { vehicleSessionId: sessionId, clockOut: null };
-  const shift = { id: data.shiftId, operatorId: by.id, clockIn: at, confirmedAt: null };
-  draft.add('shifts', { ...shift, ...running, breaks: [], flags: [] });
-  // A scan after the clock-out means that the driver is still at work.
-  draft.edit('shifts', data.shiftId, ({ clockOut }) => (clockOut && clockOut >= at ? {} : running));
+  const times = { clockIn: at, clockOut: null, confirmedAt: null, breaks: [] };
+  const owner = { operatorId: by.id, vehicleSessionId: sessionId };
+  draft.add('shifts', { id: data.shiftId, ...owner, ...times, flags: [] });
+  draft.edit('shifts', data.shiftId, ({ clockIn, clockOut }) => ({
+    vehicleSessionId: sessionsOf(draft, data.shiftId).at(-1)!.id,
+    clockIn: earlierOf(clockIn, at),
+    // A scan after the clock-out means that the driver is still at work.
+    clockOut: clockOut && clockOut >= at ? clockOut : null,
+  }));
 }
 
 export function noteOdometer(
@@ -81,8 +91,13 @@ export function endSession(draft: Draft, sessionId: string, at: Instant) {
 export function endShift(draft: Draft, { at, data }: Change<'shift.end'>) {
   const shift = draft.records.shifts.get(data.shiftId);
   if (!shift) return;
-  const clockOut = earlierOf(data.trueEnd ?? at, shift.clockOut ?? at);
+  const end = laterOf(shift.clockIn, earlierOf(data.trueEnd ?? at, at));
+  const sessions = sessionsOf(draft, shift.id);
+  const driven = sessions.filter(({ startAt }) => startAt <= end);
+  for (const { id } of driven) endSession(draft, id, end);
+  const last = driven.at(-1);
+  if (last) noteOdometer(draft, last.id, 'endOdometer', data.endOdometer);
+  if (driven.length < sessions.length) return;
+  const clockOut = earlierOf(end, shift.clockOut ?? end);
   draft.put('shifts', { ...shift, clockOut, breaks: breaksUpTo(clockOut, shift.breaks) });
-  endSession(draft, shift.vehicleSessionId, clockOut);
-  noteOdometer(draft, shift.vehicleSessionId, 'endOdometer', data.endOdometer);
 }

@@ -66,7 +66,17 @@ export function createAccounts(core: Core) {
   /** Once the queue is empty, revokes its token and clears its owner off the phone. */
   function windDown(operatorId: string, outbox: Outbox) {
     const loop = new RetryLoop(device.clock, finishIfEmpty, () => {});
-    const isStillLeaving = () => windDowns.get(operatorId) === loop && outbox.isEmpty();
+    const isSignedOut = () => windDowns.get(operatorId) === loop;
+    const isStillLeaving = () => isSignedOut() && outbox.isEmpty();
+
+    /** Nothing pulls now, so the copy goes first: it would show a returning driver an old day. */
+    const retireDelivered = () =>
+      switching.runExclusive(async () => {
+        const delivered = outbox.delivered();
+        if (!isSignedOut() || delivered.length === 0) return;
+        await device.storage.remove(KEYS.of(operatorId).snapshot);
+        await outbox.retire(delivered);
+      });
 
     async function revoke() {
       // Read between sign-ins, so that this can never be the token of a new one.
@@ -77,7 +87,7 @@ export function createAccounts(core: Core) {
     }
 
     async function finishIfEmpty() {
-      await outbox.retire(outbox.delivered());
+      await retireDelivered();
       if (!isStillLeaving()) return;
       await revoke().catch((error: unknown) => {
         if (!(error instanceof ApiFailure && error.kind === 'unauthorised')) throw error;

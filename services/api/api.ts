@@ -1,3 +1,4 @@
+import type { Instant } from '../../domain/time';
 import type {
   AddressSuggestion,
   ChangesAnswer,
@@ -12,6 +13,7 @@ import type {
 
 /** Each call resolves only with a well-formed answer from our API, and rejects with `ApiFailure`. */
 export interface Api {
+  readTime(): Promise<{ serverTime: Instant }>;
   signIn(request: SignInRequest): Promise<SignInAnswer>;
   signOut(token: string): Promise<void>;
   sendChanges(token: string, request: ChangesRequest): Promise<ChangesAnswer>;
@@ -32,7 +34,7 @@ export class ApiFailure extends Error {
 
   constructor(
     readonly kind: ApiFailureKind,
-    error: WireError = { code: kind, message: kind },
+    error: WireError = { code: kind, message: 'The server did not take this.' },
     readonly retryAfterMs = 0,
   ) {
     super(error.message);

@@ -1,6 +1,6 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { MINUTE, SECOND } from '../../domain/time';
+import { MINUTE, SECOND, type Instant } from '../../domain/time';
 import type {
   AddressSuggestion,
   ChangesAnswer,
@@ -60,6 +60,9 @@ export function createHttpApi(baseUrl: string, http = axios.create()): Api {
   }
 
   return {
+    readTime: () =>
+      call<{ serverTime: Instant }>(null, { url: '/v1/time' }, (answer) => answer.serverTime),
+
     signIn: (data) =>
       call<SignInAnswer>(
         null,

@@ -66,15 +66,19 @@ export class Lane<T extends object> {
     });
   }
 
+  /** Whole chunks go first: that takes no room, and makes some for rewriting the others. */
   remove(items: T[]): Promise<void> {
     const leaving = new Set(items);
     return this.writing.runExclusive(async () => {
+      const thinned = new Map<Chunk<T>, T[]>();
       for (const chunk of this.chunks) {
         if (leaving.size === 0) break;
         const staying = chunk.items.filter((item) => !leaving.delete(item));
-        if (staying.length < chunk.items.length) await this.rewrite(chunk, staying);
+        if (staying.length === 0) await this.rewrite(chunk, []);
+        else if (staying.length < chunk.items.length) thinned.set(chunk, staying);
       }
       this.chunks = this.chunks.filter((chunk) => chunk.items.length > 0);
+      for (const [chunk, staying] of thinned) await this.rewrite(chunk, staying);
     });
   }
 

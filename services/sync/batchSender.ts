@@ -19,16 +19,18 @@ export function createBatchSender<T>({ largest, next, send, delivered }: Batches
   /** Refused items stay stored, and go again at Retry or when the app next starts. */
   const refusals = new Map<T, string>();
   let size = largest;
+  /** Comes down at a 413, so that the rest of a backlog is not sent too large as well. */
+  let ceiling = largest;
 
   async function refusalsFor(batch: T[]) {
     try {
       const errors = await send(batch);
-      size = Math.min(largest, size * GROWTH);
+      size = Math.min(ceiling, size * GROWTH);
       return errors;
     } catch (error) {
       const failure = error instanceof ApiFailure ? error : undefined;
       if (failure?.kind === 'too_large' && batch.length > 1) {
-        size = Math.ceil(batch.length / 2);
+        size = ceiling = Math.ceil(batch.length / 2);
         return null;
       }
       if (failure?.kind === 'too_large' || failure?.kind === 'refused')
@@ -39,6 +41,7 @@ export function createBatchSender<T>({ largest, next, send, delivered }: Batches
   }
 
   async function sendAll() {
+    ceiling = largest;
     for (let batch = next(size); batch.length > 0; batch = next(size)) {
       const errors = await refusalsFor(batch);
       if (!errors) continue;
@@ -47,8 +50,8 @@ export function createBatchSender<T>({ largest, next, send, delivered }: Batches
         if (error && error.code !== SIGN_IN_AGAIN) refusals.set(item, error.message);
       });
       await delivered(batch.filter((_, index) => !errors[index]));
-      if (errors.some((error) => error?.code === SIGN_IN_AGAIN))
-        throw new ApiFailure('unauthorised');
+      // Batches start at the oldest item, so by now all that this token may send has gone.
+      if (errors[0]?.code === SIGN_IN_AGAIN) throw new ApiFailure('unauthorised');
     }
   }
 

@@ -1,7 +1,6 @@
-import type { Change } from '../../domain/changes';
 import { createCredential } from '../account/credential';
 import type { Core } from '../core';
-import { openRecordQueue } from './recordQueue';
+import { openRecordQueue, type QueuedChange } from './recordQueue';
 import { RetryLoop } from './retryLoop';
 import { openTelemetryQueue, type Telemetry } from './telemetryQueue';
 
@@ -48,23 +47,23 @@ export async function openOutbox(core: Core, operatorId: string) {
     credential,
     loops: [changeLoop, telemetryLoop, fileLoop],
     listen: (next: OutboxListener) => void (listener = next),
-    isEmpty: () => records.lane.isEmpty && telemetry.lane.isEmpty,
-    queuedChanges: () => records.lane.take().map(({ change }) => change),
+    isEmpty: () => records.lane.isEmpty && telemetry.lane.isEmpty(),
+    queued: () => records.lane.take(),
     photoIds: records.photoIds,
     delivered: records.delivered,
     retire: records.retire,
 
-    async addChanges(changes: Change[]) {
-      await records.lane.append(changes.map((change) => ({ change, era: core.time.era() })));
+    async addChanges(items: QueuedChange[]) {
+      await records.lane.append(items);
       recount();
       void changeLoop.hurry();
     },
 
-    async addTelemetry(items: Telemetry[]) {
-      await telemetry.lane.append(items);
-      onChange();
-      if (items.some(({ sessionId }) => !unannounced.has(sessionId))) void telemetryLoop.nudge();
-    },
+    addTelemetry: (items: Telemetry[]) =>
+      telemetry.lane.add(items).finally(() => {
+        onChange();
+        if (items.some(({ sessionId }) => !unannounced.has(sessionId))) void telemetryLoop.nudge();
+      }),
 
     forgetRefusals() {
       for (const { refusals } of [records.changes, records.files, telemetry.sender])
@@ -74,7 +73,7 @@ export async function openOutbox(core: Core, operatorId: string) {
 
     status: () => ({
       unsynced,
-      telemetryWaiting: telemetry.lane.length,
+      telemetryWaiting: telemetry.lane.count(),
       telemetryRefusal: telemetry.sender.refusals.values().next().value ?? null,
       lastFixSentAt: telemetry.lastFixSentAt(),
     }),

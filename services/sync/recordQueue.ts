@@ -30,7 +30,7 @@ export async function sendChanges(
 ) {
   const token = await credential.token();
   const request = {
-    sentAt: time.nowInEra(items[0]!.era),
+    sentAt: await time.sendingTime(items[0]!.era),
     changes: items.map(({ change }) => change),
   };
   return (await api.sendChanges(token, request)).results.map(({ error }) => error);

@@ -1,13 +1,13 @@
 import type { Change, TelemetryType } from '../../domain/changes';
 import { LIMITS } from '../../domain/limits';
 import type { PositionFix } from '../../domain/records';
-import type { Instant } from '../../domain/time';
+import { toEpochMs, toInstant, type Instant } from '../../domain/time';
 import type { Credential } from '../account/credential';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
-import { Lane } from '../store/lane';
 import { createBatchSender } from './batchSender';
 import { sendChanges } from './recordQueue';
+import { openTelemetryStore } from './telemetryStore';
 
 export type Telemetry = { sessionId: string; era: number } & (
   { fix: PositionFix; change?: never } | { change: Change<TelemetryType>; fix?: never }
@@ -28,17 +28,17 @@ export async function openTelemetryQueue(
   credential: Credential,
   neighbours: Neighbours,
 ) {
-  const lane = await Lane.open<Telemetry>(
+  const lane = await openTelemetryStore<Telemetry>(
     core.device.storage,
     KEYS.of(credential.operatorId).telemetry,
   );
-  let lastFixSentAt: Instant | null = null;
+  let lastFixSent: Telemetry | undefined;
 
   async function sendFixes(batch: Telemetry[]) {
     const { sessionId, era } = batch[0]!;
     const { refused } = await core.api.sendFixes(await credential.token(), {
       vehicleSessionId: sessionId,
-      sentAt: core.time.nowInEra(era),
+      sentAt: await core.time.sendingTime(era),
       fixes: batch.map(({ fix }) => fix!),
     });
     const errors = new Map(refused.map(({ index, error }) => [index, error]));
@@ -65,11 +65,16 @@ export async function openTelemetryQueue(
             batch.map(({ change, era }) => ({ change: change!, era })),
           ),
     async delivered(items) {
-      lastFixSentAt = items.at(-1)?.fix?.at ?? lastFixSentAt;
+      if (items[0]?.fix) lastFixSent = items.at(-1);
       await lane.remove(items);
       neighbours.onProgress();
     },
   });
 
-  return { lane, sender, lastFixSentAt: () => lastFixSentAt };
+  const lastFixSentAt = (): Instant | null =>
+    lastFixSent?.fix
+      ? toInstant(toEpochMs(lastFixSent.fix.at) + core.time.errorOf(lastFixSent.era))
+      : null;
+
+  return { lane, sender, lastFixSentAt };
 }

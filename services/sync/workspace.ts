@@ -1,6 +1,7 @@
-import type { Action, Change, RecordChangeType, TelemetryType } from '../../domain/changes';
+import type { Action, RecordChangeType, TelemetryType } from '../../domain/changes';
 import type { Operator } from '../../domain/records';
 import { replayChanges } from '../../domain/replay/replayChanges';
+import { shiftedChange } from '../../domain/replay/shiftedChange';
 import { MINUTE, toInstant } from '../../domain/time';
 import type { SyncPage } from '../../domain/wire';
 import { workdayOf } from '../../domain/workday';
@@ -13,6 +14,7 @@ import { every } from '../time/timers';
 import { createLiveLink } from './liveLink';
 import { announceNews } from './news';
 import type { Outbox } from './outbox';
+import type { QueuedChange } from './recordQueue';
 import { RetryLoop } from './retryLoop';
 
 /** Catches what a dead socket would have said, such as a takeover while the screen is locked. */
@@ -32,7 +34,8 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
   let closed = false;
   let storing: Promise<unknown> = Promise.resolve();
 
-  function showRecords(base: typeof records, changes: Change[]) {
+  function showRecords(base: typeof records, items: QueuedChange[]) {
+    const changes = items.map(({ change, era }) => shiftedChange(change, time.errorOf(era)));
     records = replayChanges(base, changes, operator);
     const day = snapshot.lastPull?.day ?? null;
     if (!closed)
@@ -69,10 +72,10 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
     const before = stores.records.getState();
     const stored = snapshot.absorb(pages);
     storing = stored.catch(() => {});
-    const pulled = new Set(covered.map(({ change }) => change));
+    const pulled = new Set(covered);
     showRecords(
       snapshot.records,
-      outbox.queuedChanges().filter((change) => !pulled.has(change)),
+      outbox.queued().filter((item) => !pulled.has(item)),
     );
     announceNews(core, before, stores.records.getState());
     await stored;
@@ -109,19 +112,18 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
     pullIfDue,
 
     show() {
-      showRecords(snapshot.records, outbox.queuedChanges());
+      showRecords(snapshot.records, outbox.queued());
       showStatus();
     },
 
     /** Resolves once the actions are stored, all or none, by one key write. */
     async commit(...actions: Action<RecordChangeType>[]) {
-      const changes = actions.map((action) => ({
-        id: device.newId(),
-        at: time.stamp(),
-        ...action,
+      const items = actions.map((action) => ({
+        change: { id: device.newId(), at: time.stamp(), ...action },
+        era: time.era(),
       }));
-      await outbox.addChanges(changes);
-      showRecords(records, changes);
+      await outbox.addChanges(items);
+      showRecords(records, items);
     },
 
     report(action: Action<TelemetryType>) {

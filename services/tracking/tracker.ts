@@ -34,7 +34,8 @@ export function createTracker(core: Core, accounts: Accounts) {
       recorder: createSessionRecorder(core, workspace, session, trails.get(workspace)!),
       stopChecking: every(clock, HEALTH_CHECK_EVERY, () => {
         // A stream that is not working may only need asking for again.
-        void (tracking.getState().problem ? refresh() : health.checkNow());
+        const { started, problem } = tracking.getState();
+        void (problem || !started ? refresh() : health.checkNow());
       }),
     };
   }
@@ -48,11 +49,11 @@ export function createTracker(core: Core, accounts: Accounts) {
   /** A failed start shows up as a health problem, and a failed stop is repeated at the next reading. */
   const refresh = (): Promise<void> =>
     switching.runExclusive(async () => {
-      if (isUnsettled()) return;
-      await (active ? location.start() : location.stop()).catch(() => {});
-      if (!active) return;
+      const wanted = isUnsettled() ? null : active;
+      await (wanted ? location.start() : location.stop()).catch(() => {});
+      if (!wanted || wanted !== active) return;
       tracking.setState({ started: true });
-      await active.health.checkNow();
+      await wanted.health.checkNow();
     });
 
   function followSession() {
@@ -76,7 +77,7 @@ export function createTracker(core: Core, accounts: Accounts) {
 
     async deliver(readings: Reading[]) {
       const current = active;
-      if (!current) return refresh();
+      if (!current || isUnsettled()) return refresh();
       if (await current.recorder.record(readings)) await current.health.heardReading();
     },
 

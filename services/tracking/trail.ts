@@ -1,32 +1,40 @@
 import type { PositionFix } from '../../domain/records';
-import { DAY, HOUR, toInstant } from '../../domain/time';
-import type { TrackingState } from '../../stores/trackingStore';
+import { DAY, HOUR, toEpochMs, toInstant } from '../../domain/time';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
 import { Lane } from '../store/lane';
 
+export interface TrailFix {
+  sessionId: string;
+  era: number;
+  fix: PositionFix;
+}
+
 /** The phone's own copy of the last day's fixes, for the map. The queue holds the ones that count. */
 export async function openTrail({ device, stores, time }: Core, operatorId: string) {
-  const lane = await Lane.open<TrackingState['trail'][number]>(
-    device.storage,
-    KEYS.of(operatorId).trail,
-  );
+  const lane = await Lane.open<TrailFix>(device.storage, KEYS.of(operatorId).trail);
+
+  const timeOf = ({ era, fix }: TrailFix) => toEpochMs(fix.at) + time.errorOf(era);
+  const corrected = (item: TrailFix) =>
+    time.errorOf(item.era) === 0
+      ? item
+      : { ...item, fix: { ...item.fix, at: toInstant(timeOf(item)) } };
   const olderThan = (ageMs: number) => {
-    const limit = toInstant(time.now() - ageMs);
-    return ({ fix }: { fix: PositionFix }) => fix.at < limit;
+    const now = time.now();
+    return (item: TrailFix) => Math.abs(now - timeOf(item)) > ageMs;
   };
   const show = () => {
     if (stores.account.getState().operator?.id === operatorId)
-      stores.tracking.setState({ trail: lane.take() });
+      stores.tracking.setState({ trail: lane.take().map(corrected) });
   };
   show();
 
   return {
-    async add(sessionId: string, fixes: PositionFix[]) {
+    async add(items: TrailFix[]) {
       // An hour's worth goes at a time, so that trimming is rare.
       if (lane.take(1).some(olderThan(DAY + HOUR)))
         await lane.remove(lane.take(Infinity, olderThan(DAY)));
-      await lane.append(fixes.map((fix) => ({ sessionId, fix })));
+      await lane.append(items);
       show();
     },
   };

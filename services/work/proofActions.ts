@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import { where } from '../../domain/collections';
 import { typedChipCode } from '../../domain/input/codes';
 import { typedText } from '../../domain/input/text';
@@ -11,8 +9,6 @@ import type { WorkContext } from './workContext';
 
 export function createProofActions(context: WorkContext) {
   const { commit, device, records, task, whereabouts } = context;
-  // A reader sends the same chip many times a second.
-  const scanning = new Mutex();
 
   return {
     async addPhoto(taskId: string, photoId: string) {
@@ -34,18 +30,17 @@ export function createProofActions(context: WorkContext) {
       await commit({ type: 'signature.add', data });
     },
 
-    scanBin: (taskId: string, code: string) =>
-      scanning.runExclusive(async () => {
-        const chipCode = typedChipCode(code);
-        const matched = chipMatches(task(taskId), chipCode);
-        const earlier = where(
-          records().binScans,
-          (scan) => scan.taskId === taskId && scan.chipCode === chipCode,
-        );
-        const isRepeat = earlier.length > 0;
-        const data = { scanId: device.newId(), taskId, chipCode, ...whereabouts.lately() };
-        if (!isRepeat) await commit({ type: 'bin.scan', data });
-        return { chipCode, matched, isRepeat };
-      }),
+    async scanBin(taskId: string, code: string) {
+      const chipCode = typedChipCode(code);
+      const matched = chipMatches(task(taskId), chipCode);
+      const earlier = where(
+        records().binScans,
+        (scan) => scan.taskId === taskId && scan.chipCode === chipCode,
+      );
+      const isRepeat = earlier.length > 0;
+      const data = { scanId: device.newId(), taskId, chipCode, ...whereabouts.lately() };
+      if (!isRepeat) await commit({ type: 'bin.scan', data });
+      return { chipCode, matched, isRepeat };
+    },
   };
 }

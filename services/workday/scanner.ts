@@ -16,6 +16,7 @@ export function createScanner(core: Core, accounts: Accounts) {
   const { scan, records } = core.stores;
   const claims = createVehicleClaims(core, accounts);
   let isOpen = false;
+  let isChecking = false;
   let reading: AbortController | null = null;
 
   const isAtWork = () => records.getState().workday.session !== null;
@@ -27,22 +28,23 @@ export function createScanner(core: Core, accounts: Accounts) {
 
   /** One at a time, and none once a session has started, so a double read or tap counts once. */
   async function attempt(claim: () => Promise<ScanSetback | null>) {
-    if (scan.getState().activity === 'checking' || isAtWork()) return;
+    if (isChecking || isAtWork()) return;
+    isChecking = true;
     stopReading();
     scan.setState({ activity: 'checking' });
     const setback = await claim().catch((error: unknown): ScanSetback => ({
       kind: 'not_saved',
       message: messageOf(error),
     }));
-    scan.setState({ activity: 'resting', setback });
+    isChecking = false;
+    // Whoever opens the screen next must not find this scan's setback on it.
+    scan.setState({ activity: 'resting', setback: isOpen ? setback : null });
     if (setback) alerts.haptic('error');
     if (!nfc.readsInSheet) void listen();
   }
 
   async function listen() {
-    const state = scan.getState();
-    if (!isOpen || reading || isAtWork() || state.nfc !== 'on' || state.activity === 'checking')
-      return;
+    if (!isOpen || reading || isChecking || isAtWork() || scan.getState().nfc !== 'on') return;
     const { signal } = (reading = new AbortController());
     scan.setState({ activity: 'listening' });
     const read = await nfc.read(signal);

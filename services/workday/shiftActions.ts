@@ -1,6 +1,7 @@
+import { where } from '../../domain/collections';
 import { typedOdometer } from '../../domain/input/numbers';
 import { Refusal } from '../../domain/refusal';
-import { openBreak } from '../../domain/shifts';
+import { isLongShift, openBreak } from '../../domain/shifts';
 import { toEpochMs, toInstant } from '../../domain/time';
 import { previousOdometer } from '../../domain/workday';
 import type { Accounts } from '../account/accounts';
@@ -83,7 +84,15 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
       }
       const correction = trueEnd === undefined ? {} : { trueEnd: toInstant(trueEnd) };
       const data = { shiftId, endOdometer: reading(odometer), ...correction };
-      await accounts.signedIn().commit({ type: 'shift.end', data });
+      // A phone that had no signal may have clocked in as well. One left from another day is asked about.
+      const twins = where(
+        stores.records.getState().shifts,
+        (other) => other.id !== shiftId && !other.clockOut && !isLongShift(other, time.now()),
+      );
+      const ends = [data, ...twins.map(({ id }) => ({ shiftId: id, ...correction }))];
+      await accounts
+        .signedIn()
+        .commit(...ends.map((end) => ({ type: 'shift.end' as const, data: end })));
       return shiftId;
     },
 

@@ -1,5 +1,7 @@
 import { where } from '../../domain/collections';
 import { normaliseTagUid } from '../../domain/input/codes';
+import { Refusal } from '../../domain/refusal';
+import { needsSettling } from '../../domain/shifts';
 import { SECOND } from '../../domain/time';
 import type { Claim, ScanSetback } from '../../stores/scanStore';
 import type { Accounts } from '../account/accounts';
@@ -9,7 +11,7 @@ import { resultWithin } from '../time/timers';
 const LOOK_UP_LIMIT = 3 * SECOND;
 
 /** The checks between a tag and a session. Each call resolves to null if the session started. */
-export function createVehicleClaims({ device, stores }: Core, accounts: Accounts) {
+export function createVehicleClaims({ device, stores, time }: Core, accounts: Accounts) {
   async function locationProblem() {
     let access = await device.location.access();
     if (access !== 'granted') access = await device.location.requestAccess();
@@ -21,7 +23,14 @@ export function createVehicleClaims({ device, stores }: Core, accounts: Accounts
     const workspace = accounts.signedIn();
     const sessionId = device.newId();
     await workspace.noteScannedHere(sessionId);
-    const { shift } = stores.records.getState().workday;
+    const { workday, vehicles } = stores.records.getState();
+    const { shift, lastSession } = workday;
+    // Once this scan had joined it, yesterday's shift could no longer be ended yesterday.
+    if (shift && needsSettling(shift, time.now())) {
+      throw new Refusal('unsettled_shift', 'Your last shift is still open. End it, then scan.');
+    }
+    for (const earlier of [vehicles.get(vehicle.id)?.holder?.since, lastSession?.startAt])
+      if (earlier) time.witness(earlier);
     const shiftId = shift?.id ?? device.newId();
     await workspace.commit({
       type: 'session.start',

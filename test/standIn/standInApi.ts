@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+
+import { linksOf } from '../../domain/changeLinks';
+import type { Change } from '../../domain/changes';
+import { where } from '../../domain/collections';
+import { matching } from '../../domain/input/search';
+import { normaliseEmail } from '../../domain/input/text';
+import { isRealPlace } from '../../domain/position/reading';
+import { replayChanges } from '../../domain/replay/replayChanges';
+import { shiftedChange } from '../../domain/replay/shiftedChange';
+import { CLOCK_TOLERANCE, DAY, toEpochMs, toInstant, type Instant } from '../../domain/time';
+import { SIGN_IN_AGAIN, type ChangeResult } from '../../domain/wire';
+import { ApiFailure, type Api } from '../../services/api/api';
+import type { Emitter } from './emitter';
+import type { SignIn, Tables } from './tables';
+
+const NOT_FOUND = { code: 'not_found', message: 'There is no such record.' };
+const NOT_A_PLACE = { code: 'invalid_input', message: 'That is not a place on Earth.' };
+const CUT_OFF = { code: SIGN_IN_AGAIN, message: 'Sign in again to send this.' };
+
+interface Surroundings {
+  tables: Tables;
+  emitter: Emitter;
+  now(): number;
+  /** A test's own reason to refuse a change. */
+  objectionTo(change: Change): string | false;
+}
+
+/** The driver's API in memory. Its rules are those of domain/, and its company keeps UTC. */
+export function createStandInApi({ tables, emitter, now, objectionTo }: Surroundings): Api {
+  function identify(token: string, access: 'reader' | 'uploader') {
+    const signIn = tables.signIns.get(token);
+    if (!signIn || (signIn.cutOffAt && access === 'reader')) throw new ApiFailure('unauthorised');
+    return signIn;
+  }
+
+  function clockShiftFor(sentAt?: Instant) {
+    const error = sentAt ? now() - toEpochMs(sentAt) : 0;
+    return Math.abs(error) > CLOCK_TOLERANCE ? error : 0;
+  }
+
+  const isCutOff = ({ cutOffAt }: SignIn, at: Instant) => cutOffAt !== null && at > cutOffAt;
+
+  function refusalOf(change: Change, signIn: SignIn) {
+    const [parentId] = linksOf(change).needs;
+    const vehicleId = 'vehicleId' in change.data ? change.data.vehicleId : null;
+    const message = objectionTo(change);
+    if (message) return { code: 'invalid_input', message };
+    if (isCutOff(signIn, change.at)) return CUT_OFF;
+    return [parentId, vehicleId].some((id) => id && !tables.holds(id)) ? NOT_FOUND : null;
+  }
+
+  function apply(change: Change, signIn: SignIn): ChangeResult {
+    const { id } = change;
+    if (tables.applied.has(id)) return { id, status: 'duplicate' };
+    const error = refusalOf(change, signIn);
+    if (error) return { id, status: 'refused', error };
+    tables.applied.set(id, change);
+    tables.replace(replayChanges(tables.records, [change], signIn.driver));
+    return { id, status: 'applied' };
+  }
+
+  return {
+    readTime: async () => ({ serverTime: toInstant(now()) }),
+
+    async signIn({ email, password }) {
+      const [driver] = where(tables.drivers, (each) => each.email === normaliseEmail(email));
+      if (!driver?.active || driver.password !== password) throw new ApiFailure('unauthorised');
+      const token = randomUUID();
+      tables.signIns.set(token, { driver, cutOffAt: null });
+      const { password: _password, ...operator } = driver;
+      return { token, operator, serverTime: toInstant(now()) };
+    },
+
+    async signOut(token) {
+      identify(token, 'uploader');
+      tables.signIns.delete(token);
+      emitter.turnAwayStrangers();
+    },
+
+    async sendChanges(token, { changes, sentAt }) {
+      const signIn = identify(token, 'uploader');
+      const { sessions } = tables.records;
+      const shiftMs = clockShiftFor(sentAt);
+      const results = changes.map((change) => apply(shiftedChange(change, shiftMs), signIn));
+      if (sessions !== tables.records.sessions)
+        for (const id of tables.drivers.keys()) emitter.fire('sync:hint', {}, id);
+      return { results };
+    },
+
+    async sendFixes(token, { vehicleSessionId: sessionId, fixes, sentAt }) {
+      const signIn = identify(token, 'uploader');
+      if (tables.records.sessions.get(sessionId)?.operatorId !== signIn.driver.id)
+        throw new ApiFailure('refused', NOT_FOUND);
+      const shiftMs = clockShiftFor(sentAt);
+      const refused = fixes.flatMap((sent, index) => {
+        const fix = { ...sent, at: toInstant(toEpochMs(sent.at) + shiftMs) };
+        if (!isRealPlace(fix)) return { index, error: NOT_A_PLACE };
+        if (isCutOff(signIn, fix.at)) return { index, error: CUT_OFF };
+        tables.fixes.set(sessionId + fix.at, { sessionId, fix });
+        return [];
+      });
+      return { refused };
+    },
+
+    async sendPhotoFile(token, photoId, jpeg) {
+      identify(token, 'uploader');
+      const photo = tables.records.photos.get(photoId);
+      if (!photo) throw new ApiFailure('refused', NOT_FOUND);
+      tables.photoFiles.set(photoId, new Uint8Array(jpeg));
+      const remoteUrl = `/v1/photos/${photoId}/file`;
+      tables.put('photos', { ...photo, remoteUrl, uploadState: 'uploaded' });
+    },
+
+    async pull(token, cursor) {
+      const { driver } = identify(token, 'reader');
+      const version = Number(cursor ?? NaN);
+      const midnight = now() - (now() % DAY);
+      return {
+        changed: tables.changedSince(version || 0, driver.id),
+        reset: Number.isNaN(version),
+        cursor: String(tables.version),
+        more: false,
+        serverTime: toInstant(now()),
+        day: { start: toInstant(midnight), end: toInstant(midnight + DAY) },
+      };
+    },
+
+    async findAddresses(token, text) {
+      identify(token, 'reader');
+      const sites = [...tables.records.tasks.values()].map(
+        ({ customerName, address, lat, lng }) => ({ customerName, address, lat, lng }),
+      );
+      return matching(sites, text, (site) => `${site.customerName} ${site.address}`);
+    },
+
+    photoSource: (token, uri) => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
+  };
+}
