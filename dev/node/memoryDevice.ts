@@ -14,16 +14,22 @@ interface Switches {
   online: boolean;
   /** How far the phone's clock is from the true time. */
   clockErrorMs: number;
+  /** As on Android in the background: timers that fall due wait until this is off. */
+  timersStalled: boolean;
+  storageFull: boolean;
   location: LocationAccess;
   nfc: NfcState;
   bluetooth: BluetoothState;
   battery: BatteryState;
 }
 
-function memoryStorage(values: Map<string, string>): Storage {
+function memoryStorage(values: Map<string, string>, needRoom: () => void): Storage {
   return {
     get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
+    async set(key, value) {
+      needRoom();
+      values.set(key, value);
+    },
     remove: async (key) => void values.delete(key),
     keys: async () => [...values.keys()],
   };
@@ -39,6 +45,8 @@ export function createMemoryDevice(clock: Clock) {
   const switches = createStore<Switches>(() => ({
     online: true,
     clockErrorMs: 0,
+    timersStalled: false,
+    storageFull: false,
     location: 'granted',
     nfc: 'on',
     bluetooth: 'on',
@@ -67,14 +75,29 @@ export function createMemoryDevice(clock: Clock) {
     return switches.subscribe((now, before) => now[name] !== before[name] && listener(now[name]));
   }
 
+  function needRoom() {
+    if (hardware.get().storageFull) throw new Error('The disk is full');
+  }
+
+  function after(delayMs: number, run: () => void) {
+    let cancel = clock.after(delayMs, function runUnlessStalled() {
+      cancel();
+      if (hardware.get().timersStalled) cancel = register(overdue, runUnlessStalled);
+      else run();
+    });
+    return () => cancel();
+  }
+  const overdue = new Set<() => void>();
+  watch('timersStalled', (stalled) => stalled || overdue.forEach((run) => run()));
+
   const noSettingsHere = async () => {};
   const device: Device = {
     description: 'Phone under Node',
     newId: randomUUID,
     locale: () => ({ languageTag: 'en-GB', usesMiles: true, uses24HourClock: true }),
-    clock: { now: () => clock.now() + hardware.get().clockErrorMs, after: clock.after },
-    storage: memoryStorage(hardware.stored),
-    secrets: memoryStorage(hardware.secrets),
+    clock: { now: () => clock.now() + hardware.get().clockErrorMs, after },
+    storage: memoryStorage(hardware.stored, needRoom),
+    secrets: memoryStorage(hardware.secrets, needRoom),
     network: { watch: (listener) => watch('online', listener) },
     battery: { state: async () => hardware.get().battery, openSettings: noSettingsHere },
     lifecycle: {
@@ -119,8 +142,10 @@ export function createMemoryDevice(clock: Clock) {
     },
     photoFiles: {
       // This camera's addresses are data URLs.
-      keep: async (id, uri) =>
-        void hardware.photos.set(id, Buffer.from(uri.split(',')[1]!, 'base64')),
+      async keep(id, uri) {
+        needRoom();
+        hardware.photos.set(id, Buffer.from(uri.split(',')[1]!, 'base64'));
+      },
       uri: async (id) => (hardware.photos.has(id) ? `memory:${id}` : null),
       read: async (id) => hardware.photos.get(id) ?? null,
       remove: async (id) => void hardware.photos.delete(id),

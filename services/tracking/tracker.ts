@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { Reading } from '../../domain/position/reading';
 import type { VehicleSession } from '../../domain/records';
 import { needsSettling } from '../../domain/shifts';
+import { MINUTE } from '../../domain/time';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
 import type { Workspace } from '../sync/workspace';
@@ -11,6 +12,9 @@ import { HEALTH_CHECK_EVERY, watchHealth } from './health';
 import { createSessionRecorder } from './sessionRecorder';
 import { openTrail, type Trail } from './trail';
 
+/** Each start begins the search afresh, and a cold receiver needs a minute unbroken. */
+const TIME_TO_FIND_SATELLITES = 2 * MINUTE;
+
 /** Keeps the stream of readings running during a vehicle session, and at no other time. */
 export function createTracker(core: Core, accounts: Accounts) {
   const { location, clock } = core.device;
@@ -18,6 +22,7 @@ export function createTracker(core: Core, accounts: Accounts) {
   const switching = new Mutex();
   const trails = new WeakMap<Workspace, Promise<Trail | null>>();
   let active: ReturnType<typeof begin> | null = null;
+  let lastAskedAt = 0;
 
   function begin(session: VehicleSession) {
     const workspace = accounts.signedIn();
@@ -32,12 +37,17 @@ export function createTracker(core: Core, accounts: Accounts) {
       sessionId: session.id,
       health,
       recorder: createSessionRecorder(core, workspace, session, trails.get(workspace)!),
-      stopChecking: every(clock, HEALTH_CHECK_EVERY, () => {
-        // A stream that is not working may only need asking for again.
-        const { started, problem } = tracking.getState();
-        void (problem || !started ? refresh() : health.checkNow());
-      }),
+      stopChecking: every(clock, HEALTH_CHECK_EVERY, () =>
+        isWorthRestarting() ? refresh() : health.checkNow(),
+      ),
     };
+  }
+
+  /** A stream that is not working may only need asking for again. */
+  function isWorthRestarting() {
+    const { started, problem } = tracking.getState();
+    if (problem !== 'no_readings') return problem !== null || !started;
+    return Math.abs(clock.now() - lastAskedAt) >= TIME_TO_FIND_SATELLITES;
   }
 
   /** A session forgotten overnight must not start tracking again at the driver's home. */
@@ -50,6 +60,7 @@ export function createTracker(core: Core, accounts: Accounts) {
   const refresh = (): Promise<void> =>
     switching.runExclusive(async () => {
       const wanted = isUnsettled() ? null : active;
+      lastAskedAt = clock.now();
       await (wanted ? location.start() : location.stop()).catch(() => {});
       if (!wanted || wanted !== active) return;
       tracking.setState({ started: true });

@@ -1,4 +1,4 @@
-import { cleanReading } from '../../domain/position/sampler';
+import { cleanReading } from '../../domain/position/reading';
 import type { Place } from '../../domain/records';
 import { MINUTE, SECOND, toEpochMs } from '../../domain/time';
 import type { Core } from '../core';

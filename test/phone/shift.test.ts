@@ -1,0 +1,126 @@
+import { needsSettling, workedMinutes } from '../../domain/shifts';
+import { HOUR, MINUTE, toInstant } from '../../domain/time';
+import { MONDAY_MORNING } from '../standIn/samples';
+import { dayBegun, listOf, standInDepot } from './depot';
+
+test('07:00 to 15:30 with a 30 min break, offline and restarted, is 480 minutes', async () => {
+  const { phone, restart, pass, atOffice } = await dayBegun();
+  await phone.set({ online: false });
+  const atLunch = await restart(phone, 5 * HOUR);
+  await Promise.all([atLunch.shift.startBreak(), atLunch.shift.startBreak()]);
+  await pass(30 * MINUTE);
+  await atLunch.shift.endBreak();
+  const atDepot = await restart(atLunch, 3 * HOUR);
+  await atDepot.shift.endShift({ typed: '18,400' });
+  await pass(HOUR);
+  await atDepot.set({ online: true });
+  const [shift] = listOf(atOffice().shifts);
+  expect([workedMinutes(shift, shift.clockOut!), shift.breaks.length]).toEqual([480, 1]);
+  expect(listOf(atOffice().sessions)).toMatchObject([
+    { endAt: shift.clockOut, endOdometer: 18_400 },
+  ]);
+});
+
+test('End Shift needs an odometer, has a lower one confirmed, and closes a break', async () => {
+  const { phone } = await dayBegun();
+  await phone.shift.noteStartOdometer({ typed: '١٨٤٠٠' });
+  await phone.shift.startBreak();
+  await expect(phone.shift.endShift({ typed: '' })).rejects.toThrow('Enter the odometer');
+  await expect(phone.shift.endShift({ typed: '18.4' })).rejects.toThrow('whole number');
+  await expect(phone.shift.endShift({ typed: '18 399' })).rejects.toThrow('lower');
+  const id = await phone.shift.endShift({ typed: '18 399', lowerConfirmed: true });
+  const { breaks, clockOut } = phone.records().shifts.get(id)!;
+  expect([breaks[0].end, phone.workday().shift]).toEqual([clockOut, null]);
+});
+
+test('changing vehicle keeps one shift running', async () => {
+  const { phone, office, pass, atOffice } = await dayBegun();
+  const other = await office.addVehicle();
+  await phone.shift.leaveVehicle({ typed: '500' });
+  await pass(10 * MINUTE);
+  expect(phone.workday()).toMatchObject({ session: null, shift: { clockOut: null } });
+  await phone.tapTag(other.nfcTagUid);
+  const { id } = phone.workday().session!;
+  expect(listOf(atOffice().shifts)).toMatchObject([{ vehicleSessionId: id, clockOut: null }]);
+  expect(listOf(atOffice().vehicles)).toMatchObject([
+    { status: 'available', lastOdometer: 500 },
+    { status: 'in_use' },
+  ]);
+});
+
+describe('a spare phone', () => {
+  test('adopts the open shift, and tracks only after its own scan', async () => {
+    const { phone, signedIn, vehicle, pass, atOffice } = await dayBegun();
+    await phone.set({ online: false });
+    await phone.raiseTicket();
+    await pass(HOUR);
+    const spare = await signedIn();
+    expect([spare.workday().session, spare.hardware.streaming]).toEqual([null, false]);
+    expect(await spare.tapTag(vehicle.nfcTagUid)).toBeNull();
+    await phone.set({ online: true });
+    expect([atOffice().shifts.size, atOffice().tickets.size]).toEqual([1, 1]);
+    expect([phone.hardware.streaming, spare.hardware.streaming]).toEqual([false, true]);
+    expect(phone.toast()).toContain('another phone');
+  });
+
+  test('End Shift also ends the shift that the first phone began with no signal', async () => {
+    const { signedIn, atWork, vehicle, server, pass } = await standInDepot();
+    const first = await signedIn();
+    await first.set({ online: false });
+    await first.tapTag(vehicle.nfcTagUid);
+    await pass(HOUR);
+    const spare = await atWork();
+    await first.set({ online: true });
+    expect([spare.records().shifts.size, spare.hardware.streaming]).toEqual([2, true]);
+    await spare.shift.endShift({ typed: '100' });
+    await pass();
+    expect(listOf(server.tables.records.shifts).filter(({ clockOut }) => !clockOut)).toEqual([]);
+  });
+});
+
+describe('over 15 h', () => {
+  test('tracking goes on across the line, and an answer lasts 3 h', async () => {
+    const { phone, pass } = await dayBegun();
+    const mustAsk = () => needsSettling(phone.workday().shift!, phone.now());
+    phone.proximity.setYardMode(false);
+    await pass(15 * HOUR);
+    expect(mustAsk()).toBe(false);
+    await phone.drive(MINUTE);
+    expect([mustAsk(), phone.hardware.streaming]).toEqual([true, true]);
+    await phone.shift.confirmStillWorking();
+    await pass(3 * HOUR);
+    expect(mustAsk()).toBe(false);
+    await pass(MINUTE);
+    expect(mustAsk()).toBe(true);
+  });
+
+  test('a forgotten session records nothing at home, until the driver says they are working', async () => {
+    const { phone, restart, server, pass } = await dayBegun();
+    const nextMorning = await restart(phone, 23 * HOUR);
+    nextMorning.hardware.streaming = true;
+    await nextMorning.drive(MINUTE);
+    expect([server.tables.fixes.size, nextMorning.hardware.streaming]).toEqual([0, false]);
+    await nextMorning.shift.confirmStillWorking();
+    await pass();
+    expect(nextMorning.hardware.streaming).toBe(true);
+  });
+
+  test('yesterday’s shift is given its true end before a new scan counts', async () => {
+    const { phone, restart, vehicle, atOffice } = await dayBegun();
+    await phone.shift.leaveVehicle();
+    const { tapTag, shift, now } = await restart(phone, 23 * HOUR);
+    expect(await tapTag(vehicle.nfcTagUid)).toMatchObject({
+      message: expect.stringContaining('still open'),
+    });
+    for (const impossible of [MONDAY_MORNING - HOUR, now() + HOUR])
+      await expect(shift.endShift({ typed: '1' }, impossible)).rejects.toMatchObject({
+        field: 'time',
+      });
+    await shift.endShift({ typed: '1' }, MONDAY_MORNING + 9 * HOUR);
+    await tapTag(vehicle.nfcTagUid);
+    expect(listOf(atOffice().shifts)).toMatchObject([
+      { clockOut: toInstant(MONDAY_MORNING + 9 * HOUR) },
+      { clockOut: null },
+    ]);
+  });
+});
