@@ -37,6 +37,9 @@ export function createAccounts(core: Core) {
     ...(workspace ? [workspace.pullLoop] : []),
   ];
 
+  /** Nothing holds this token any more, so if the request fails it merely expires. */
+  const discard = (token: string) => void api.signOut(token).catch(() => {});
+
   async function outboxOf(operatorId: string) {
     if (!outboxes.has(operatorId)) outboxes.set(operatorId, await openOutbox(core, operatorId));
     return outboxes.get(operatorId)!;
@@ -131,6 +134,7 @@ export function createAccounts(core: Core) {
       const { token, operator } = await requestSignIn(core, email, password);
       await switching.runExclusive(async () => {
         if (workspace && workspace.operator.id !== operator.id) {
+          discard(token);
           throw new Refusal(
             'other_operator',
             'That is another driver’s e-mail. Sign out first.',
@@ -143,8 +147,7 @@ export function createAccounts(core: Core) {
         await store(operator);
         cancelWindDown(operator.id);
         if (!workspace) await enter(operator);
-        // Nothing holds the old token any more, so if this fails it merely expires.
-        if (replaced) api.signOut(replaced).catch(() => {});
+        if (replaced) discard(replaced);
       });
       for (const loop of loops()) void loop.restart();
     },

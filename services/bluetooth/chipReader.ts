@@ -4,7 +4,7 @@ import type { Core } from '../core';
 import type { Advert, ReaderProfile } from '../device/bluetooth/bluetooth';
 import type { Unsubscribe } from '../device/unsubscribe';
 import { KEYS } from '../store/format';
-import { readJson, writeJson } from '../store/json';
+import { readOrNull, writeJson } from '../store/json';
 import { assembleCodes } from './chipFrames';
 import type { Radio } from './radio';
 
@@ -65,7 +65,7 @@ export function createChipReader(
 
   return {
     async load() {
-      store.setState({ remembered: await readJson<ChipReader>(storage, KEYS.chipReader) });
+      store.setState({ remembered: await readOrNull<ChipReader>(storage, KEYS.chipReader) });
     },
 
     /** Null forgets the reader, and the search starts again. */

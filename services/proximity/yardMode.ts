@@ -3,7 +3,7 @@ import { YARD_RADIUS_M } from '../../domain/proximity';
 import type { Coordinates } from '../../domain/records';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
-import { readJson, writeJson } from '../store/json';
+import { readOrNull, writeJson } from '../store/json';
 
 /** A rougher position could put the vehicle outside a yard that it has not left. */
 const ROUGHEST_POSITION_M = 100;
@@ -45,7 +45,7 @@ export function createYardMode({ device: { storage }, stores }: Core) {
   return {
     follow,
     async load() {
-      stored = await readJson(storage, KEYS.yardMode);
+      stored = await readOrNull(storage, KEYS.yardMode);
     },
     set: (on: boolean) => update({ on, centre: null }),
   };

@@ -5,6 +5,10 @@ export async function readJson<T>(storage: Storage, key: string): Promise<T | nu
   return JSON.parse((await storage.get(key)) ?? 'null');
 }
 
+/** For what the app can do without: a value that cannot be read must not stop it from opening. */
+export const readOrNull = <T>(storage: Storage, key: string) =>
+  readJson<T>(storage, key).catch(() => null);
+
 /** Rejects in words for the driver, since a failed write must always reach the screen. */
 export async function writeJson(storage: Storage, key: string, value: unknown) {
   await storage.set(key, JSON.stringify(value)).catch(notSaved);

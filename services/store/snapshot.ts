@@ -6,7 +6,7 @@ import {
 } from '../../domain/replay/recordSet';
 import type { RecordLists, SyncPage } from '../../domain/wire';
 import type { Storage } from '../device/storage/storage';
-import { readJson, removeKeys, writeJson } from './json';
+import { readOrNull, removeKeys, writeJson } from './json';
 
 /** Android cannot read back a value over about 2 MB. */
 const PART_CHARACTERS = 200_000;
@@ -46,12 +46,10 @@ const asLists = (records: RecordSet): RecordLists =>
 export async function openSnapshot(storage: Storage, key: string) {
   const partKey = (number: number) => `${key}/${number}`;
   // The server has all of this too, so a copy that cannot be read is simply pulled again.
-  const readOrNull = <T>(name: string) => readJson<T>(storage, name).catch(() => null);
-
-  let manifest = await readOrNull<Manifest>(key);
+  let manifest = await readOrNull<Manifest>(storage, key);
   let nextPart = Math.max(0, ...(manifest?.parts ?? [])) + 1;
   const stored = await Promise.all(
-    (manifest?.parts ?? []).map((part) => readOrNull<RecordLists>(partKey(part))),
+    (manifest?.parts ?? []).map((part) => readOrNull<RecordLists>(storage, partKey(part))),
   );
   if (stored.includes(null)) manifest = null;
   let storedIsCurrent = true;

@@ -9,7 +9,7 @@ import {
 import type { Api } from '../api/api';
 import type { Device } from '../device/device';
 import { KEYS } from '../store/format';
-import { readJson, writeJson } from '../store/json';
+import { readOrNull, writeJson } from '../store/json';
 import { afterBreak, afterCheck, afterCorrection, errorOf, FIRST_ERA } from './eras';
 
 /** After a small correction backwards, time runs at this rate until it is right. */
@@ -82,7 +82,7 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
     errorOf: (era: number) => errorOf(state.eras, era),
 
     async open() {
-      state = (await readJson<typeof state>(storage, KEYS.clock)) ?? state;
+      state = (await readOrNull<typeof state>(storage, KEYS.clock)) ?? state;
       savedAt = state.time;
       advance(true);
     },

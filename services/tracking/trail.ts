@@ -23,10 +23,13 @@ export async function openTrail({ device, stores, time }: Core, operatorId: stri
     const now = time.now();
     return (item: TrailFix) => Math.abs(now - timeOf(item)) > ageMs;
   };
-  const show = () => {
+  const whole = () => ({ era: time.era(), trail: lane.take().map(corrected) });
+
+  let shown = whole();
+  function show() {
     if (stores.account.getState().operator?.id === operatorId)
-      stores.tracking.setState({ trail: lane.take().map(corrected) });
-  };
+      stores.tracking.setState({ trail: shown.trail });
+  }
   show();
 
   return {
@@ -35,6 +38,9 @@ export async function openTrail({ device, stores, time }: Core, operatorId: stri
       if (lane.take(1).some(olderThan(DAY + HOUR)))
         await lane.remove(lane.take(Infinity, olderThan(DAY)));
       await lane.append(items);
+      const { era, trail } = shown;
+      const onlyGrew = era === time.era() && trail.length + items.length === lane.length;
+      shown = onlyGrew ? { era, trail: trail.concat(items) } : whole();
       show();
     },
   };

@@ -1,0 +1,153 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { createMemoryDevice } from '../../dev/node/memoryDevice';
+import { createVirtualClock } from '../../dev/node/virtualClock';
+import { startScratchBackend } from '../../dev/server/loopbackBackend';
+import type { FleetEntry } from '../../domain/position/fleet';
+import type { Shift } from '../../domain/records';
+import { DAY, HOUR, MINUTE, SECOND, toEpochMs } from '../../domain/time';
+import { createRealServer } from '../contract/realServer';
+import { MONDAY_MORNING, readingAt } from '../standIn/samples';
+import { openDepot, type TestPhone } from './depot';
+
+let clock = createVirtualClock(MONDAY_MORNING);
+let backend: Awaited<ReturnType<typeof startScratchBackend>>;
+
+beforeAll(async () => void (backend = await startScratchBackend({ now: () => clock.now() })));
+afterAll(() => backend.close());
+
+const ERRORS = [
+  ['3 h fast', 3 * HOUR + 7],
+  ['3 h slow', -3 * HOUR - 7],
+  ['a year fast', 365 * DAY],
+  ['a year slow', -365 * DAY],
+] as const;
+
+/** A shift begun at 07:00 on the real backend, and what the office should find of it. */
+async function clockIn(clockErrorMs = 0) {
+  clock = createVirtualClock(MONDAY_MORNING);
+  const depot = await openDepot(clock, await createRealServer(backend), async (phones) => {
+    await nextTurn();
+    for (const phone of phones) await phone.sync.settled();
+  });
+  const memory = createMemoryDevice(clock);
+  memory.hardware.set({ clockErrorMs });
+  const phone = await depot.atWork(depot.driver, memory);
+  const { id: sessionId, shiftId } = phone.workday().session!;
+  const { client } = depot.server;
+  const trueTimes: number[] = [];
+
+  return {
+    ...depot,
+    phone,
+    async driveTwoMinutes(app: TestPhone) {
+      for (let fix = 0; fix < 8; fix += 1) {
+        await app.drive(15 * SECOND, { everyMs: 15 * SECOND });
+        trueTimes.push(clock.now());
+      }
+    },
+    async expectLive(app: TestPhone) {
+      const [{ position, tracking }] = await client.list<FleetEntry>('/fleet');
+      expect([tracking, position?.lat]).toEqual(['live', app.tracking().trail.at(-1)!.fix.lat]);
+    },
+    async expectTrueRecords(clockOut: number) {
+      const shift = await client.get<Shift>(`/shifts/${shiftId}`);
+      const fixes = await depot.office.fixesOf(sessionId);
+      const recorded = [shift.clockIn, ...fixes.map(({ at }) => at), shift.clockOut!];
+      const actual = [MONDAY_MORNING, ...trueTimes, clockOut];
+      const secondsOut = recorded.map((at, index) =>
+        Math.round(Math.abs(toEpochMs(at) - actual[index]) / SECOND),
+      );
+      expect(secondsOut).toEqual(actual.map(() => 0));
+      expect(fixes).toMatchObject(trueTimes.map(() => ({ suspect: null })));
+      return shift;
+    },
+  };
+}
+
+describe.each(ERRORS)('a clock %s', (_name, clockErrorMs) => {
+  test('from before sign-in gives true times, offline and restarted, with no flag', async () => {
+    const day = await clockIn(clockErrorMs);
+    await day.phone.set({ online: false });
+    await day.driveTwoMinutes(day.phone);
+    const phone = await day.restart(day.phone, 8 * HOUR);
+    await day.driveTwoMinutes(phone);
+    await phone.shift.endShift({ typed: '1' });
+    await phone.set({ online: true });
+    expect((await day.expectTrueRecords(clock.now())).flags).toEqual([]);
+  });
+
+  test('for a while mid-shift never stalls the live position', async () => {
+    const { phone, ...day } = await clockIn();
+    for (const error of [0, clockErrorMs, 0]) {
+      await phone.set({ clockErrorMs: error });
+      await day.driveTwoMinutes(phone);
+      await day.expectLive(phone);
+    }
+    await phone.shift.endShift({ typed: '1' });
+    await day.pass();
+    await day.expectTrueRecords(clock.now());
+  });
+
+  test.each([
+    ['and left so', clockErrorMs],
+    ['and put right', 0],
+  ])(
+    'from part-way through a day offline, %s, moves only the times it dated',
+    async (_how, later) => {
+      const day = await clockIn();
+      await day.phone.set({ online: false });
+      await day.driveTwoMinutes(day.phone);
+      const phone = await day.restart(day.phone, 4 * HOUR);
+      for (const error of [0, clockErrorMs, later]) {
+        await phone.set({ clockErrorMs: error });
+        await day.driveTwoMinutes(phone);
+      }
+      await phone.shift.endShift({ typed: '1' });
+      const clockOut = clock.now();
+      await (await day.restart(phone, 12 * HOUR)).set({ online: true });
+      await day.expectTrueRecords(clockOut);
+    },
+  );
+
+  test('after a flat battery still gives true times', async () => {
+    const day = await clockIn();
+    await day.phone.set({ online: false });
+    await day.driveTwoMinutes(day.phone);
+    await day.phone.close();
+    day.phone.hardware.set({ clockErrorMs });
+    const phone = await day.restart(day.phone, HOUR);
+    await phone.shift.confirmStillWorking();
+    await day.driveTwoMinutes(phone);
+    await phone.set({ online: true });
+    await day.driveTwoMinutes(phone);
+    await day.expectLive(phone);
+    await phone.shift.endShift({ typed: '1' });
+    await day.pass();
+    expect((await day.expectTrueRecords(clock.now())).flags).toEqual(['clock']);
+  });
+});
+
+test.each([4 * MINUTE, -4 * MINUTE])(
+  'a small jump of %i ms never turns stamps back',
+  async (clockErrorMs) => {
+    const { phone, expectLive } = await clockIn();
+    await phone.set({ clockErrorMs });
+    let before = phone.now();
+    for (let round = 0; round < 15; round += 1) {
+      await phone.drive(3 * MINUTE, { everyMs: MINUTE });
+      await expectLive(phone);
+      expect(phone.now()).toBeGreaterThan(before);
+      before = phone.now();
+    }
+    expect(Math.abs(phone.now() - clock.now())).toBeLessThan(2 * SECOND);
+  },
+);
+
+test('one reading dated tomorrow does not hold up those after it', async () => {
+  const { phone, ...day } = await clockIn();
+  await phone.deliver(readingAt(clock.now() + DAY, 0, 36));
+  await day.driveTwoMinutes(phone);
+  await day.expectLive(phone);
+  expect(phone.tracking().trail.length).toBeGreaterThanOrEqual(8);
+});

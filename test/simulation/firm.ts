@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import bcrypt from 'bcrypt';
+
+import type { LoopbackBackend } from '../../dev/server/loopbackBackend';
+import type { Task, Vehicle } from '../../domain/records';
+import { createRealServer } from '../contract/realServer';
+import { TIP } from '../standIn/samples';
+import type { World } from './world';
+
+const CREW = 3;
+const PASSWORD = randomUUID();
+// The backend checks a hash at the cost it was made with, and the real cost is most of a seed's time.
+const CHEAP_HASH = bcrypt.hashSync(PASSWORD, 4);
+
+export type Backend = Pick<LoopbackBackend, 'url' | 'addCompany' | 'context'>;
+export type Driver = { id: string; email: string; password: string };
+
+/** One seed's company on the real backend, and what its office gets up to. */
+export async function createFirm(backend: Backend, world: World) {
+  const { sql } = backend.context;
+  const { companyId, office, client, api } = await createRealServer(backend);
+  const drivers: Driver[] = [];
+  const vehicles: Vehicle[] = [];
+  const tasks: Task[] = [];
+  const expired = new Set<Driver>();
+
+  await office.addWeighbridge(TIP);
+  for (let number = 1; number <= CREW; number += 1) {
+    const id = randomUUID();
+    const email = `${id}@example.test`;
+    await sql.rows(
+      'insert into operators (id, company_id, name, email, password_hash) values ($1, $2, $3, $4, $5)',
+      [id, companyId, `Driver ${number}`, email, CHEAP_HASH],
+    );
+    drivers.push({ id, email, password: PASSWORD });
+    vehicles.push(await office.addVehicle());
+    tasks.push(await office.addTask(vehicles.at(-1)!));
+  }
+
+  const { pick, really } = world;
+  const dispatching = [
+    async () => tasks.push(await office.addTask(pick(vehicles))),
+    () => office.editTask(pick(tasks).id, { instructions: 'Use the back gate' }),
+    () => office.editTask(pick(tasks).id, { assignedVehicleId: pick(vehicles).id }),
+    () => office.cancelTask(pick(tasks).id),
+  ];
+
+  return {
+    companyId,
+    sql,
+    api,
+    client,
+    drivers,
+    vehicles,
+    dispatch: () => really<unknown>(pick(dispatching)),
+    hasExpired: (driver: Driver) => expired.has(driver),
+    async expireTokensOf(driver: Driver) {
+      expired.add(driver);
+      await really(() =>
+        sql.rows(
+          `update sign_ins set last_used_at = last_used_at - interval '31 days' where operator_id = $1`,
+          [driver.id],
+        ),
+      );
+    },
+  };
+}
+
+export type Firm = Awaited<ReturnType<typeof createFirm>>;

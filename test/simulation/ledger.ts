@@ -1,0 +1,20 @@
+import type { ChangeType } from '../../domain/changes';
+import type { RecordKind } from '../../domain/records';
+
+/** What one accepted action must have left at the server. */
+export interface Receipt {
+  type: ChangeType;
+  data: object;
+  /** Exactly one record of this kind must pass the test. */
+  record: [kind: RecordKind, test: (record: never) => unknown];
+}
+
+/** What the drivers saw, written down from outside the app. */
+export const createLedger = () => ({
+  accepted: [] as (Receipt & { operatorId: string; at: number })[],
+  photos: new Map<string, Uint8Array>(),
+  /** Each reading has a latitude of its own. `saved` is false if the driver was warned. */
+  fixes: [] as { sessionId: string; lat: number; at: number; saved: boolean }[],
+});
+
+export type Ledger = ReturnType<typeof createLedger>;
