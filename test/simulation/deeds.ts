@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { NodePhone } from '../../dev/node/nodePhone';
 import type { ChangeType } from '../../domain/changes';
 import { where } from '../../domain/collections';
-import type { RecordKind, RecordTypes, Vehicle } from '../../domain/records';
+import type { RecordKind, RecordTypes, Shift, Vehicle } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import { openBreak } from '../../domain/shifts';
 import { isOpen } from '../../domain/tasks';
@@ -70,12 +70,12 @@ export const startOrEndBreak: Deed = async (app) => {
   if (!shift) return [];
   const ending = openBreak(shift);
   await (ending ? app.shift.endBreak() : app.shift.startBreak());
-  const breakId = (ending ?? shown(app).shifts.get(shift.id)!.breaks.at(-1)!).id;
-  return [
-    receipt(ending ? 'break.end' : 'break.start', { breakId }, 'shifts', ({ breaks }) =>
-      breaks.some(({ id, end }) => id === breakId && (end || !ending)),
-    ),
-  ];
+  const { id: breakId, start } = ending ?? shown(app).shifts.get(shift.id)!.breaks.at(-1)!;
+  const isKept = ({ id, breaks, clockOut }: Shift) =>
+    breaks.some((it) => it.id === breakId && (it.end || !ending)) ||
+    // The driver had already ended this shift on another phone, and a clock-out cuts its breaks.
+    (id === shift.id && clockOut && clockOut < start);
+  return [receipt(ending ? 'break.end' : 'break.start', { breakId }, 'shifts', isKept)];
 };
 
 export const endShift: Deed = async (app) => {

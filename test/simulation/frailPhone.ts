@@ -79,17 +79,17 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
   let life = launch();
 
   /** Opens the app again first if it has died. */
-  async function use<T>(act: (app: NodePhone) => Promise<T>): Promise<T | typeof DIED> {
+  async function withApp<T>(act: (app: NodePhone) => Promise<T>): Promise<T | typeof DIED> {
     const app = await Promise.race([life.death, life.opening]);
     if (app !== DIED) return Promise.race([life.death, act(app)]);
     await clock.sleep(span(SECOND, 10 * MINUTE));
     life = launch();
     if (world.happens(0.2) && signal !== 'clear') writesLeft = span(1, 8) - 1;
-    return use(act);
+    return withApp(act);
   }
 
   return {
-    use,
+    withApp,
     disk: disk.hardware,
     dieAfterWrites: (count: number) => void (writesLeft = count),
     /** A socket event only prompts a pull, so here it comes at a seeded moment instead. */

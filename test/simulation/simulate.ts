@@ -30,7 +30,7 @@ async function play(world: World, backend: Backend, planted: PlantedFaults) {
   for (const audit of [auditActions, auditPhotos, auditFixes])
     world.violations.push(...(await world.really(() => audit(firm, ledger, copies))));
   for (const phone of phones)
-    await phone.use(async (app) => world.violations.push(...auditPhone(app, phone, copies)));
+    await phone.withApp(async (app) => world.violations.push(...auditPhone(app, phone, copies)));
 
   world.count('actions accepted', ledger.accepted.length);
   world.count('photos', ledger.accepted.filter(({ type }) => type === 'photo.add').length);

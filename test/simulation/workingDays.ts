@@ -33,7 +33,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
 
   /** A refusal is words on the screen. Anything else that is thrown fails the seed. */
   const attempt = <T>(act: (app: NodePhone) => Promise<T>) =>
-    phone.use(act).catch((error: unknown) => {
+    phone.withApp(act).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
       if (error.code === 'not_saved') world.count('failed writes shown');
     });
@@ -67,7 +67,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
 
   /** Readings come far enough apart for every one of them to be due as a fix. */
   const takeReading = () =>
-    phone.use(async (app) => {
+    phone.withApp(async (app) => {
       const sessionId = app.stores.records.getState().workday.session?.id;
       if (!sessionId || !app.stores.tracking.getState().started) return;
       const reading = readingAt(app.device.clock.now(), (metresNorth += 1500), 30);
@@ -132,7 +132,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       phone.disk.set({ storageFull: false });
       phone.dieAfterWrites(Infinity);
       const leaveAlone = async () => {
-        await phone.use(async (app) => app.proximity.setYardMode(false));
+        await phone.withApp(async (app) => app.proximity.setYardMode(false));
         phone.wake();
         await clock.sleep(4 * MINUTE);
       };
