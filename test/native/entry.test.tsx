@@ -9,7 +9,7 @@ import { emitBle } from './phone/bleRadio';
 import { build } from './phone/build';
 import { allowLocation, location, position } from './phone/gps';
 import { nfcRadio } from './phone/nfcRadio';
-import { driver, installServer, password, server, vehicle, workerTag } from './phone/server';
+import { installServer } from './phone/server';
 import { runTask } from './phone/tasks';
 
 const wait = () => act(() => jest.advanceTimersByTimeAsync(SECOND));
@@ -37,27 +37,30 @@ test('the phone entry refuses an address that is not HTTPS', () => {
 
 test('on the real adapters, a driver signs in, scans, is tracked and is warned', async () => {
   const complaints = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
-  installServer();
+  const { server, driver, vehicle, addressesUsed, fixes } = await installServer();
+  const workerTag = { tagId: 'AB'.repeat(16), workerName: 'Yard Worker', active: true };
+  await server.office.addWorkerTag(workerTag);
   allowLocation();
   const Root = loadEntry();
+  expect(addressesUsed()).toEqual([build.extra.apiUrl, build.extra.apiUrl]);
   render(<Root />);
   await wait();
 
   fireEvent.changeText(screen.getByLabelText('Company e-mail'), driver.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  fireEvent.changeText(screen.getByLabelText('Password'), driver.password);
   await press('button', 'Sign in');
   await wait();
   expect(screen.getByText('Hold your phone to the cab tag')).toBeOnTheScreen();
 
   nfcRadio.touch(vehicle.nfcTagUid);
   await wait();
-  expect([...server.records.sessions.values()]).toMatchObject([
+  expect([...server.tables.records.sessions.values()]).toMatchObject([
     { operatorId: driver.id, vehicleId: vehicle.id, method: 'nfc' },
   ]);
 
   const [locationTask] = location.startLocationUpdatesAsync.mock.lastCall!;
   await act(() => runTask(locationTask, { locations: [position(Date.now())] }));
-  expect(server.fixes).toMatchObject([{ lat: 53.8, lng: -1.55 }]);
+  expect(fixes()).toMatchObject([{ lat: 53.8, lng: -1.55 }]);
 
   for (const tab of ['Tickets', 'Shift', 'Map']) await press('tab', tab);
   expect(screen.getByTestId('marker')).toHaveProp('coordinate', {

@@ -1,25 +1,26 @@
 import { registerTaskAsync } from 'expo-background-task';
 
 import { MINUTE, SECOND } from '../../domain/time';
-import { createHttpApi } from '../../services/api/httpApi';
-import { createSocketRealtime } from '../../services/api/socketRealtime';
+import { ApiFailure } from '../../services/api/api';
 import { createServices } from '../../services/createServices';
 import { createPhoneDevice } from '../../services/device/phoneDevice';
 import { build } from './phone/build';
 import { allowLocation, location, position } from './phone/gps';
 import { nfcRadio } from './phone/nfcRadio';
-import { driver, installServer, password, server, vehicle } from './phone/server';
+import { installServer } from './phone/server';
 import { isAndroid } from './phone/system';
 import { runTask } from './phone/tasks';
 
-const { apiUrl } = build.extra;
-const device = createPhoneDevice(apiUrl);
+const device = createPhoneDevice(build.extra.apiUrl);
 
-async function scanInAnEarlierRun() {
-  const api = createHttpApi(apiUrl);
-  const services = createServices({ device, api, realtime: createSocketRealtime(apiUrl) });
+async function scanInAnEarlierRun({
+  server,
+  driver,
+  vehicle,
+}: Awaited<ReturnType<typeof installServer>>) {
+  const services = createServices({ device, api: server.api, realtime: server.realtime });
   await services.open();
-  await services.signIn(driver.email, password);
+  await services.signIn(driver.email, driver.password);
   const closeScanner = services.scanner.open();
   await jest.advanceTimersByTimeAsync(SECOND);
   nfcRadio.touch(vehicle.nfcTagUid);
@@ -38,9 +39,10 @@ jest.setTimeout(5 * MINUTE);
 jest.useFakeTimers();
 
 test('started by the system with no screen, the app stores each fix and uploads it', async () => {
-  installServer();
+  const company = await installServer();
+  const { server, fixes } = company;
   allowLocation();
-  await scanInAnEarlierRun();
+  await scanInAnEarlierRun(company);
   const [locationTask] = location.startLocationUpdatesAsync.mock.lastCall!;
   const [syncTask] = jest.mocked(registerTaskAsync).mock.lastCall!;
   const deliver = (latitude: number) =>
@@ -51,18 +53,18 @@ test('started by the system with no screen, the app stores each fix and uploads 
   // The event comes as soon as the bundle has run, before any storage has been read.
   jest.requireActual('../../index');
   await deliver(53.8001);
-  expect(server.fixes).toMatchObject([{ lat: 53.8001, lng: -1.55, speedKmh: 36 }]);
+  expect(fixes()).toMatchObject([{ lat: 53.8001, lng: -1.55, speedKmh: 36 }]);
 
-  server.reachable = false;
+  server.trouble = { fail: () => new ApiFailure('unreachable') };
   await jest.advanceTimersByTimeAsync(2 * MINUTE);
   await deliver(53.8109);
   expect(await queuedTelemetry()).toContain('53.8109');
 
   // Timers do not run in Android's background, so only the clock moves on.
-  server.reachable = true;
+  server.trouble = {};
   jest.setSystemTime(Date.now() + 15 * MINUTE);
   await runTask(syncTask);
-  expect(server.fixes.map(({ lat }) => lat)).toEqual([53.8001, 53.8109]);
+  expect(fixes().map(({ lat }) => lat)).toEqual([53.8001, 53.8109]);
   expect(await queuedTelemetry()).not.toContain('53.8109');
   expect(location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });

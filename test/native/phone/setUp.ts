@@ -17,12 +17,6 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('socket.io-client', () => {
-  const socket = Object.fromEntries(
-    ['on', 'off', 'connect', 'disconnect'].map((name) => [name, (): unknown => socket]),
-  );
-  return { io: () => socket };
-});
 jest.mock('expo-location');
 jest.mock('expo-task-manager', () => jest.requireActual('./tasks'));
 jest.mock('expo-background-task', () => ({
