@@ -65,7 +65,7 @@ export function MapScreen() {
     >
       {Map ? (
         <ErrorBoundary fallback={withoutMap}>
-          <LiveMap Map={Map} tasks={tasks} trail={lines} onPinPress={openTask}>
+          <LiveMap Map={Map} tasks={tasks} lines={lines} onPinPress={openTask}>
             {card}
           </LiveMap>
         </ErrorBoundary>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { isPlaced } from '../../domain/nearest';
-import type { Task } from '../../domain/records';
+import type { PositionFix, Task } from '../../domain/records';
+import { MINUTE, toEpochMs } from '../../domain/time';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { MapPin, MapViewProps } from '../../services/device/views/views';
 import { TASK_STATUS_CHIPS, taskIcon } from '../tasks/taskLook';
@@ -31,14 +32,15 @@ function renderPin({ status, type }: MapPin) {
   );
 }
 
-interface Props extends Pick<MapViewProps, 'trail' | 'onPinPress'> {
+interface Props extends Pick<MapViewProps, 'onPinPress'> {
+  lines: PositionFix[][];
   Map: ComponentType<MapViewProps>;
   tasks: Task[];
   /** Laid over the bottom of the map. */
   children: ReactNode;
 }
 
-export function LiveMap({ Map, tasks, children, ...map }: Props) {
+export function LiveMap({ Map, tasks, lines, children, onPinPress }: Props) {
   const vehicle = useAppStore('tracking', ({ latest }) => latest);
   const [camera, setCamera] = useState<MapViewProps['camera']>('follow');
   const [cardHeight, setCardHeight] = useState(0);
@@ -55,6 +57,12 @@ export function LiveMap({ Map, tasks, children, ...map }: Props) {
       })),
     [tasks],
   );
+  // The vehicle moves on between fixes, and the line should keep up with it.
+  const trail = useMemo(() => {
+    const end = lines.at(-1)?.at(-1);
+    const isJoined = end && vehicle && toEpochMs(vehicle.at) - toEpochMs(end.at) < MINUTE;
+    return isJoined ? [...lines, [end, vehicle]] : lines;
+  }, [lines, vehicle]);
   const padding = useMemo(
     () => ({ top: corners.header, bottom: bottom + cardHeight }),
     [bottom, cardHeight],
@@ -77,7 +85,8 @@ export function LiveMap({ Map, tasks, children, ...map }: Props) {
     <View style={styles.area}>
       <View style={covering}>
         <Map
-          {...map}
+          trail={trail}
+          onPinPress={onPinPress}
           vehicle={vehicle}
           pins={pins}
           camera={camera}
