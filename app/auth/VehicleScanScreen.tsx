@@ -33,10 +33,10 @@ function RunningShift() {
 
   return (
     <>
-      {vehicle && lastSession?.endAt && lastSession.endedBy !== 'driver' && (
+      {vehicle && lastSession && lastSession.endedBy !== 'driver' && (
         <Notice
           tone="warning"
-          title={`${whySessionEnded(lastSession, vehicle)} at ${format.when(lastSession.endAt, now)}`}
+          title={`${whySessionEnded(lastSession, vehicle)} at ${format.when(lastSession.endAt ?? lastSession.startAt, now)}`}
           detail="Your hours and work are kept. Scan a vehicle to start tracking again."
         />
       )}

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState, type ComponentProps } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentProps } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Screen } from '../../components/shell/Screen';
 import { BinList } from '../../components/tasks/BinList';
@@ -41,30 +42,42 @@ export function ScanBinScreen({ route, navigation }: ScreenProps<'ScanBin'>) {
   const { proof, chipReader, device } = useServices();
   const task = useTask(taskId);
   const action = useAction();
+  const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [verdict, setVerdict] = useState<Verdict>();
 
+  /** Resolves to whether the code was taken. */
   const scan = useCallback(
     async (code: string) => {
-      const result = await proof.scanBin(taskId, code);
-      if (!result.isRepeat) device.alerts.haptic(result.matched ? 'success' : 'error');
-      // A reader held to one chip repeats it, which is no news.
-      setVerdict((shown) =>
-        result.isRepeat && shown?.detail === result.chipCode ? shown : verdictOn(result),
-      );
+      try {
+        const result = await proof.scanBin(taskId, code);
+        if (!result.isRepeat) device.alerts.haptic(result.matched ? 'success' : 'error');
+        // A reader held to one chip repeats it, which is no news.
+        setVerdict((shown) =>
+          result.isRepeat && shown?.detail === result.chipCode ? shown : verdictOn(result),
+        );
+        return true;
+      } catch (error) {
+        setVerdict({ tone: 'danger', title: messageOf(error) });
+        return false;
+      }
     },
     [proof, device, taskId],
   );
-  useEffect(() => {
-    const showFailure = (error: unknown) => setVerdict({ tone: 'danger', title: messageOf(error) });
-    return chipReader.open((code) => void scan(code).catch(showFailure));
-  }, [chipReader, scan]);
+  useEffect(() => chipReader.open(scan), [chipReader, scan]);
 
-  const add = (code: string) => scan(code).then(() => setTyped(''));
+  // The field is emptied first, since a keyboard-mode reader may already be typing the next code.
+  async function add(code: string) {
+    input.current?.clear();
+    setTyped('');
+    const taken = await scan(code);
+    if (!taken) setTyped((current) => current || code);
+    return taken;
+  }
+
   const finish = () =>
     action.run(async () => {
-      if (typed.trim()) await add(typed);
-      navigation.goBack();
+      if (typed.trim() === '' || (await add(typed))) navigation.goBack();
     });
 
   return (
@@ -77,6 +90,7 @@ export function ScanBinScreen({ route, navigation }: ScreenProps<'ScanBin'>) {
       {verdict && <Notice {...verdict} />}
       <ReaderPanel />
       <Field
+        ref={input}
         label="Or type the chip code"
         icon="barcode-outline"
         autoCapitalize="characters"
@@ -88,9 +102,8 @@ export function ScanBinScreen({ route, navigation }: ScreenProps<'ScanBin'>) {
         value={typed}
         onChangeText={setTyped}
         // A keyboard-mode reader types faster than state updates, so the event's own text is used.
-        onSubmitEditing={({ nativeEvent }) => action.run(() => add(nativeEvent.text))}
-        error={action.errorFor('chipCode')}
-        trailing={<Button kind="link" label="Add" onPress={() => action.run(() => add(typed))} />}
+        onSubmitEditing={({ nativeEvent }) => add(nativeEvent.text)}
+        trailing={<Button kind="link" label="Add" onPress={() => add(typed)} />}
       />
       {task && <BinList task={task} />}
     </Screen>

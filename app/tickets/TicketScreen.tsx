@@ -26,7 +26,10 @@ function ReplyBox({ ticketId }: { ticketId: string }) {
   const action = useAction();
   const [body, setBody] = useState('');
   useDiscardGuard(body.trim() !== '');
-  const send = () => action.run(() => tickets.reply(ticketId, body).then(() => setBody('')));
+  const send = () =>
+    action.run(() =>
+      tickets.reply(ticketId, body).then(() => setBody((typed) => typed.replace(body, ''))),
+    );
 
   return (
     <View style={{ flexDirection: 'row', alignItems: 'flex-start', gap: space.sm }}>
