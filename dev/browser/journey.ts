@@ -1,6 +1,6 @@
 import type { Reading } from '../../domain/position/reading';
 import type { Coordinates } from '../../domain/records';
-import { SECOND } from '../../domain/time';
+import { DAY, SECOND } from '../../domain/time';
 import type { Clock } from '../../services/device/clock/clock';
 import { DEPOT } from '../demo/company';
 import { DEMO_ROUTES } from '../routes/demoRoutes';
@@ -8,6 +8,9 @@ import { createLastingStore } from './hardware';
 
 const HOME_ROUTE = 'leeds';
 const PARKED_ACCURACY_M = 5;
+const PARKED_INTERVAL_MS = 5 * SECOND;
+/** Sparser, so that a jump of hours stays quick. */
+const JUMPED_INTERVAL_MS = 30 * SECOND;
 
 interface JourneyState {
   parkedAt: Coordinates;
@@ -56,6 +59,19 @@ export function createJourney(storeName: string, clock: Clock) {
       : standingAt(latest ?? store.getState().parkedAt, now);
   }
 
+  /** After a jump of the clock this is a batch, like those a phone holds back in the background. */
+  function readingsSince(sinceMs: number): Reading[] {
+    const now = clock.now();
+    const driven = ahead.filter(({ time }) => time > sinceMs && time <= now);
+    const parkedSince = Math.max(driven.at(-1)?.time ?? sinceMs, now - DAY);
+    const place = here();
+    const parked = [];
+    for (let time = now; time - parkedSince >= PARKED_INTERVAL_MS; time -= JUMPED_INTERVAL_MS) {
+      parked.unshift(standingAt(place, time));
+    }
+    return [...driven, ...parked];
+  }
+
   function parkAt({ lat, lng }: Coordinates) {
     store.setState({ ...atRest, parkedAt: { lat, lng } });
   }
@@ -73,8 +89,7 @@ export function createJourney(storeName: string, clock: Clock) {
     isDrivingAt,
     parkAt,
     moveToStartOf,
-    passedSince: (sinceMs: number) =>
-      ahead.filter(({ time }) => time > sinceMs && time <= clock.now()),
+    readingsSince,
     /** Carries on if the vehicle pulled over on this route, and otherwise starts it afresh. */
     drive(routeId = store.getState().routeId) {
       const state = store.getState();

@@ -11,8 +11,6 @@ import type { Hardware } from './hardware';
 import type { Journey } from './journey';
 import type { System } from './system';
 
-const PARKED_INTERVAL_MS = 5 * SECOND;
-
 /** What Android hands to an app that may only know the approximate location. */
 const blurred = (reading: Reading): Reading => ({
   ...reading,
@@ -49,13 +47,6 @@ export function createLocation(hardware: Hardware, system: System, clock: Clock,
     if (canSeeSky()) await handlers.notify(readings.map(asReported));
   }
 
-  /** After a jump of the clock this is a batch, like the ones a phone holds back in the background. */
-  function readingsDue(): Reading[] {
-    const passed = journey.passedSince(deliveredUpTo);
-    const silentMs = clock.now() - (passed.at(-1)?.time ?? deliveredUpTo);
-    return silentMs >= PARKED_INTERVAL_MS ? [...passed, journey.here()] : passed;
-  }
-
   const location: Location = {
     access: async () => hardware.getState().location,
     async requestAccess() {
@@ -80,7 +71,7 @@ export function createLocation(hardware: Hardware, system: System, clock: Clock,
     async start() {
       if (stream.getState().running) return;
       stream.setState({ running: true });
-      stopStream = every(clock, SECOND, () => void deliver(readingsDue()));
+      stopStream = every(clock, SECOND, () => void deliver(journey.readingsSince(deliveredUpTo)));
       clock.after(0, () => void deliver([{ ...journey.here(), time: clock.now() }]));
     },
     async stop() {

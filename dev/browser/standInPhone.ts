@@ -13,7 +13,7 @@ import { createSystem } from './system';
 
 const ROADS_IN_MILES = ['GB', 'US', 'LR', 'MM'];
 
-function browserLocale(): Locale {
+export function browserLocale(): Locale {
   const { region = '' } = new Intl.Locale(navigator.language).maximize();
   return {
     languageTag: navigator.language,

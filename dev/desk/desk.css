@@ -100,7 +100,7 @@
   font-size: 14px;
 }
 
-.panel-mark:not(:has(.icon)) {
+.panel-mark:not(:has(*)) {
   border-radius: 50%;
   background: var(--accent);
   color: var(--ground);
@@ -132,7 +132,11 @@
 }
 
 .rows .grow {
-  flex: 1 1 200px;
+  flex: 999 1 200px;
+}
+
+.rows > li > button {
+  flex: auto;
 }
 
 .rows.fleet > li {
@@ -150,7 +154,7 @@
 }
 
 .fleet small {
-  display: inline;
+  display: inline-block;
 }
 
 .plate {
@@ -167,6 +171,17 @@
   background: color-mix(in srgb, currentColor 12%, transparent);
   font: 12px/1.5 var(--semibold);
   justify-self: end;
+}
+
+@container (500px <= width < 700px) {
+  .panels {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  /* A panel left alone on its row takes all of it. */
+  .panel:nth-child(odd):is(:last-child, :has(+ .wide)) {
+    grid-column: 1 / -1;
+  }
 }
 
 @container (width >= 700px) {

@@ -24,7 +24,6 @@ function runExpo(args: string[], env: Record<string, string> = {}) {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: DEV_PROJECT,
     env: { ...process.env, ...LOCAL_ONLY, ...env },
-    stdio: ['pipe', 'pipe', 'pipe'],
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

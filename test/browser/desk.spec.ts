@@ -6,7 +6,7 @@ import { expect, test } from './support/test';
 
 const LAPTOP = { width: 1280, height: 720 };
 const SMALL_PHONE = { width: 320, height: 568 };
-const AT_THE_DEPOT = '53.7825, -1.5160';
+const AT_THE_DEPOT = '53.78250, -1.51600';
 
 const press = (within: Locator, name: string | RegExp) =>
   within.getByRole('button', { name }).first().click();
@@ -118,19 +118,24 @@ test.describe('the desk', () => {
     await expect(fleet).toContainText(/-1\.54\d+.*Mocked position.*Live/);
   });
 
-  test('drives over the date line, on a map that follows, zooms and pans', async ({
+  test('moves to Fiji and crosses the date line, on a map that follows, zooms and pans', async ({
     phone,
     desk,
   }) => {
     const { page, screen } = phone;
-    await desk.root.getByLabel('Route').selectOption('taveuni');
     await phone.startShift();
+    await expect(desk.panel('The office sees')).toContainText(AT_THE_DEPOT);
+    await press(desk.root, '+ 30 min');
     await screen.getByRole('tab', { name: 'Map' }).click();
+    await desk.root.getByLabel('Route').selectOption('taveuni');
+    await expect(desk.panel('The office sees')).toContainText(', 179.99');
+
     await press(desk.root, 'Drive off');
     await press(desk.root, 'Jump 3 minutes');
     await expect(desk.panel('The office sees')).toContainText(', -179.9');
     await press(desk.root, 'Pull over');
-    expect((await screen.getByTestId('map-trail').boundingBox())!.width).toBeLessThan(1000);
+    const endsWithTenPointsNearby = /(L-?\d{1,3}\.\d -?\d{1,3}\.\d){10}h0$/;
+    await expect(screen.getByTestId('map-trail')).toHaveAttribute('d', endsWithTenPointsNearby);
 
     await expect(screen.getByTestId('map-scale')).toHaveText('200 m');
     await press(screen, 'Zoom in');

@@ -35,8 +35,8 @@ function Chart({ map, box: { width, height } }: { map: MapViewProps; box: Layout
   const scale = scaleBar(viewport, SCALE_MAX_PX);
   const grip = useRef<Point | null>(null);
 
-  function toScreen(place: Coordinates): Point {
-    const { x, y } = offsetOf(place, viewport);
+  function toScreen(place: Coordinates, anchor?: Coordinates): Point {
+    const { x, y } = offsetOf(place, viewport, anchor);
     return { x: middle.x + x, y: middle.y + y };
   }
 
@@ -81,7 +81,9 @@ function Chart({ map, box: { width, height } }: { map: MapViewProps; box: Layout
         )}
         <path
           data-testid="map-trail"
-          d={trail.map((line) => toPathData(line.map(toScreen))).join('')}
+          d={trail
+            .map((line) => toPathData(line.map((place) => toScreen(place, line.at(-1)))))
+            .join('')}
           stroke={colours.trail}
         />
       </svg>

@@ -24,11 +24,14 @@ const parallelM = ({ y }: Point) => EQUATOR_M / Math.cosh(2 * Math.PI * y);
 
 export const metresPerPixel = ({ centre, worldPx }: Viewport) => parallelM(centre) / worldPx;
 
-/** Pixels from the centre of the view, the short way round the world. */
-export function offsetOf(place: Coordinates, { centre, worldPx }: Viewport): Point {
+const shortWay = (turns: number) => turns - Math.round(turns);
+
+/** Pixels from the centre of the view. Places with one anchor stay on one side of the world. */
+export function offsetOf(place: Coordinates, { centre, worldPx }: Viewport, anchor = place): Point {
   const { x, y } = project(place);
-  const east = x - centre.x;
-  return { x: (east - Math.round(east)) * worldPx, y: (y - centre.y) * worldPx };
+  const anchorX = project(anchor).x;
+  const east = shortWay(anchorX - centre.x) + shortWay(x - anchorX);
+  return { x: east * worldPx, y: (y - centre.y) * worldPx };
 }
 
 /** The closest view, down to street level, that holds every place in a box of this many pixels. */

@@ -23,9 +23,9 @@ export function StatusBar({ children }: { children: ReactNode }) {
             <Icon name="volume-high" />
           </span>
         )}
-        {streaming && <Icon name="navigate" label="Location in use" />}
+        {streaming && <Icon name="navigate" />}
         {bluetooth === 'on' && <Icon name="bluetooth" />}
-        {offline ? <Icon name="airplane" label="Aeroplane mode" /> : <Icon name="cellular" />}
+        <Icon name={offline ? 'airplane' : 'cellular'} />
         <Icon name={batterySaver ? 'battery-half' : 'battery-full'} />
       </span>
     </div>

@@ -42,10 +42,6 @@
   justify-content: end;
 }
 
-.icon {
-  display: inline-flex;
-}
-
 .flash {
   display: flex;
   color: var(--warning);
@@ -171,6 +167,7 @@
 
   .desk {
     flex: 1;
-    padding: 0 8px;
+    /* Starts level with the top of the phone. */
+    padding: max(0px, (100vh - 888px) / 2) 8px 0;
   }
 }

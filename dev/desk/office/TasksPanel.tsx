@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { type Task, TASK_TYPES } from '../../../domain/records';
+import type { Task } from '../../../domain/records';
 import { isOpen } from '../../../domain/tasks';
 import { DAY, toEpochMs } from '../../../domain/time';
+import { TASK_TYPE_LABELS } from '../../../utils/labels';
 import { Action, Field, Form, Select } from '../parts/controls';
 import { Panel } from '../parts/Panel';
 import { useDeskTime } from '../parts/useDeskTime';
@@ -10,7 +11,6 @@ import { inWords } from '../parts/words';
 import { useOffice, useOfficeList, useVehicles } from './officeContext';
 import { VehicleSelect } from './VehicleSelect';
 
-const TYPE_NAMES = Object.fromEntries(TASK_TYPES.map((type) => [type, inWords(type)]));
 const TEXT_FIELDS = [
   { name: 'customerName', label: 'Customer', required: true },
   { name: 'address', label: 'Address', required: true },
@@ -43,7 +43,7 @@ function TaskForm({
       {TEXT_FIELDS.map((input) => (
         <Field key={input.name} {...input} defaultValue={task?.[input.name]} />
       ))}
-      <Select name="type" label="Type" options={TYPE_NAMES} defaultValue={task?.type} />
+      <Select name="type" label="Type" options={TASK_TYPE_LABELS} defaultValue={task?.type} />
       <VehicleSelect name="assignedVehicleId" label="Assign to" defaultValue={vehicleId} />
     </Form>
   );
@@ -80,7 +80,7 @@ export function TasksPanel() {
             <span className="grow">
               <strong>{task.customerName}</strong>
               <small>
-                {inWords(task.status)} · {inWords(task.type)} · {task.address}
+                {inWords(task.status)} · {TASK_TYPE_LABELS[task.type]} · {task.address}
               </small>
             </span>
             <button onClick={() => setEditing(task === edited ? undefined : task)}>

@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use, useState } from 'react';
 
+import type { IconName } from '../../../components/ui/Icon';
 import { useOffice } from '../office/officeContext';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 /** Resolves to what to tell the user, if anything. What it throws is shown as a failure. */
 export type DeskAction = () => string | void | Promise<string | void>;

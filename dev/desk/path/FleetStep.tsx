@@ -1,34 +1,30 @@
-import dayjs from 'dayjs';
 import { useStore } from 'zustand';
 
 import { type FleetEntry, trackingState } from '../../../domain/position/fleet';
 import type { PositionFix } from '../../../domain/records';
 import { toInstant } from '../../../domain/time';
+import { ago, degrees, dotted } from '../../../utils/format';
 import { useOffice } from '../office/officeContext';
 import { Panel } from '../parts/Panel';
 import { useDeskTime } from '../parts/useDeskTime';
-import { inWords } from '../parts/words';
+import { format, inWords } from '../parts/words';
 
 const TONES = { live: 'success', stale: 'warning', off: 'muted' };
 const LOW_BATTERY_PERCENT = 20;
 
-const concerns = ({ report, position }: FleetEntry) =>
-  [
+const concernsOf = ({ report, position }: FleetEntry) =>
+  dotted(
     report?.problem && inWords(report.problem),
     report?.batteryRestricted && 'Battery saver',
     (report?.batteryPercent ?? 100) <= LOW_BATTERY_PERCENT && 'Low battery',
     position?.mocked && 'Mocked position',
-  ].filter(Boolean);
+  );
 
 function Position({ fix, now }: { fix: PositionFix; now: number }) {
-  const seconds = Math.max(0, dayjs(now).diff(fix.at, 'seconds'));
+  const speed = fix.speedKmh !== null && `${format.speed(fix.speedKmh)} ${format.speedUnit}`;
   return (
     <>
-      {fix.lat.toFixed(4)}, {fix.lng.toFixed(4)}{' '}
-      <small>
-        {fix.speedKmh !== null && `${Math.round(fix.speedKmh)} km/h · `}
-        {seconds < 120 ? `${seconds} s` : `${Math.floor(seconds / 60)} min`} ago
-      </small>
+      {degrees(fix)}&ensp;<small>{dotted(speed, ago(fix.at, now))}</small>
     </>
   );
 }
@@ -36,14 +32,14 @@ function Position({ fix, now }: { fix: PositionFix; now: number }) {
 function FleetRow({ entry, now }: { entry: FleetEntry; now: number }) {
   const { vehicle, operator, session, position } = entry;
   const tracking = trackingState(entry, toInstant(now));
-  const concern = concerns(entry).join(' · ');
+  const concern = concernsOf(entry);
   return (
     <li>
       <span className="plate">{vehicle.registration}</span>
       {operator && session ? (
         <span>
-          <strong>{operator.name}</strong>{' '}
-          <small>since {dayjs(session.startAt).format('HH:mm')}</small>
+          <strong>{operator.name}</strong>&ensp;
+          <small>since {format.when(session.startAt, now)}</small>
         </span>
       ) : (
         <span className="muted">{inWords(vehicle.status)}</span>

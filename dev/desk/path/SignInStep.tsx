@@ -7,7 +7,7 @@ import type { Login } from '../setup';
 function autofill(hints: string[], text: string) {
   const selector = hints.map((hint) => `.phone-screen input[autocomplete="${hint}"]`).join();
   const input = document.querySelector(selector);
-  if (!input) throw new Error('The phone is signed in already. Switch driver on it first.');
+  if (!input) throw new Error('The phone is not showing its sign-in form. Sign out on it first.');
   Reflect.set(HTMLInputElement.prototype, 'value', text, input);
   input.dispatchEvent(new Event('input', { bubbles: true }));
 }

@@ -1,9 +1,9 @@
+import { VEHICLE_TYPE_LABELS } from '../../../utils/labels';
 import { UNREGISTERED_TAG } from '../../demo/company';
 import { useFleet } from '../office/officeContext';
 import { Action } from '../parts/controls';
 import { Panel } from '../parts/Panel';
 import { useEndNfcRead } from '../parts/useEndNfcRead';
-import { inWords } from '../parts/words';
 
 export function TagStep({ onDone }: { onDone(): void }) {
   const fleet = useFleet();
@@ -20,7 +20,9 @@ export function TagStep({ onDone }: { onDone(): void }) {
         {fleet.map(({ vehicle }) => (
           <Action key={vehicle.id} className="tile" run={() => tap(vehicle.nfcTagUid)}>
             {vehicle.registration}
-            <small>{inWords(vehicle.status === 'off_road' ? vehicle.status : vehicle.type)}</small>
+            <small>
+              {vehicle.status === 'off_road' ? 'Off road' : VEHICLE_TYPE_LABELS[vehicle.type]}
+            </small>
           </Action>
         ))}
         <Action className="tile" run={() => tap(UNREGISTERED_TAG)}>

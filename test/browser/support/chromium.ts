@@ -12,7 +12,7 @@ export const PHONE_CONTEXT = {
 
 function findChromium(): string {
   const given = process.env.CHROMIUM_PATH;
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = PROGRAM_NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = (given ? [given] : onPath).find(existsSync);
   if (!found) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');

@@ -18,7 +18,7 @@ export async function openPhone(
 
   async function load() {
     await page.goto(siteUrl);
-    await screen.waitFor();
+    await screen.getByRole('button').first().waitFor();
   }
 
   async function signIn({ email, password }: Omit<Login, 'name'> = company.driver) {
