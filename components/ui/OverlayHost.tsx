@@ -3,6 +3,7 @@ import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsCoveredContext, OverlayContext, type Overlay } from '../../contexts/OverlayContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { CrashGuard } from './CrashGuard';
 import { covering, space } from './theme/tokens';
 import { Toast } from './Toast';
@@ -10,17 +11,19 @@ import { Toast } from './Toast';
 /** Sheets and the camera are plain views: a system dialog could hide the proximity alert. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [content, setContent] = useState<ReactElement | null>(null);
+  const { stores } = useServices();
   const { top } = useSafeAreaInsets();
   const isCovered = content !== null;
   const overlay = useMemo<Overlay>(
     () => ({
       open(next) {
         Keyboard.dismiss();
+        stores.toast.setState({ toast: null });
         setContent(next);
       },
       close: () => setContent(null),
     }),
-    [],
+    [stores],
   );
 
   useEffect(() => {
