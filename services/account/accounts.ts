@@ -111,6 +111,18 @@ export function createAccounts(core: Core) {
     void loop.nudge();
   }
 
+  async function admit(operator: Operator, { credential }: Outbox, token: string) {
+    const replaced = await credential.token().catch(() => null);
+    // Listed first: if the app dies part-way, the next start finds the token and revokes it.
+    if (!workspace) await store(null);
+    await credential.replace(token);
+    if (replaced) discard(replaced);
+    if (workspace) return;
+    await store(operator);
+    cancelWindDown(operator.id);
+    await enter(operator);
+  }
+
   return {
     loops,
     workspace: () => workspace,
@@ -142,14 +154,13 @@ export function createAccounts(core: Core) {
           );
         }
         const outbox = await outboxOf(operator.id);
-        const replaced = await outbox.credential.token().catch(() => null);
-        await outbox.credential.replace(token);
-        await store(operator);
-        cancelWindDown(operator.id);
-        if (!workspace) await enter(operator);
-        if (replaced) discard(replaced);
+        try {
+          await admit(operator, outbox, token);
+        } finally {
+          if (!workspace && !windDowns.has(operator.id)) windDown(operator.id, outbox);
+          for (const loop of loops()) void loop.restart();
+        }
       });
-      for (const loop of loops()) void loop.restart();
     },
 
     signOut: () =>

@@ -64,9 +64,11 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
     // Only what the server had before this pull began is sure to be in it.
     const covered = outbox.delivered();
     const token = await outbox.credential.token();
-    if (!closed) liveLink.connectAs(token);
+    // A server in trouble turns sockets away, and each of those would cut the backoff short.
+    if (!closed && !pullLoop.trouble) liveLink.connectAs(token);
     const pages = await fetchPages(token);
     if (closed) return;
+    liveLink.connectAs(token);
     networkIsUp = true;
 
     const before = stores.records.getState();
@@ -82,7 +84,7 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
     await outbox.retire(covered);
   }
 
-  const pullLoop = new RetryLoop(device.clock, pull, showStatus);
+  const pullLoop: RetryLoop = new RetryLoop(device.clock, pull, showStatus);
   const loops = [...outbox.loops, pullLoop];
   const liveLink = createLiveLink(core.realtime, device.clock, () => {
     for (const loop of loops)

@@ -98,6 +98,17 @@ describe.each([
     expect((await copy()).tickets).toHaveLength(2);
   });
 
+  test('a batch over the size limit is turned back whole, to be split', async () => {
+    const { send, office, vehicle } = await arrange();
+    const { id: taskId } = await office.addTask(vehicle);
+    const data = { taskId, signerName: 'Site manager', svgPath: `M0 0${'L9 9'.repeat(14_000)}` };
+    const batch = Array.from({ length: 20 }, () =>
+      aMinuteOn({ type: 'signature.add', data: { ...data, signatureId: randomUUID() } }),
+    );
+    await expect(send(...batch)).rejects.toMatchObject({ kind: 'too_large' });
+    expect(await send(...batch.slice(0, 10))).toEqual(Array(10).fill('applied'));
+  });
+
   test('a cursor brings only what changed, and one it cannot follow a full copy', async () => {
     const { api, token, office, vehicle } = await arrange();
     const full = await api.pull(token, null);

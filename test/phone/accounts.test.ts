@@ -28,6 +28,17 @@ describe('signing in', () => {
     expect(server.requests).toEqual([]);
   });
 
+  test('one that cannot be stored to the end says so, and leaves no token behind', async () => {
+    const { startPhone, server, driver, pass } = await standInDepot();
+    const phone = await startPhone();
+    const { set } = phone.device.secrets;
+    phone.device.secrets.set = (key, token) =>
+      set(key, token).then(() => phone.hardware.set({ storageFull: true }));
+    await expect(phone.signIn(driver.email, driver.password)).rejects.toThrow('Not saved');
+    await pass();
+    expect([phone.hardware.secrets.size, server.tables.signIns.size]).toEqual([0, 0]);
+  });
+
   test('lasts through a restart offline, with the token only in the secure store', async () => {
     const { startPhone, restart, driver } = await standInDepot();
     const phone = await startPhone();

@@ -155,6 +155,22 @@ test('through a day’s outage a change keeps its id, backs off and is never dro
   expect(server.tables.records.tickets.size).toBe(1);
 });
 
+test('a server that fails and turns sockets away is not pestered', async () => {
+  const { signedIn, server, pass } = await standInDepot();
+  server.trouble.fail = (name) => name === 'pull' && new ApiFailure('server_trouble');
+  const connect = jest.spyOn(server.realtime, 'connect').mockImplementation((_token, listeners) => {
+    queueMicrotask(listeners.onTurnedAway);
+    return { reconnect() {}, close() {} };
+  });
+  await signedIn();
+  await pass(10 * MINUTE);
+  expect(connect).toHaveBeenCalledTimes(1);
+  expect(countOf(server.requests, 'pull')).toBeLessThan(25);
+  server.trouble = {};
+  await pass(75 * SECOND);
+  expect(connect.mock.calls.length).toBeGreaterThan(1);
+});
+
 test('a background run sends what is waiting, with timers stalled', async () => {
   const { phone, server, pass, atOffice } = await dayBegun();
   await phone.set({ timersStalled: true });

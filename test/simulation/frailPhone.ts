@@ -67,7 +67,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
 
     const network = badNetwork(world, () => signal);
     const adapter: typeof network = (config) => (isDead ? never() : network(config));
-    const api = createHttpApi(url, axios.create({ adapter, proxy: false }));
+    const api = createHttpApi(url, axios.create({ adapter, proxy: false, maxRedirects: 0 }));
     const socket = createEmitter(() => 'anyone');
     const opening = startNodePhone(
       { device: { ...device, ...planted.device?.(device) }, hardware },

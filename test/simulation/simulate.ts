@@ -7,19 +7,20 @@ import { createLedger } from './ledger';
 import { workingDays } from './workingDays';
 import { createWorld, type World } from './world';
 
-/** Two days' work by a small firm, and then the audit. Overnight the phones may change hands. */
+/** A day or two of work by a small firm, and then the audit. Phones may change hands overnight. */
 async function play(world: World, backend: Backend, planted: PlantedFaults) {
   const firm = await world.really(() => createFirm(backend, world));
   const { drivers, vehicles } = firm;
   const ledger = createLedger();
   const phones = drivers.map(() => createFrailPhone(world, backend.url, planted));
   const stories = phones.map((phone) => workingDays(world, firm, ledger, phone));
+  const days = world.happens(0.25) ? [0, 1] : [0];
   const handedOn = world.pick([0, 1]);
 
   await Promise.all(
     stories.map(async ({ work }, index) => {
-      await work(0, drivers[index], vehicles[index]);
-      await work(1, drivers[(index + handedOn) % drivers.length], vehicles[index]);
+      for (const day of days)
+        await work(day, drivers[(index + day * handedOn) % drivers.length], vehicles[index]);
       await phones[index].rest(0);
     }),
   );

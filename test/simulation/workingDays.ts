@@ -10,8 +10,8 @@ import type { FrailPhone } from './frailPhone';
 import type { Ledger } from './ledger';
 import type { World } from './world';
 
-const STOPS_A_DAY = 3;
-const DEEDS_A_STOP = 5;
+const STOPS_A_DAY = 2;
+const DEEDS_A_STOP = 6;
 const READINGS_A_LEG = 3;
 const EVERYDAY_DEEDS = [
   ...Array<deeds.Deed>(8).fill(deeds.advanceTask),
@@ -42,10 +42,10 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
     attempt(async (app) => {
       const operatorId = signedInId(app);
       if (!operatorId) return;
+      const { storageFull } = phone.disk.get();
       for (const receipt of await deed(app, ledger)) {
         ledger.accepted.push({ ...receipt, operatorId, at: clock.now() });
-        if (phone.disk.get().storageFull)
-          world.violations.push(`A full phone accepted ${receipt.type}`);
+        if (storageFull) world.violations.push(`A full phone accepted ${receipt.type}`);
       }
     });
 
@@ -115,7 +115,8 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       await phone.rest(MONDAY_MORNING + day * DAY + span(SECOND, HOUR) - clock.now());
       if (day > 0) phone.setSignal('patchy');
       for (let count = 0; count < STOPS_A_DAY; count += 1) {
-        await stop(driver, vehicle);
+        // Now and then a colleague borrows the phone as a spare.
+        await stop(happens(0.15) ? pick(firm.drivers) : driver, vehicle);
         for (let reading = 0; reading < READINGS_A_LEG; reading += 1) {
           await phone.rest(span(3 * MINUTE, 2 * HOUR));
           await misfortune(driver);

@@ -5,6 +5,7 @@ import type { Change } from '../../domain/changes';
 import { where } from '../../domain/collections';
 import { matching } from '../../domain/input/search';
 import { normaliseEmail } from '../../domain/input/text';
+import { LIMITS } from '../../domain/limits';
 import { isRealPlace } from '../../domain/position/reading';
 import { replayChanges } from '../../domain/replay/replayChanges';
 import { shiftedChange } from '../../domain/replay/shiftedChange';
@@ -80,6 +81,7 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
 
     async sendChanges(token, { changes, sentAt }) {
       const signIn = identify(token, 'uploader');
+      if (JSON.stringify(changes).length > LIMITS.jsonBytes) throw new ApiFailure('too_large');
       const { sessions } = tables.records;
       const shiftMs = clockShiftFor(sentAt);
       const results = changes.map((change) => apply(shiftedChange(change, shiftMs), signIn));
