@@ -17,20 +17,26 @@ export interface Motion {
   centre: Coordinates;
   /** How far readings scatter while it stands, whatever accuracy they claim. */
   jitterM: number;
+  /** How far from `centre` they have lately been while it stands. */
+  wanderM: number;
   /** How many readings in a row have reported some speed. */
   rolling: number;
   /** Until this receiver has shown a speed, its 0 may only mean "unknown". */
   knowsSpeed: boolean;
 }
 
-const DRIFT_M = 25;
-const PARKED = 2 * STANDSTILL;
+const LEAST_DRIFT_M = 20;
+/** Any wider, and a walking pace would not leave the circle within a minute. */
+const MOVING_DRIFT_M = 25;
 const ROLLING_MPS = 0.4;
 /** A parked receiver reports bursts of speed, but not this fast and not for this long. */
 const DRIVING_MPS = 5.5;
 const ROLLING_READINGS = 4;
 const FIRST_JITTER_M = 7;
 const JITTER_WEIGHT = 0.05;
+const FIRST_WANDER_M = 5;
+const WANDER_MEMORY = 2 * STANDSTILL;
+const SETTLING = STANDSTILL / 3;
 
 export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
   motion !== null && motion.hasMoved && nowMs - motion.anchor.ms < STANDSTILL;
@@ -50,11 +56,19 @@ function jitterWith({ beforeLast, last, jitterM }: Motion, sample: Sample) {
   return jitterM + (Math.min(offLineM, PARKED_DRIFT_M) - jitterM) * JITTER_WEIGHT;
 }
 
-function driftM({ anchor, hasMoved, jitterM, knowsSpeed, last }: Motion, sample: Sample) {
+function wanderWith({ anchor, centre, last, wanderM }: Motion, sample: Sample) {
+  if (sample.ms - anchor.ms < SETTLING) return wanderM;
+  const weight = Math.min(0.2, (sample.ms - last.ms) / WANDER_MEMORY);
+  return wanderM + (distanceM(centre, sample) - wanderM) * weight;
+}
+
+/** A receiver that has been steady is believed over a short hop, from one bin to the next. */
+function driftM(motion: Motion, sample: Sample) {
+  const { jitterM, knowsSpeed, last, wanderM } = motion;
   const standing = knowsSpeed && sample.speedKmh !== null && reportedMps(sample) < ROLLING_MPS;
-  const parked = standing || !hasMoved || sample.ms - anchor.ms > PARKED;
+  const widestM = isMoving(motion, last.ms) && !standing ? MOVING_DRIFT_M : PARKED_DRIFT_M;
   const accuracyM = Math.max(sample.accuracyM ?? 0, last.accuracyM ?? 0);
-  return Math.max(parked ? PARKED_DRIFT_M : DRIFT_M, 2.5 * accuracyM, 3.5 * jitterM);
+  return Math.max(LEAST_DRIFT_M, Math.min(widestM, 6 * wanderM), 2.5 * accuracyM, 3.5 * jitterM);
 }
 
 /** Speed alone never counts as movement, but it makes a shorter displacement convincing. */
@@ -73,10 +87,16 @@ export function followMotion(motion: Motion | null, sample: Sample): Motion {
     knowsSpeed: hasSpeed || (motion?.knowsSpeed ?? false),
   };
   if (!motion) {
-    return { ...anchoredAt(sample), ...speed, hasMoved: hasSpeed, jitterM: FIRST_JITTER_M };
+    return {
+      ...anchoredAt(sample),
+      ...speed,
+      hasMoved: hasSpeed,
+      jitterM: FIRST_JITTER_M,
+      wanderM: FIRST_WANDER_M,
+    };
   }
   if (hasLeft(motion, sample, hasSpeed)) {
-    return { ...anchoredAt(sample), ...speed, hasMoved: true, jitterM: motion.jitterM };
+    return { ...motion, ...anchoredAt(sample), ...speed, hasMoved: true };
   }
   const share = (sample.ms - motion.last.ms) / (sample.ms - motion.anchor.ms);
   return {
@@ -85,6 +105,7 @@ export function followMotion(motion: Motion | null, sample: Sample): Motion {
     beforeLast: motion.last,
     centre: partWay(motion.centre, sample, Math.min(share, 0.5)),
     jitterM: jitterWith(motion, sample),
+    wanderM: wanderWith(motion, sample),
     ...speed,
   };
 }

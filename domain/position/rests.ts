@@ -34,6 +34,7 @@ function endOfCluster(samples: Sample[], from: number, first: Sample) {
   let centre: Coordinates = first;
   let count = 1;
   let to = from + 1;
+  let stoodMs = 0;
   let leftMs: number | null = null;
   for (let index = to, sample; (sample = samples[index]); index++) {
     const radii =
@@ -41,10 +42,11 @@ function endOfCluster(samples: Sample[], from: number, first: Sample) {
     if (radii <= 1) {
       centre = partWay(centre, sample, 1 / ++count);
       to = index + 1;
+      stoodMs = sample.ms - first.ms;
       leftMs = null;
     } else {
       leftMs ??= sample.ms;
-      if (radii > DRIFT_FACTOR || sample.ms - leftMs > SILENCE) break;
+      if (radii > DRIFT_FACTOR || sample.ms - leftMs > Math.min(stoodMs, SILENCE)) break;
     }
   }
   return to;

@@ -50,6 +50,16 @@ describe.each(PHONES)('a phone that gives %s', (_, values) => {
     expect(stops.length).toBeLessThanOrEqual(30);
   });
 
+  test('tells apart stops only 35 to 70 m from each other', () => {
+    const { stops } = trackOf(readingsOf(binRound(1, { hopM: 35 }), { everyS: 5 }, values));
+    expect(stops.length).toBeGreaterThanOrEqual(27);
+  });
+
+  test('sees each short trip out from one place and back', () => {
+    const trip = [northbound(120), { metres: 120, kmh: 20, bearing: 180 }, { waitS: 200 }];
+    expect(trackOf(readingsOf(Array(6).fill(trip).flat(), {}, values)).stops).toHaveLength(6);
+  });
+
   test('takes no 40 s wait for a stop', () => {
     expect(trackOf(readingsOf(binRound(1, { waitS: 40 }), {}, values)).stops).toEqual([]);
   });
