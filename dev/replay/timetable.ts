@@ -13,10 +13,13 @@ export interface Handover {
 
 const LONGEST_PAUSE_DAYS = 7;
 
-/** Later rows carry on from before this one, so it was its date that leapt, not the clock. */
-const isMisdated = ({ line, time }: TraceRow, rows: TraceRow[], phoneNow: number) =>
-  time - phoneNow > CLOCK_TOLERANCE &&
-  rows.some((row) => row.line > line && row.time > phoneNow && row.time < time - CLOCK_TOLERANCE);
+/** For a row with no `phone_time`: its own time, unless the rows around it show that to be wrong. */
+function likelyPhoneTime({ line, time }: TraceRow, rows: TraceRow[], phoneNow: number) {
+  const carriesOnFromBefore = (row: TraceRow) =>
+    row.line > line && row.time > phoneNow && row.time < time - CLOCK_TOLERANCE;
+  const misdated = time - phoneNow > CLOCK_TOLERANCE && rows.some(carriesOnFromBefore);
+  return misdated ? phoneNow : Math.max(phoneNow, time);
+}
 
 export function timetableOf(rows: TraceRow[]): Handover[] {
   const [first, last] = [rows[0]!, rows.at(-1)!];
@@ -24,9 +27,7 @@ export function timetableOf(rows: TraceRow[]): Handover[] {
   const timetable = [current];
   for (const row of rows) {
     const phoneNow = current.time + current.clockErrorMs;
-    const stepMs =
-      (row.phoneTime ??
-        (isMisdated(row, rows, phoneNow) ? phoneNow : Math.max(phoneNow, row.time))) - phoneNow;
+    const stepMs = (row.phoneTime ?? likelyPhoneTime(row, rows, phoneNow)) - phoneNow;
     if (stepMs > LONGEST_PAUSE_DAYS * DAY) {
       throw invalid(
         `Line ${row.line} is over ${LONGEST_PAUSE_DAYS} days after the one before. Split the file there, or give phone_time.`,

@@ -3,7 +3,7 @@ import { drive, type Leg } from './drive';
 import { townRound } from './plans';
 import { receive } from './receiver';
 
-export interface DemoRoute {
+interface DemoRoute {
   id: string;
   name: string;
   readings(startMs: number): Reading[];

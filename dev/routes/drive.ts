@@ -4,7 +4,7 @@ import type { Coordinates } from '../../domain/records';
 export type Leg = { metres: number; kmh: number; bearing: number } | { waitS: number };
 
 /** Where a vehicle truly is, one second after the moment before. */
-export interface Moment extends Coordinates {
+interface Moment extends Coordinates {
   mps: number;
   bearing: number;
 }

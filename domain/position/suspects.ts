@@ -71,6 +71,17 @@ function withoutDetours<T extends Sample>(samples: T[]): T[] {
   return kept;
 }
 
+/** In a tunnel some phones repeat their last position, then leap to where the vehicle has got to. */
+function withoutFrozen<T extends Sample>(samples: T[]): T[] {
+  const places = splitWhere(samples, (a, b) => a.lat !== b.lat || a.lng !== b.lng);
+  return places.flatMap(({ first, last, items }, index) => {
+    const exit = places[index + 1]?.first;
+    if (!exit || first === last || withinReach(last, exit) || outOfReach(first, exit)) return items;
+    const drivesOn = believablePace(exit, places[index + 2]?.first) > paceMps(first, exit) / 2;
+    return drivesOn ? [first] : items;
+  });
+}
+
 /** A jump at either end of a track has no jump back to show it up, so it must be a plainer one. */
 function isLooseEnd(end?: Sample, next?: Sample, beyond?: Sample) {
   if (!end || !next || !beyond || isGap(end, next)) return false;
@@ -113,5 +124,5 @@ export function withoutJumps<T extends Sample>(samples: T[]): T[] {
   const steady = samples.filter((_, index) => !isBlip(samples, index));
   // Either end of a detour may be the sudden one.
   const direct = withoutDetours(withoutDetours(steady).reverse()).reverse();
-  return withoutLooseEnds(withoutStrandedRuns(direct));
+  return withoutLooseEnds(withoutStrandedRuns(withoutFrozen(direct)));
 }

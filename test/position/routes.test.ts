@@ -3,7 +3,7 @@ import { drive } from '../../dev/routes/drive';
 import { binRound, steadyRun, townRound } from '../../dev/routes/plans';
 import { receive } from '../../dev/routes/receiver';
 import { trackLines } from '../../domain/position/track';
-import { DEPOT, PHONES, readingsOf, secondOf, START, thrown, trackOf } from './drives';
+import { DEPOT, northbound, PHONES, readingsOf, secondOf, START, thrown, trackOf } from './drives';
 
 const town = townRound(1, 22);
 const errorOf = (metres: number, trueMetres: number) => Math.abs(metres / trueMetres - 1);
@@ -58,6 +58,16 @@ describe.each(PHONES)('a phone that gives %s', (_, values) => {
   test('sees each short trip out from one place and back', () => {
     const trip = [northbound(120), { metres: 120, kmh: 20, bearing: 180 }, { waitS: 200 }];
     expect(trackOf(readingsOf(Array(6).fill(trip).flat(), {}, values)).stops).toHaveLength(6);
+  });
+
+  test('counts a tunnel in which the position froze', () => {
+    const legs = steadyRun(1, 80, 12);
+    const readings = readingsOf(legs, { everyS: 5 }, values).map((reading, index, all) =>
+      index > 60 && index < 100 ? { ...all[60], time: reading.time } : reading,
+    );
+    const track = trackOf(readings);
+    expect(errorOf(track.distanceM, drive(DEPOT, legs).lengthM)).toBeLessThan(0.03);
+    expect(track.stops).toEqual([]);
   });
 
   test('takes no 40 s wait for a stop', () => {

@@ -59,6 +59,7 @@ export function createFixIntake(context: Context) {
 
     if (shiftMs !== 0) await flagSession(call, 'clock');
     if (driver.cutOffAt) await flagSession(call, 'after_cut_off');
+    if (fixes.some(({ mocked }) => mocked)) await flagSession(call, 'mocked');
 
     const upload = {
       session,
