@@ -7,7 +7,7 @@ import type { Log } from './config/logger';
 import { StartupError } from './config/startup';
 import { createCompanyWriter } from './core/companyWrite';
 import type { Context } from './core/context';
-import { createPool, sqlOn } from './core/database';
+import { createPool, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
 import { migrate } from './core/migrate';
@@ -39,7 +39,7 @@ export async function startBackend(options: BackendOptions) {
   const { server, host, port, databaseUrl, now, log } = options;
   await migrate(databaseUrl);
 
-  const pool = createPool(databaseUrl, POOL_SIZE);
+  const pool = createPool(databaseUrl, POOL_SIZE, QUERY_LIMIT);
   const relay = createRelay(databaseUrl, log);
   const io = createSocketServer(relay, options);
   const live = createLive(io);
@@ -48,6 +48,8 @@ export async function startBackend(options: BackendOptions) {
   const identify = createIdentify(context);
   const reviewSockets = admitSockets(io, context, identify);
   await relay.ready;
+  // Makes up for the revocations, moves and events that other servers sent meanwhile.
+  relay.onListening(() => void reviewSockets().then(() => io.local.emit('sync:hint', {})));
 
   server.keepAliveTimeout = KEEP_ALIVE;
   server.on('request', createHttpApp(context, routes(context), identify, options));

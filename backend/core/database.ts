@@ -16,17 +16,21 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOSt
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 
-// pg takes the default user from $USER, which services and containers often lack.
-pg.defaults.user ??= userInfo().username;
+/** A server that goes silent, as in a fail-over, must not hold up requests for longer than this. */
+export const QUERY_LIMIT = 30 * SECOND;
 
-export function createPool(databaseUrl: string, size: number): pg.Pool {
+export function createPool(databaseUrl: string, size: number, queryLimit?: number): pg.Pool {
+  // pg takes the default user from $USER, which services and containers often lack.
+  if (!databaseUrl.includes('@')) pg.defaults.user ??= userInfo().username;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
     types,
     application_name: 'binnacle',
     connectionTimeoutMillis: 10 * SECOND,
+    query_timeout: queryLimit,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     // A server that vanishes mid-write must not keep its company's lock.
     idle_in_transaction_session_timeout: 30 * SECOND,
   });

@@ -5,15 +5,14 @@ import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
 import swaggerUi from 'swagger-ui-express';
 
-import { LIMITS } from '../../domain/limits';
 import { toInstant } from '../../domain/time';
 import type { ProxyTrust } from '../config/settings';
 import type { Write } from './companyWrite';
 import type { Context } from './context';
-import { invalid } from './errors';
 import { answerErrors, answerUnknownRoute } from './middleware/answerErrors';
 import { identifyCaller, type Caller, type Identify } from './middleware/identifyCaller';
 import { limitAnonymousPosts, limitCallers } from './middleware/rateLimits';
+import { readFile, readJson } from './middleware/readBody';
 import { requireTls } from './middleware/requireTls';
 import { describeApi } from './openApi';
 import { FileAnswer, type Route } from './route';
@@ -38,9 +37,6 @@ export function createHttpApp(
     (route: Route): RequestHandler =>
     async (request, response) => {
       const caller: Caller | undefined = response.locals.caller;
-      if (route.body && request.body === undefined) {
-        throw invalid(`Send a body of type ${route.accepts?.join(' or ') ?? 'application/json'}.`);
-      }
       const answer = await route.handle({
         context,
         id: checked(pathId, request.params.id),
@@ -66,14 +62,13 @@ export function createHttpApp(
 
   const limitCaller = limitCallers(options.requestsPerMinute);
   const limitAnonymous = limitAnonymousPosts();
-  const readJson = express.json({ limit: LIMITS.jsonBytes });
   for (const route of routes) {
     const { access, accepts } = route;
     // The caller is known before any of the body is read.
     const steps =
       access === 'public' ? [limitAnonymous] : [identifyCaller(identify, access), limitCaller];
-    if (accepts) steps.push(express.raw({ type: accepts, limit: LIMITS.photoBytes }));
-    else if (route.body) steps.push(readJson);
+    if (accepts) steps.push(...readFile(accepts));
+    else if (route.body) steps.push(...readJson);
     if (route.method === 'get') steps.push(compression());
     app[route.method](route.path, ...steps, serve(route));
   }

@@ -4,16 +4,27 @@ import { version } from '../../package.json';
 import type { Route } from './route';
 import { id, shape, wireError } from './schemas';
 
-interface ObjectSchema {
+interface JsonSchema {
+  type?: string | string[];
+  enum?: unknown[];
   properties?: Record<string, object>;
   required?: string[];
 }
 
-const jsonSchema = (schema: Joi.Schema): ObjectSchema =>
-  schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+/** A field with a default may be left out of an input, and is always in an output. */
+type Side = 'input' | 'output';
 
-const content = (json: Joi.Schema | undefined, fileTypes: string[] = []) => ({
-  ...(json && { 'application/json': { schema: jsonSchema(json) } }),
+// Joi gives a choice that may be null the type "null", yet leaves null out of its values.
+const withNullChoice = (_key: string, node: JsonSchema | null) =>
+  node?.enum && node.type?.includes('null') ? { ...node, enum: [...node.enum, null] } : node;
+
+function jsonSchema(schema: Joi.Schema, side: Side = 'input'): JsonSchema {
+  const fromJoi = schema['~standard'].jsonSchema[side]({ target: 'draft-2020-12' });
+  return JSON.parse(JSON.stringify(fromJoi), withNullChoice);
+}
+
+const content = (side: Side, json: Joi.Schema | undefined, fileTypes: string[] = []) => ({
+  ...(json && { 'application/json': { schema: jsonSchema(json, side) } }),
   ...Object.fromEntries(fileTypes.map((type) => [type, {}])),
 });
 
@@ -41,9 +52,12 @@ function operation(route: Route) {
     tags: [isOffice ? 'Office' : route.path.startsWith('/v1/') ? 'Driver' : 'Service'],
     security: access === 'public' ? [] : [{ [isOffice ? 'officeKey' : 'driverToken']: [] }],
     parameters: parameters(route),
-    requestBody: body && { required: true, content: content(accepts ? undefined : body, accepts) },
+    requestBody: body && {
+      required: true,
+      content: content('input', accepts ? undefined : body, accepts),
+    },
     responses: {
-      [route.status ?? 200]: { description: 'Done', content: content(answer, produces) },
+      [route.status ?? 200]: { description: 'Done', content: content('output', answer, produces) },
       default: { $ref: '#/components/responses/Error' },
     },
   };
@@ -65,7 +79,7 @@ export function describeApi(routes: Route[]) {
       responses: {
         Error: {
           description: 'The message names the cause',
-          content: content(shape({ error: wireError })),
+          content: content('output', shape({ error: wireError })),
         },
       },
     },

@@ -3,12 +3,12 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 
 import { loggable, type Log } from '../config/logger';
-import { createPool } from './database';
+import { createPool, QUERY_LIMIT } from './database';
 
 /** Carries socket events between server processes, through PostgreSQL. */
 export function createRelay(databaseUrl: string, log: Log) {
   // One connection publishes, which keeps events in order.
-  const publisher = createPool(databaseUrl, 1);
+  const publisher = createPool(databaseUrl, 1, QUERY_LIMIT);
   const listeners = createPool(databaseUrl, 1);
   const state = new EventEmitter();
   let closed = false;

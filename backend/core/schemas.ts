@@ -51,7 +51,8 @@ export const id = Joi.string()
 export const instant = Joi.string()
   .trim()
   .custom((text: string): Instant => {
-    const epochMs = parseInstant(text);
+    // An offset's plus sign, typed straight into an address, arrives as a space.
+    const epochMs = parseInstant(text.replace(' ', '+'));
     if (Number.isNaN(epochMs))
       throw invalid('Give a real time in ISO 8601, like 2027-01-07T05:30:00Z.');
     return toInstant(epochMs);

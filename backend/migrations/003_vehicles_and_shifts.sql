@@ -64,5 +64,5 @@ create index on vehicle_sessions (shift_id);
 create index on vehicle_sessions (vehicle_id) where end_at is null;
 create index on vehicle_sessions (operator_id) where end_at is null;
 create index on vehicle_sessions (taken_over_by) where taken_over_by is not null;
-create index on vehicle_sessions (vehicle_id, start_at)
+create index on vehicle_sessions (vehicle_id, start_at, id)
   where coalesce(end_odometer, start_odometer) is not null;

@@ -44,13 +44,14 @@ async function applyChange(write: Write, driver: Driver, asSent: Change, shiftMs
   if (!(await claimChangeId(write, driver.operatorId, asSent, shiftMs))) return 'duplicate';
   const change = shifted(asSent, shiftMs);
   refuseIfAfterCutOff(driver, change.at);
-  await runHandler(write, change, driver.operatorId);
 
+  // Flags come first, so that the events which the handler sends carry them.
   const { kind, id } = linksOf(change);
   const inFuture = toEpochMs(change.at) - toEpochMs(write.now) > CLOCK_TOLERANCE;
   if (shiftMs !== 0) await raiseFlag(write, kind, id, 'clock');
   if (inFuture) await raiseFlag(write, kind, id, 'future');
   if (driver.cutOffAt !== null) await raiseFlag(write, kind, id, 'after_cut_off');
+  await runHandler(write, change, driver.operatorId);
   return 'applied';
 }
 

@@ -5,7 +5,7 @@ import { defineTable } from '../../core/table';
 
 export const FLAG_MEANINGS = {
   manual: 'The vehicle was chosen from a list, not scanned.',
-  off_road: 'The vehicle was off the road when it was scanned.',
+  off_road: 'The vehicle was off the road when the scan reached the server.',
   conflict: 'One driver took the vehicle while another still held it.',
   mocked: 'Some of its positions came from an app that fakes them.',
   odometer_lower: 'The odometer reading is lower than the one before.',

@@ -3,6 +3,8 @@ import type { Call } from '../../core/route';
 import { cutOffSignIns } from '../auth/auth.model';
 import { hashPassword } from '../auth/auth.secrets';
 import { clearAttempts } from '../auth/auth.throttle';
+import { vehiclesHeldBy } from '../sessions/sessions.model';
+import { publish } from '../sync/sync.model';
 import { operators } from './operators.model';
 import type { OperatorFields } from './operators.validation';
 
@@ -24,6 +26,9 @@ export async function editOperator({ write, id, body }: Call<'office', Partial<O
       await cutOffSignIns(tx, id);
       tx.announce((live) => live.disconnect(rooms.operator(id)));
     }
+    // A vehicle's record names its holder.
+    const [vehicleId] = await vehiclesHeldBy(tx.sql, [id]);
+    if (vehicleId) await publish(tx, 'vehicles', vehicleId);
     return operator;
   });
 }

@@ -12,11 +12,13 @@ const scanFields = { taskId: id, chipCode, ...place };
 
 const signatureFields = {
   taskId: id,
-  signerName: name,
+  signerName: name.pattern(/[^\s\p{Cf}]/u).message('{{#label}} must not be blank'),
   svgPath: Joi.string()
     .max(LIMITS.signaturePath)
     .pattern(SIGNATURE_PATH)
     .message('{{#label}} must be an SVG path of M and L steps')
+    .pattern(/L *\d/)
+    .message('{{#label}} must draw at least one line')
     .description(`An SVG path in a box of ${SIGNATURE_BOX.width} by ${SIGNATURE_BOX.height}`),
 };
 

@@ -4,7 +4,7 @@ import type { Instant } from '../../../domain/time';
 import type { Sql } from '../../core/database';
 import { defineTable } from '../../core/table';
 import { flagsOn } from '../flags/flags.model';
-import { odometerBefore } from '../vehicles/vehicles.model';
+import { latestOdometer } from '../vehicles/vehicles.model';
 
 export type SessionRecord = VehicleSession & { operatorName: string; registration: string };
 
@@ -83,11 +83,23 @@ export const conflictsAmong = (sql: Sql, sessionIds: string[]) =>
     [sessionIds],
   );
 
-export const odometerCheck = (sql: Sql, sessionId: string) =>
+/** Checks a session's readings, and the vehicle's next, which may have arrived before them. */
+export const odometerChecks = (sql: Sql, sessionId: string) =>
   sql.rows<{ id: string; flagged: boolean }>(
-    `select id, (start_odometer < before or end_odometer < coalesce(start_odometer, before)) is true as flagged
-     from vehicle_sessions s, lateral (select (${odometerBefore('s.vehicle_id', 's.start_at')})) earlier (before)
-     where id = $1`,
+    `select s.id,
+       (s.start_odometer < before or s.end_odometer < coalesce(s.start_odometer, before)) is true
+         as flagged
+     from vehicle_sessions noted,
+       lateral (
+         select * from vehicle_sessions
+         where vehicle_id = noted.vehicle_id and (start_at, id) >= (noted.start_at, noted.id)
+           and coalesce(end_odometer, start_odometer) is not null
+         order by start_at, id limit 2
+       ) s,
+       lateral (
+         select (${latestOdometer('s.vehicle_id', '(start_at, id) < (s.start_at, s.id)')})
+       ) earlier (before)
+     where noted.id = $1`,
     [sessionId],
   );
 

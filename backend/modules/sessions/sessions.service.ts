@@ -7,7 +7,7 @@ import { raiseFlag, setFlags } from '../flags/flags.model';
 import { shifts } from '../shifts/shifts.model';
 import { settleShift } from '../shifts/shifts.settle';
 import { vehicles } from '../vehicles/vehicles.model';
-import { noteDriverEnd, odometerCheck, sessions } from './sessions.model';
+import { noteDriverEnd, odometerChecks, sessions, type SessionRecord } from './sessions.model';
 import { settleSessions } from './sessions.settle';
 
 export const startSession: ChangeHandler<'session.start'> = async (
@@ -47,7 +47,7 @@ export async function noteOdometer(
 ) {
   if (value == null) return;
   await sessions.update(write, sessionId, { [reading]: value });
-  await setFlags(write, 'sessions', 'odometer_lower', await odometerCheck(write.sql, sessionId));
+  await setFlags(write, 'sessions', 'odometer_lower', await odometerChecks(write.sql, sessionId));
 }
 
 export const noteStartOdometer: ChangeHandler<'session.odometer'> = async (
@@ -67,18 +67,25 @@ export const endSession: ChangeHandler<'session.end'> = async (write, { at, data
   await settleSessions(write, shiftId, id);
 };
 
-/** The office may end things only between their start and now. */
-export function officeEnd(write: Write, start: Instant, asked: Instant | undefined): Instant {
-  if (asked === undefined) return laterOf(start, write.now);
-  if (asked < start) throw invalid(`"at" is before the last scan, at ${start}.`);
-  if (asked > write.now) throw invalid('"at" is in the future. Leave it out to end now.');
-  return asked;
+/** The time of an end from the office, which must lie between the last scan and now. */
+export async function officeEnd(write: Write, lastScan: SessionRecord, asked: Instant | undefined) {
+  const { id, startAt, flags } = lastScan;
+  const end = asked ?? write.now;
+  if (end > write.now) throw invalid('"at" is in the future. Leave it out to end now.');
+  if (flags.includes('future') && startAt > write.now) {
+    // Left at its date, this scan would take the vehicle from everyone who scans it until then.
+    await sessions.update(write, id, { startAt: write.now });
+    return write.now;
+  }
+  if (asked && asked < startAt) throw invalid(`"at" is before the last scan, at ${startAt}.`);
+  return laterOf(startAt, end);
 }
 
 export async function endSessionAsOffice(write: Write, id: string, at?: Instant) {
-  const { shiftId, startAt } = await sessions.get(write, id);
-  await sessions.update(write, id, { officeEndAt: officeEnd(write, startAt, at) });
+  const session = await sessions.get(write, id);
+  await sessions.update(write, id, { officeEndAt: await officeEnd(write, session, at) });
   await raiseFlag(write, 'sessions', id, 'ended_by_office');
-  await settleSessions(write, shiftId, id);
+  await settleSessions(write, session.shiftId, id);
+  await settleShift(write, session.shiftId);
   return sessions.get(write, id);
 }

@@ -34,24 +34,27 @@ export const confirmShift: ChangeHandler<'shift.confirm'> = async (
 
 export const endShift: ChangeHandler<'shift.end'> = async (write, { at, data }, operatorId) => {
   const { id, clockIn } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
-  const endAt = laterOf(clockIn, earlierOf(at, data.trueEnd ?? at));
+  // The end and the reading belong to the vehicle driven last, whatever was scanned afterwards.
+  const driven = await sessions.all(write, {
+    'r.shift_id = ?': id,
+    'r.start_at <= ?': laterOf(clockIn, at),
+  });
+  const lastScan = driven.at(-1)!;
+  const endAt = laterOf(lastScan.startAt, earlierOf(at, data.trueEnd ?? at));
   await addDriverEnd(write.sql, id, endAt);
   if (data.trueEnd) {
     await shifts.update(write, id, { uncorrectedEndAt: at });
     await raiseFlag(write, 'shifts', id, 'corrected');
   }
-  // The reading is of the vehicle driven last before this end, whatever was scanned afterwards.
-  const driven = await sessions.all(write, { 'r.shift_id = ?': id, 'r.start_at <= ?': endAt });
-  const lastSessionId = driven.at(-1)!.id;
-  await noteOdometer(write, lastSessionId, 'endOdometer', data.endOdometer);
-  await settleSessions(write, id, lastSessionId);
+  await noteOdometer(write, lastScan.id, 'endOdometer', data.endOdometer);
+  await settleSessions(write, id, lastScan.id);
   await settleShift(write, id);
 };
 
 export async function endShiftAsOffice(write: Write, id: string, at?: Instant) {
   const { vehicleSessionId } = await shifts.get(write, id);
   const lastScan = await sessions.get(write, vehicleSessionId);
-  await shifts.update(write, id, { officeEndAt: officeEnd(write, lastScan.startAt, at) });
+  await shifts.update(write, id, { officeEndAt: await officeEnd(write, lastScan, at) });
   await raiseFlag(write, 'shifts', id, 'ended_by_office');
   await settleSessions(write, id, vehicleSessionId);
   await settleShift(write, id);

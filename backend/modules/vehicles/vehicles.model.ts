@@ -1,12 +1,12 @@
 import type { Vehicle } from '../../../domain/records';
 import { defineTable } from '../../core/table';
 
-/** The vehicle's latest odometer reading, from sessions that started before a time. */
-export const odometerBefore = (vehicleId: string, before: string) =>
+/** SQL for the vehicle's latest odometer reading, among the sessions that meet a condition. */
+export const latestOdometer = (vehicleId: string, condition = 'true') =>
   `select coalesce(end_odometer, start_odometer) from vehicle_sessions
-   where vehicle_id = ${vehicleId} and start_at < ${before}
+   where vehicle_id = ${vehicleId} and ${condition}
      and coalesce(end_odometer, start_odometer) is not null
-   order by start_at desc limit 1`;
+   order by start_at desc, id desc limit 1`;
 
 export const vehicles = defineTable<Vehicle>({
   name: 'vehicles',
@@ -16,7 +16,7 @@ export const vehicles = defineTable<Vehicle>({
     status: `case when r.off_road then 'off_road'
       when (select true from vehicle_sessions where vehicle_id = r.id and end_at is null limit 1) then 'in_use'
       else 'available' end`,
-    lastOdometer: odometerBefore('r.id', "'infinity'"),
+    lastOdometer: latestOdometer('r.id'),
     holder: `select json_build_object(
         'sessionId', s.id, 'operatorId', o.id, 'operatorName', o.name, 'since', iso(s.start_at))
       from vehicle_sessions s join operators o on o.id = s.operator_id
