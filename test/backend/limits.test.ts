@@ -1,0 +1,90 @@
+import { gzipSync } from 'node:zlib';
+
+import { LIMITS } from '../../domain/limits';
+import { apiClient, asType, refusal } from '../support/apiClient';
+import { change, type WireDriver } from '../support/wireDriver';
+import { JPEG, newTicket, photoOf } from './samples';
+import { backendForTests, today, type Company } from './testBackend';
+
+const backend = backendForTests({ requestsPerMinute: 60 });
+let company: Company, driver: WireDriver;
+beforeEach(async () => {
+  company = await backend.addCompany();
+  driver = await company.signedInDriver();
+});
+
+const postChanges = (body: string) =>
+  driver.http.post('/v1/changes', body, asType('application/json'));
+
+test('a JSON body may be 1 MB, however well it compresses', async () => {
+  const bodyOf = (bytes: number) => '{"changes":[]}'.padEnd(bytes);
+  expect((await postChanges(bodyOf(LIMITS.jsonBytes))).status).toBe(200);
+  expect(await postChanges(bodyOf(LIMITS.jsonBytes + 1))).toMatchObject(refusal(413, /1048576/));
+
+  const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
+  const packed = gzipSync(bodyOf(5 * LIMITS.jsonBytes));
+  expect(await driver.http.post('/v1/changes', packed, { headers })).toMatchObject(refusal(413));
+});
+
+test('a body may be nested ten deep', async () => {
+  const nested = (depth: number) => `{"changes":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
+  expect((await postChanges(nested(10))).status).toBe(200);
+  expect(await postChanges(nested(11))).toMatchObject(refusal(400, /nested over 10/));
+});
+
+test('a batch may hold 500 changes or 1,000 fixes', async () => {
+  const { sessionId } = await driver.scans(await company.addVehicle());
+  const changes = (count: number) =>
+    driver.http.post('/v1/changes', { changes: Array(count).fill({}) });
+  const fixes = (count: number) =>
+    driver.http.post('/v1/fixes', { vehicleSessionId: sessionId, fixes: Array(count).fill({}) });
+
+  expect([(await changes(500)).status, (await fixes(1000)).status]).toEqual([200, 200]);
+  expect(await changes(501)).toMatchObject(refusal(400, /"changes".*500/));
+  expect(await fixes(1001)).toMatchObject(refusal(400, /"fixes".*1000/));
+});
+
+test('notes may run to 4,000 characters', async () => {
+  const raise = (length: number) =>
+    driver.attempt('ticket.create', { ...newTicket(), notes: 'é'.repeat(length) });
+  expect((await raise(4000)).status).toBe('applied');
+  expect((await raise(4001)).error.message).toMatch(/"notes".*4000/);
+});
+
+test("a ticket takes two phones' worth of photos, of 5 MB each", async () => {
+  const ticket = newTicket();
+  await driver.does('ticket.create', ticket);
+  const photos = Array.from({ length: 11 }, () => photoOf('ticket', ticket.ticketId));
+  const results = await driver.upload(
+    photos.map((photo) => change('photo.add', photo, today('09:00'))),
+  );
+  expect(results.map(({ status }) => status)).toEqual([...Array(10).fill('applied'), 'refused']);
+
+  const sendFile = (bytes: number) =>
+    driver.http.put(
+      `/v1/photos/${photos[0].photoId}/file`,
+      Buffer.concat([JPEG], bytes),
+      asType('image/jpeg'),
+    );
+  expect(await sendFile(LIMITS.photoBytes + 1)).toMatchObject(refusal(413, /5242880/));
+  expect((await sendFile(LIMITS.photoBytes)).status).toBe(200);
+});
+
+test('a token over its rate is told to wait, and holds nobody else up', async () => {
+  for (let count = 0; count < 60; count += 1)
+    expect((await driver.http.get('/v1/addresses')).status).toBe(200);
+  expect(await driver.http.get('/v1/sync')).toMatchObject({
+    ...refusal(429, /60 requests a minute/),
+    headers: { 'retry-after': '60' },
+  });
+  expect((await (await company.signedInDriver()).http.get('/v1/sync')).status).toBe(200);
+});
+
+test('an address gets 600 sign-ins a minute, whoever it claims to forward for', async () => {
+  const http = apiClient(await backend.secondServer());
+  const signIn = (count: number) =>
+    http.post('/v1/sign-in', {}, { headers: { 'X-Forwarded-For': `192.0.2.${count % 250}` } });
+  for (let count = 0; count < 600; count += 1) expect((await signIn(count)).status).toBe(400);
+  expect(await signIn(600)).toMatchObject(refusal(429, /address/));
+  expect((await http.get('/health')).status).toBe(200);
+});

@@ -1,0 +1,155 @@
+import { EventEmitter, once } from 'node:events';
+
+import { trimFeed } from '../../backend/modules/sync/sync.model';
+import { editVehicle } from '../../backend/modules/vehicles/vehicles.service';
+import type { Vehicle } from '../../domain/records';
+import { DAY, HOUR } from '../../domain/time';
+import { waitUntil } from '../support/waitUntil';
+import { signInDriver, type WireDriver } from '../support/wireDriver';
+import { newTicket, photoOf, signatureFor } from './samples';
+import { backendForTests, type Company } from './testBackend';
+
+const backend = backendForTests();
+let company: Company, driver: WireDriver, lorry: Vehicle;
+beforeEach(async () => {
+  company = await backend.addCompany();
+  [driver, lorry] = [await company.signedInDriver(), await company.addVehicle()];
+});
+
+const kindsPulledBy = async ({ pull }: WireDriver) => Object.keys((await pull()).changed).sort();
+
+async function daysPass(days: number) {
+  backend.advance(days * DAY);
+  await trimFeed(backend.context);
+  driver = await signInDriver(backend, driver.login, backend.now);
+}
+
+test('the first pull is a full copy, and later ones hold only what changed', async () => {
+  const first = await driver.pull();
+  expect(first).toMatchObject({ reset: true, more: false, changed: { vehicles: [lorry] } });
+
+  const { id } = await company.addTask(lorry);
+  const cancelled = await company.office.post(`/tasks/${id}/cancel`);
+  const second = await driver.pull(first.cursor);
+  expect([second.reset, second.changed]).toEqual([false, { tasks: [cancelled] }]);
+  expect((await driver.pull(second.cursor)).changed).toEqual({});
+});
+
+test('a cursor that is unreadable, or over a day old, gets a full copy', async () => {
+  const { cursor } = await driver.pull();
+  const fullCopy = { reset: true, changed: { vehicles: [lorry] } };
+  expect(await driver.pull('yesterday')).toMatchObject(fullCopy);
+  backend.advance(25 * HOUR);
+  expect(await driver.pull(cursor)).toMatchObject(fullCopy);
+});
+
+test("the day is the company's, and has 25 hours when the clocks go back", async () => {
+  backend.setTime('2027-10-31T12:00Z');
+  expect((await (await company.signedInDriver()).pull()).day).toEqual({
+    start: '2027-10-30T23:00:00.000Z',
+    end: '2027-11-01T00:00:00.000Z',
+  });
+});
+
+test('a long copy comes in pages, with whatever changes between them', async () => {
+  await backend.sql(
+    `with added as (
+       insert into vehicles (company_id, registration, nfc_tag_uid, type)
+       select $1, n, n, 'roro' from generate_series(1, 1200) n returning id)
+     insert into feed (kind, record_id, company_id, root_id) select 'vehicles', id, $1, id from added`,
+    [company.companyId],
+  );
+  const first = await driver.pull();
+  const renamed = await company.office.patch(`/vehicles/${lorry.id}`, { registration: 'NEW 1' });
+  const second = await driver.pull(first.cursor);
+
+  expect([first, second].map(({ reset, more }) => ({ reset, more }))).toEqual([
+    { reset: true, more: true },
+    { reset: false, more: false },
+  ]);
+  const pulled = [...first.changed.vehicles, ...second.changed.vehicles];
+  const copy = new Map(pulled.map((vehicle) => [vehicle.id, vehicle]));
+  expect([copy.size, copy.get(lorry.id)]).toEqual([1201, renamed]);
+});
+
+test("a driver gets none of a colleague's hours, tickets or signatures", async () => {
+  const [task, ticket] = [await company.addTask(lorry), newTicket()];
+  await driver.scans(lorry);
+  await driver.does('signature.add', signatureFor(task.id));
+  await driver.does('ticket.create', ticket);
+  await driver.does('photo.add', photoOf('ticket', ticket.ticketId));
+  await company.office.post(`/tickets/${ticket.ticketId}/messages`, { body: 'On it' });
+
+  expect(await kindsPulledBy(driver)).toHaveLength(8);
+  expect(await kindsPulledBy(await company.signedInDriver())).toEqual(['tasks', 'vehicles']);
+  expect(await kindsPulledBy(await (await backend.addCompany()).signedInDriver())).toEqual([]);
+});
+
+test('finished work leaves the phones after two days, and stays with the office', async () => {
+  const [done, open] = [await company.addTask(lorry), await company.addTask(lorry)];
+  const { shiftId } = await driver.scans(lorry);
+  await driver.does('photo.add', photoOf('task', done.id));
+  await driver.does('task.complete', { taskId: done.id });
+  await driver.does('shift.end', { shiftId });
+
+  await daysPass(1.9);
+  expect(await kindsPulledBy(driver)).toEqual([
+    'photos',
+    'sessions',
+    'shifts',
+    'tasks',
+    'vehicles',
+  ]);
+  await daysPass(0.2);
+  expect((await driver.pull()).changed).toEqual({ vehicles: [lorry], tasks: [open] });
+  expect(await company.office.list('/photos')).toHaveLength(1);
+});
+
+test('a ticket that has gone quiet comes back whole when the office replies', async () => {
+  const ticket = newTicket();
+  const reply = () =>
+    company.office.post(`/tickets/${ticket.ticketId}/messages`, { body: 'News?' });
+  await driver.does('ticket.create', ticket);
+  await driver.does('photo.add', photoOf('ticket', ticket.ticketId));
+  await reply();
+  await daysPass(61);
+  expect(await kindsPulledBy(driver)).toEqual(['vehicles']);
+
+  await reply();
+  expect((await driver.pull()).changed).toMatchObject({
+    tickets: [{}],
+    photos: [{}],
+    messages: [{}, {}],
+  });
+});
+
+test('a pull never skips a change whose transaction commits late', async () => {
+  const { cursor } = await driver.pull();
+  const slow = new EventEmitter();
+  const slowWrite = (await backend.secondServer()).context.write(
+    company.companyId,
+    async (write) => {
+      await editVehicle(write, lorry.id, { registration: 'LATE 1' });
+      slow.emit('written');
+      await once(slow, 'commit');
+    },
+  );
+  await once(slow, 'written');
+
+  // Later writes, by this company and another, go as far as they can before the phone pulls.
+  await (await backend.addCompany()).addVehicle();
+  let overtook = false;
+  const laterWrite = company.addVehicle({ registration: 'QUICK 1' }).then(() => (overtook = true));
+  const waitingWrites = () =>
+    backend.sql(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+  await waitUntil(async () => overtook || (await waitingWrites()).length > 0);
+  const during = await driver.pull(cursor);
+  slow.emit('commit');
+  await Promise.all([slowWrite, laterWrite]);
+  const after = await driver.pull(during.cursor);
+
+  const pulled = [during, after].flatMap(({ changed }) => changed.vehicles ?? []);
+  expect(pulled.map(({ registration }) => registration).sort()).toEqual(['LATE 1', 'QUICK 1']);
+});
