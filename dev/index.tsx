@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 import { useMemo } from 'react';
 
 import { App } from '../app/App';
+import { FONT_FILES } from '../components/ui/theme/fonts';
 import { createHttpApi } from '../services/api/httpApi';
 import { createSocketRealtime } from '../services/api/socketRealtime';
 import { createServices, type Services } from '../services/createServices';
@@ -32,6 +34,8 @@ async function start() {
     realtime: switchRealtime(createSocketRealtime(setup.apiUrl), phone.device.network),
   });
 
+  // The desk uses the app's fonts too, and should not appear before the app does.
+  await Promise.all([loadFonts(FONT_FILES), services.open()]);
   window.standInPhone = phone;
   registerRootComponent(() => (
     <PhoneContext value={phone}>
