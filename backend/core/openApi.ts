@@ -14,13 +14,15 @@ interface JsonSchema {
 /** A field with a default may be left out of an input, and is always in an output. */
 type Side = 'input' | 'output';
 
-// Joi gives a choice that may be null the type "null", yet leaves null out of its values.
-const withNullChoice = (_key: string, node: JsonSchema | null) =>
-  node?.enum && node.type?.includes('null') ? { ...node, enum: [...node.enum, null] } : node;
-
 function jsonSchema(schema: Joi.Schema, side: Side = 'input'): JsonSchema {
   const fromJoi = schema['~standard'].jsonSchema[side]({ target: 'draft-2020-12' });
-  return JSON.parse(JSON.stringify(fromJoi), withNullChoice);
+  return JSON.parse(JSON.stringify(fromJoi), (key, node: JsonSchema | null) => {
+    // A client made from this document must go on working when an answer gains a field.
+    if (key === 'additionalProperties' && side === 'output') return undefined;
+    // Joi gives a choice that may be null the type "null", yet leaves null out of its values.
+    if (node?.enum && node.type?.includes('null')) return { ...node, enum: [...node.enum, null] };
+    return node;
+  });
 }
 
 const content = (side: Side, json: Joi.Schema | undefined, fileTypes: string[] = []) => ({

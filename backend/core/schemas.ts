@@ -57,6 +57,7 @@ export const instant = Joi.string()
       throw invalid('Give a real time in ISO 8601, like 2027-01-07T05:30:00Z.');
     return toInstant(epochMs);
   })
+  .meta({ format: 'date-time' })
   .description('ISO 8601 time');
 
 export const calendarDate = Joi.string()
@@ -65,6 +66,7 @@ export const calendarDate = Joi.string()
     if (!isCalendarDate(text)) throw invalid('Give a real date, like 2027-01-07.');
     return text;
   })
+  .meta({ format: 'date' })
   .description('YYYY-MM-DD');
 
 export const text = (max: number) =>

@@ -40,12 +40,18 @@ async function deadTokens() {
   return [undefined, 'made-up', signedOut.token, day.company.officeKey];
 }
 
+const ajv = new Ajv();
+
+/** A field that the schema does not name is a fault too. */
+function faultsIn(value: unknown, schema = {}) {
+  const closed = JSON.parse(JSON.stringify(schema), (_, node) =>
+    node?.properties ? { additionalProperties: false, ...node } : node,
+  );
+  return ajv.validate(closed, value) ? '' : ajv.errorsText();
+}
+
 describe('every documented route', () => {
   test('takes and gives what its description says', async () => {
-    const ajv = new Ajv();
-    const faultsIn = (value: unknown, schema = {}) =>
-      ajv.validate(schema, value) ? '' : ajv.errorsText();
-
     for (const route of routes) {
       const { name, requestBody, responses } = route;
       const { status, data, headers } = await call(route, await rightfulToken(day, route));

@@ -1,7 +1,8 @@
 import { linksOf } from '../../../domain/changeLinks';
 import type { Change, ChangeType } from '../../../domain/changes';
 import { Refusal } from '../../../domain/refusal';
-import { CLOCK_TOLERANCE, toEpochMs, toInstant, type Instant } from '../../../domain/time';
+import { shiftedChange } from '../../../domain/replay/shiftedChange';
+import { CLOCK_TOLERANCE, toEpochMs } from '../../../domain/time';
 import type { ChangeResult, ChangesAnswer } from '../../../domain/wire';
 import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
@@ -14,18 +15,6 @@ import { checkedChange, type Batch } from './changes.validation';
 
 /** One phone's backlog lets go of the company's lock this often. */
 const CHANGES_PER_TRANSACTION = 25;
-
-function shifted(change: Change, shiftMs: number): Change {
-  const shift = (at: Instant) => toInstant(toEpochMs(at) + shiftMs);
-  if (change.type === 'shift.end' && change.data.trueEnd) {
-    return {
-      ...change,
-      at: shift(change.at),
-      data: { ...change.data, trueEnd: shift(change.data.trueEnd) },
-    };
-  }
-  return { ...change, at: shift(change.at) };
-}
 
 /** False if the id was applied before. It commits with the change's effect, or not at all. */
 async function claimChangeId(write: Write, operatorId: string, change: Change, shiftMs: number) {
@@ -42,7 +31,7 @@ const runHandler = <T extends ChangeType>(write: Write, change: Change<T>, opera
 
 async function applyChange(write: Write, driver: Driver, asSent: Change, shiftMs: number) {
   if (!(await claimChangeId(write, driver.operatorId, asSent, shiftMs))) return 'duplicate';
-  const change = shifted(asSent, shiftMs);
+  const change = shiftedChange(asSent, shiftMs);
   refuseIfAfterCutOff(driver, change.at);
 
   // Flags come first, so that the events which the handler sends carry them.
