@@ -7,6 +7,8 @@ export function partsOf(screen: Locator) {
   const named = (role: Parameters<Locator['getByRole']>[0]) => (name: Words) =>
     screen.getByRole(role, { name, exact: true });
   const button = named('button');
+  const inFront = screen.page().locator(':visible:not([aria-hidden=true] *)');
+  const text = (words: Words) => screen.getByText(words, { exact: true }).and(inFront);
 
   return {
     button,
@@ -20,13 +22,9 @@ export function partsOf(screen: Locator) {
     toggle: (words: Words) => screen.getByRole('switch', { name: words }),
     /** A notice, strip, toast or field error. */
     notice: (words: Words) => screen.getByRole('alert').filter({ hasText: words }),
-    text: (words: Words) => screen.getByText(words, { exact: true }).filter({ visible: true }),
+    text,
     /** The figure that stands above this label. */
-    figure: (label: string, within = screen) =>
-      within
-        .getByText(label, { exact: true })
-        .filter({ visible: true })
-        .locator('xpath=preceding-sibling::*'),
+    figure: (label: string) => text(label).locator('xpath=preceding-sibling::*'),
     openTab: (name: 'Tasks' | 'Map' | 'Tickets' | 'Shift') =>
       screen.getByRole('tab', { name }).click(),
     /** The sync badge, while it says this. */
