@@ -1,5 +1,5 @@
-import { SECOND, toEpochMs } from '../../../domain/time';
 import type { ProximityEvent } from '../../../domain/records';
+import { SECOND, toEpochMs } from '../../../domain/time';
 import { expect, test } from '../steps/test';
 
 test('acceptance 10: an active tag within 1 m gives a red banner and vibration, not repeated within 20 s', async ({
