@@ -9,8 +9,8 @@ import { invalid } from './errors';
 /** An object with exactly the fields of `T`. Each is required unless optional or given a default. */
 export function shape<T>(fields: Record<keyof T, Joi.Schema>): Joi.ObjectSchema<T> {
   const withPresence = Object.entries<Joi.Schema>(fields).map(([name, schema]) => {
-    const flags = schema.describe().flags ?? {};
-    return [name, 'presence' in flags || 'default' in flags ? schema : schema.required()];
+    const decided = ['presence', 'default'].some((flag) => schema.$_getFlag(flag) !== undefined);
+    return [name, decided ? schema : schema.required()];
   });
   return Joi.object(Object.fromEntries(withPresence));
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 import { readSettings } from '../../backend/config/settings';
+import { arrivedOverTls } from '../../backend/core/middleware/requireTls';
 import { toInstant } from '../../domain/time';
 import { apiClient, asType, refusal } from '../support/apiClient';
 import { listen } from '../support/listener';
@@ -83,10 +84,12 @@ describe('plain HTTP', () => {
     }
   });
 
-  test('is refused when anyone but the proxy says that it was HTTPS', async () => {
-    const withOtherProxy = await production.behindProxy({ TRUST_PROXY: '192.0.2.1' });
-    expect(await apiClient(withOtherProxy).get('/health')).toMatchObject(refusal(403));
-    withOtherProxy.child.kill();
+  test('is refused when anyone but the proxy says that it was HTTPS', () => {
+    const settings = { DATABASE_URL: 'postgres:///binnacle', TRUST_PROXY: '192.0.2.1' };
+    const isSecure = arrivedOverTls(readSettings(settings).trustProxy);
+    const claimFrom = (remoteAddress: string) =>
+      isSecure({ headers: { 'x-forwarded-proto': 'https' }, socket: { remoteAddress } });
+    expect(['192.0.2.1', '192.0.2.2', '127.0.0.1'].map(claimFrom)).toEqual([true, false, false]);
   });
 });
 
