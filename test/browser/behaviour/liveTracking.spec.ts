@@ -1,10 +1,8 @@
-import { io } from 'socket.io-client';
-
 import { DEPOT } from '../../../dev/demo/company';
 import type { FleetPosition } from '../../../domain/position/fleet';
 import { distanceM } from '../../../domain/position/geometry';
-import type { VehicleSession } from '../../../domain/records';
 import { MINUTE, SECOND, toEpochMs } from '../../../domain/time';
+import { listen } from '../../support/listener';
 import { expect, test } from '../steps/test';
 
 test('the office sees who drives what and where, and a reload with no signal loses nothing', async ({
@@ -16,25 +14,17 @@ test('the office sees who drives what and where, and a reload with no signal los
   const { driver, vehicle, officeKey } = company;
   const who = { operatorId: driver.id, vehicleId: vehicle.id };
   const task = await company.addTask(vehicle);
-  const sessions: VehicleSession[] = [];
-  const positions: FleetPosition[] = [];
-  const socket = io(backend.url, {
-    auth: { token: officeKey },
-    transports: ['websocket'],
-    reconnection: false,
-  })
-    .on('fleet:session', (session) => sessions.push(session))
-    .on('fleet:positions', (latest) => positions.push(...latest));
-  await expect.poll(() => socket.connected).toBe(true);
+  const { socket, heard } = await listen(backend, officeKey);
+  const positions = () => heard('fleet:positions').flat() as FleetPosition[];
 
   await app.startShift();
   await expect(app.card(task.customerName)).toBeVisible();
-  await expect.poll(() => sessions[0]).toMatchObject(who);
-  await expect.poll(() => positions[0]).toMatchObject({ ...who, ...DEPOT });
+  await expect.poll(() => heard('fleet:session')[0]).toMatchObject(who);
+  await expect.poll(() => positions()[0]).toMatchObject({ ...who, ...DEPOT });
 
   await app.drive();
   await app.advanceClock(MINUTE);
-  await expect.poll(() => distanceM(DEPOT, positions.at(-1)!)).toBeGreaterThan(200);
+  await expect.poll(() => distanceM(DEPOT, positions().at(-1)!)).toBeGreaterThan(200);
   await dispatcher.seesInFleet(vehicle).toMatchObject({
     vehicle: { status: 'in_use' },
     operator: { name: driver.name },
