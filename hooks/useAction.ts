@@ -4,11 +4,14 @@ import { useServices } from '../contexts/ServicesContext';
 import { Refusal } from '../domain/refusal';
 import { messageOf } from '../utils/errors';
 
+/** When a button turns into the next action, a bouncing thumb must not hit both. */
+const BOUNCE_MS = 350;
+
 /**
  * Runs a driver's action once, however often it is tapped. No failure goes unseen: one about a
  * field is kept to be shown beside it, and any other becomes a toast unless the screen shows it.
  */
-export function useAction({ showsOwnErrors = false } = {}) {
+export function useAction({ showsOwnErrors = false, changesItsButton = false } = {}) {
   const { device, stores } = useServices();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -21,6 +24,7 @@ export function useAction({ showsOwnErrors = false } = {}) {
     try {
       await action();
       setRefusal(null);
+      if (changesItsButton) await new Promise((resolve) => setTimeout(resolve, BOUNCE_MS));
     } catch (error) {
       const failure = error instanceof Refusal ? error : new Refusal('failed', messageOf(error));
       device.alerts.haptic('error');

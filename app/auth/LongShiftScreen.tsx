@@ -26,7 +26,10 @@ export function LongShiftScreen({ shift }: { shift: Shift }) {
       action={<SwitchDriverButton />}
       footer={
         <>
-          <Button label="End that shift" onPress={() => overlay.open(<EndShiftSheet />)} />
+          <Button
+            label="End that shift"
+            onPress={() => overlay.open(<EndShiftSheet shiftId={shift.id} />)}
+          />
           <Button
             kind="plain"
             label="I am still working it"

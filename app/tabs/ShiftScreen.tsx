@@ -20,31 +20,29 @@ export function ShiftScreen() {
   const services = useServices();
   const stack = useStack();
   const overlay = useOverlay();
-  const action = useAction();
+  const action = useAction({ changesItsButton: true });
   const operator = useOperator();
   const { shift, session, vehicle } = useWorkday();
   useEffect(() => {
     if (!shift && stack.canGoBack()) stack.goBack();
   }, [shift, stack]);
   if (!shift) return null;
+  const resting = openBreak(shift);
 
   return (
     <Screen title="Shift" subtitle={operator?.name} back={!session} action={<SyncBadge />}>
       <ShiftFigures shift={shift} />
-      {openBreak(shift) ? (
-        <Button icon="play" label="End break" onPress={() => action.run(services.shift.endBreak)} />
-      ) : (
-        <Button
-          icon="cafe"
-          label="Start break"
-          onPress={() => action.run(services.shift.startBreak)}
-        />
-      )}
+      <Button
+        icon={resting ? 'play' : 'cafe'}
+        label={resting ? 'End break' : 'Start break'}
+        disabled={action.busy}
+        onPress={() => action.run(resting ? services.shift.endBreak : services.shift.startBreak)}
+      />
       <Button
         kind="danger"
         icon="stop"
         label="End shift"
-        onPress={() => overlay.open(<EndShiftSheet />)}
+        onPress={() => overlay.open(<EndShiftSheet shiftId={shift.id} />)}
       />
       {session && vehicle && <VehicleCard session={session} vehicle={vehicle} />}
       <BreakList breaks={shift.breaks} />

@@ -18,7 +18,10 @@ export function SignOutSheet() {
   const offline = useAppStore('sync', ({ trouble }) => trouble === 'offline');
   const signOut = () => action.run(() => services.shift.signOut().then(overlay.close));
   const endShift = () =>
-    overlay.open(<EndShiftSheet afterSummary={() => overlay.open(<SignOutSheet />)} />);
+    shift &&
+    overlay.open(
+      <EndShiftSheet shiftId={shift.id} afterSummary={() => overlay.open(<SignOutSheet />)} />,
+    );
 
   return (
     <Sheet

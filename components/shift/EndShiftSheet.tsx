@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { typedTimeOfDay } from '../../domain/input/numbers';
+import type { Shift } from '../../domain/records';
 import { isLongShift, openBreak } from '../../domain/shifts';
 import { useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
@@ -18,14 +19,13 @@ import { useOdometerForm } from './useOdometerForm';
 
 const ENDINGS = { earlier: 'I finished earlier', now: 'I worked until now' };
 
-export function EndShiftSheet({ afterSummary }: { afterSummary?(): void }) {
+function EndShiftForm({ shift }: { shift: Shift }) {
   const services = useServices();
-  const overlay = useOverlay();
   const format = useFormat();
   const now = useNow();
-  const { shift, lastSession } = useWorkday();
-  const resting = shift && openBreak(shift);
-  const isLong = shift !== null && isLongShift(shift, now);
+  const { lastSession } = useWorkday();
+  const resting = openBreak(shift);
+  const isLong = isLongShift(shift, now);
 
   // Work stopped on the day of the last scan or, on a night shift, the day after.
   const lastScanDay = dayjs(lastSession?.startAt).startOf('day');
@@ -44,10 +44,7 @@ export function EndShiftSheet({ afterSummary }: { afterSummary?(): void }) {
 
   const form = useOdometerForm({
     submitLabel: 'End shift',
-    async onSubmit(odometer) {
-      const shiftId = await services.shift.endShift(odometer, isCorrecting ? trueEnd() : undefined);
-      overlay.open(<ShiftSummarySheet shiftId={shiftId} onDone={afterSummary ?? overlay.close} />);
-    },
+    onSubmit: (odometer) => services.shift.endShift(odometer, isCorrecting ? trueEnd() : undefined),
   });
 
   return (
@@ -99,4 +96,18 @@ export function EndShiftSheet({ afterSummary }: { afterSummary?(): void }) {
       <SyncCheck />
     </Sheet>
   );
+}
+
+/** Turns into the summary once the shift has ended, whether here or by the office. */
+export function EndShiftSheet({
+  shiftId,
+  afterSummary,
+}: {
+  shiftId: string;
+  afterSummary?(): void;
+}) {
+  const { close } = useOverlay();
+  const { shift } = useWorkday();
+  if (shift?.id === shiftId) return <EndShiftForm shift={shift} />;
+  return <ShiftSummarySheet shiftId={shiftId} onDone={afterSummary ?? close} />;
 }

@@ -17,7 +17,8 @@ interface Options {
 
 /** An odometer field and its button, which asks a second time for a reading below the last. */
 export function useOdometerForm({ optional, submitLabel, onSubmit }: Options) {
-  const workday = useWorkday();
+  // The form stays about the vehicle it was opened for, whatever a pull brings meanwhile.
+  const [workday] = useState(useWorkday());
   const format = useFormat();
   const action = useAction();
   // A driver who gave the reading on leaving the vehicle is no longer beside it.

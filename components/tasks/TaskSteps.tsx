@@ -12,9 +12,6 @@ import { space } from '../ui/theme/tokens';
 import { FailSheet } from './FailSheet';
 import { useSignature } from './SignatureCard';
 
-/** The next step takes the last one's place, so a bouncing thumb must not hit both. */
-const BOUNCE_MS = 350;
-
 const NEXT_STEP = {
   assigned: { label: 'Start', icon: 'play', step: 'start' },
   en_route: { label: 'Arrive', icon: 'location', step: 'arrive' },
@@ -24,7 +21,7 @@ const NEXT_STEP = {
 export function TaskSteps({ task, onFinished }: { task: Task; onFinished(): void }) {
   const { tasks, device, stores } = useServices();
   const overlay = useOverlay();
-  const action = useAction({ showsOwnErrors: true });
+  const action = useAction({ showsOwnErrors: true, changesItsButton: true });
   const has = {
     photo: usePhotoIds(task.id).length > 0,
     signature: useSignature(task.id) !== undefined,
@@ -37,7 +34,7 @@ export function TaskSteps({ task, onFinished }: { task: Task; onFinished(): void
   async function takeStep() {
     await tasks[step](task.id);
     device.alerts.haptic('success');
-    if (step !== 'complete') return new Promise((resolve) => setTimeout(resolve, BOUNCE_MS));
+    if (step !== 'complete') return;
     stores.toast.setState({ toast: { tone: 'success', text: `Completed: ${task.customerName}` } });
     onFinished();
   }
