@@ -88,5 +88,5 @@ export function createLocation(hardware: Hardware, system: System, clock: Clock,
     lastKnown: async () => lastKnown,
   };
 
-  return { location, deliver, stream };
+  return { location, stream };
 }

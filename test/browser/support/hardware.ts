@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import type { Switches } from '../../../dev/browser/hardware';
-import type { Reading } from '../../../domain/position/reading';
 import type { Coordinates } from '../../../domain/records';
 import type { NfcRead } from '../../../services/device/nfc/nfc';
 
@@ -32,13 +31,9 @@ export function hardwareOf(page: Page) {
     /** A route of `DEMO_ROUTES`, in real time. Advance the clock to cover ground at once. */
     drive: (routeId?: string) =>
       page.evaluate((id) => window.standInPhone.journey.drive(id), routeId),
-    moveToStartOf: (routeId: string) =>
-      page.evaluate((id) => window.standInPhone.journey.moveToStartOf(id), routeId),
     pullOver: () => page.evaluate(() => window.standInPhone.journey.pullOver()),
     parkAt: (place: Coordinates) =>
       page.evaluate((at) => window.standInPhone.journey.parkAt(at), place),
-    deliverReadings: (readings: Reading[]) =>
-      page.evaluate((batch) => window.standInPhone.gps.deliver(batch), readings),
     isLocationRunning: () => page.evaluate(() => window.standInPhone.gps.stream.getState().running),
 
     /** Waits until the app is connected to the reader. */
