@@ -30,19 +30,21 @@ type Copies = Awaited<ReturnType<typeof readCopies>>;
 
 export async function auditActions({ sql, drivers }: Firm, { accepted }: Ledger, copies: Copies) {
   const applied = await sql.rows<{
+    id: string;
     operatorId: string;
     type: string;
     at: string;
     data: Record<string, unknown>;
   }>(
-    `select operator_id as "operatorId", type, data,
+    `select id, operator_id as "operatorId", type, data,
        phone_at + clock_shift_ms * interval '1 millisecond' as at
      from applied_changes where operator_id = any($1)`,
     [drivers.map(({ id }) => id)],
   );
-  return accepted.flatMap(({ operatorId, type, data, at, record: [kind, test] }) => {
+  return accepted.flatMap(({ operatorId, type, data, at, madeBy, record: [kind, test] }) => {
     const changes = applied.filter(
       (row) =>
+        madeBy.ids.has(row.id) &&
         row.operatorId === operatorId &&
         row.type === type &&
         isOnTime(row.at, at) &&

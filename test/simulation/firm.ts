@@ -18,7 +18,7 @@ export type Driver = { id: string; email: string; password: string };
 /** One seed's company on the real backend, and what its office gets up to. */
 export async function createFirm(backend: Backend, world: World) {
   const { sql } = backend.context;
-  const { companyId, office, client, api } = await createRealServer(backend);
+  const { companyId, office, api } = await createRealServer(backend);
   const drivers: Driver[] = [];
   const vehicles: Vehicle[] = [];
   const tasks: Task[] = [];
@@ -49,7 +49,6 @@ export async function createFirm(backend: Backend, world: World) {
     companyId,
     sql,
     api,
-    client,
     drivers,
     vehicles,
     dispatch: () => really<unknown>(pick(dispatching)),

@@ -24,6 +24,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
   const { clock, span } = world;
   const disk = createMemoryDevice(clock);
   disk.hardware.set({ clockErrorMs: world.pick([0, 0, 40 * SECOND, 3 * HOUR, -400 * DAY]) });
+  const ids = new Set<string>();
   let signal: Signal = 'clear';
   let writesLeft = Infinity;
 
@@ -59,6 +60,11 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
     const { storage, secrets, photoFiles } = disk.device;
     const device: Device = {
       ...fresh,
+      newId() {
+        const id = fresh.newId();
+        ids.add(id);
+        return id;
+      },
       storage: frail(storage),
       secrets: frail(secrets),
       photoFiles: { ...photoFiles, keep: write(photoFiles.keep), remove: write(photoFiles.remove) },
@@ -90,6 +96,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
 
   return {
     withApp,
+    ids,
     disk: disk.hardware,
     dieAfterWrites: (count: number) => void (writesLeft = count),
     /** A socket event only prompts a pull, so here it comes at a seeded moment instead. */

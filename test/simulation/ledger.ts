@@ -1,5 +1,6 @@
 import type { ChangeType } from '../../domain/changes';
 import type { RecordKind } from '../../domain/records';
+import type { FrailPhone } from './frailPhone';
 
 /** What one accepted action must have left at the server. */
 export interface Receipt {
@@ -11,7 +12,8 @@ export interface Receipt {
 
 /** What the drivers saw, written down from outside the app. */
 export const createLedger = () => ({
-  accepted: [] as (Receipt & { operatorId: string; at: number })[],
+  /** `madeBy` tells a change from the same one made on the driver's other phone. */
+  accepted: [] as (Receipt & { operatorId: string; at: number; madeBy: FrailPhone })[],
   photos: new Map<string, Uint8Array>(),
   /** Each reading has a latitude of its own. `saved` is false if the driver was warned. */
   fixes: [] as { sessionId: string; lat: number; at: number; saved: boolean }[],

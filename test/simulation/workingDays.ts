@@ -44,7 +44,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       if (!operatorId) return;
       const { storageFull } = phone.disk.get();
       for (const receipt of await deed(app, ledger)) {
-        ledger.accepted.push({ ...receipt, operatorId, at: clock.now() });
+        ledger.accepted.push({ ...receipt, operatorId, at: clock.now(), madeBy: phone });
         if (storageFull) world.violations.push(`A full phone accepted ${receipt.type}`);
       }
     });

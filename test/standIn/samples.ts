@@ -20,7 +20,7 @@ const JPEG_HEADER = 'ffd8ffe000104a46494600010100000100010000ffc0000b08001000100
 export const newJpeg = () =>
   new Uint8Array(Buffer.concat([Buffer.from(JPEG_HEADER, 'hex'), randomBytes(300)]));
 
-export const cameraUri = (jpeg = newJpeg()) =>
+export const cameraUri = (jpeg: Uint8Array = newJpeg()) =>
   `data:image/jpeg;base64,${Buffer.from(jpeg).toString('base64')}`;
 
 export const readingAt = (time: number, metresNorth: number, speedKmh: number): Reading => ({
