@@ -91,11 +91,11 @@ export function endSession(draft: Draft, sessionId: string, at: Instant) {
 export function endShift(draft: Draft, { at, data }: Change<'shift.end'>) {
   const shift = draft.records.shifts.get(data.shiftId);
   if (!shift) return;
-  const end = laterOf(shift.clockIn, earlierOf(data.trueEnd ?? at, at));
   const sessions = sessionsOf(draft, shift.id);
-  const driven = sessions.filter(({ startAt }) => startAt <= end);
-  for (const { id } of driven) endSession(draft, id, end);
+  const driven = sessions.filter(({ startAt }) => startAt <= laterOf(shift.clockIn, at));
   const last = driven.at(-1);
+  const end = laterOf(last?.startAt ?? shift.clockIn, earlierOf(data.trueEnd ?? at, at));
+  for (const { id } of driven) endSession(draft, id, end);
   if (last) noteOdometer(draft, last.id, 'endOdometer', data.endOdometer);
   if (driven.length < sessions.length) return;
   const clockOut = earlierOf(end, shift.clockOut ?? end);

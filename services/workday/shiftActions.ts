@@ -36,12 +36,18 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
   }
 
   async function leaveVehicle(odometer?: OdometerEntry) {
-    const { session } = workday();
-    if (!session) return;
-    const endOdometer = odometer?.typed.trim() ? reading(odometer) : null;
-    await accounts
-      .signedIn()
-      .commit({ type: 'session.end', data: { sessionId: session.id, endOdometer } });
+    const hasReading = !!odometer?.typed.trim();
+    // A reading typed while the vehicle was being taken over still belongs to that session.
+    const sessionId = hasReading ? openShift().vehicleSessionId : workday().session?.id;
+    if (!sessionId) return;
+    if (!workday().session && !workday().lastSession?.endAt) {
+      throw new Refusal(
+        'other_phone',
+        'You have scanned on another phone. Enter the reading there.',
+      );
+    }
+    const endOdometer = odometer && hasReading ? reading(odometer) : null;
+    await accounts.signedIn().commit({ type: 'session.end', data: { sessionId, endOdometer } });
   }
 
   return {

@@ -151,6 +151,16 @@ describe.each([
     },
   );
 
+  test('a true end before the last scan is moved up to that scan', async () => {
+    const { send, copy, shiftId, scan: first } = await arrange();
+    const scan = aMinuteOn({
+      type: first.type,
+      data: { ...first.data, sessionId: randomUUID() },
+    } as Action);
+    await send(scan, aMinuteOn({ type: 'shift.end', data: { shiftId, trueEnd: first.at } }));
+    expect((await copy()).shifts).toMatchObject([{ clockOut: scan.at }]);
+  });
+
   test('the later scan takes the vehicle, and each driver sees only their own day', async () => {
     const first = await arrange();
     await first.send(ticket());

@@ -48,6 +48,28 @@ test('changing vehicle keeps one shift running', async () => {
   ]);
 });
 
+test('a reading typed while the vehicle was being taken over is kept', async () => {
+  const { phone, atWork, office, pass, atOffice, sessionId } = await dayBegun();
+  await pass(MINUTE);
+  await atWork(await office.addDriver('Driver Two'));
+  await pass(MINUTE);
+  await phone.shift.leaveVehicle({ typed: '500' });
+  await pass();
+  expect(atOffice().sessions.get(sessionId)).toMatchObject({
+    endedBy: 'takeover',
+    endOdometer: 500,
+  });
+});
+
+test('a reading is refused in words once the driver has moved to another phone', async () => {
+  const { phone, atWork, pass } = await dayBegun();
+  const spare = await atWork();
+  await expect(phone.shift.leaveVehicle({ typed: '500' })).rejects.toThrow('another phone');
+  await spare.shift.endShift({ typed: '500' });
+  await pass();
+  await expect(phone.shift.leaveVehicle({ typed: '500' })).rejects.toThrow('already ended');
+});
+
 describe('a spare phone', () => {
   test('adopts the open shift, and tracks only after its own scan', async () => {
     const { phone, signedIn, vehicle, pass, atOffice } = await dayBegun();

@@ -96,8 +96,8 @@ export function auditPhone({ stores }: NodePhone, { disk }: FrailPhone, copies: 
   ];
 }
 
-/** The server works these out from the time of asking. */
-const FOLLOWS_THE_CLOCK = ['shifts.workedMinutes', 'weighs.status'];
+/** Two follow the server's clock. A shift's flags are for the office, and another shift can set them. */
+const NOT_KEPT_IN_STEP = ['shifts.workedMinutes', 'weighs.status', 'shifts.flags'];
 
 function disagreements(kind: RecordKind, phone: RecordSet, server: RecordSet) {
   return [...new Set([...phone[kind].keys(), ...server[kind].keys()])].flatMap((id) => {
@@ -106,7 +106,7 @@ function disagreements(kind: RecordKind, phone: RecordSet, server: RecordSet) {
     }));
     const fields = Object.keys({ ...shown, ...held }).filter(
       (field) =>
-        !FOLLOWS_THE_CLOCK.includes(`${kind}.${field}`) &&
+        !NOT_KEPT_IN_STEP.includes(`${kind}.${field}`) &&
         !isDeepStrictEqual(shown[field], held[field]),
     );
     if (fields.length === 0) return [];
