@@ -1,3 +1,4 @@
+import type { Shift } from '../../../domain/records';
 import { HOUR } from '../../../domain/time';
 import { at, DAY_OF_TESTS, expect, test } from '../steps/test';
 
@@ -110,4 +111,20 @@ test('a shift forgotten overnight is given its true end, and the new day needs a
       { clockOut: `${DAY_OF_TESTS}T16:30:00.000Z`, workedMinutes: 630, flags: ['corrected'] },
     ]);
   await dispatcher.sees('/shifts', { open: true }).toMatchObject([{ flags: [] }]);
+});
+
+test('a bouncing thumb starts one break, and a shift that the office ends shows its summary', async ({
+  app,
+  office,
+  dispatcher,
+}) => {
+  await app.openTab('Shift');
+  await app.button('Start break').dblclick({ delay: 30 });
+  await dispatcher.sees('/shifts').toMatchObject([{ breaks: [{ end: null }] }]);
+  await expect(app.button('End break')).toBeEnabled();
+
+  await app.tap('End shift');
+  const [shift] = await office.list<Shift>('/shifts');
+  await office.post(`/shifts/${shift!.id}/end`);
+  await expect(app.sheet('Shift ended')).toBeVisible();
 });
