@@ -12,7 +12,8 @@ runProgram(async () => {
   const log = createLog('info');
   const backend = await startBackend({
     ...settings,
-    server: tls ? https.createServer(tls) : http.createServer(),
+    createServer: (options) =>
+      tls ? https.createServer({ ...options, ...tls }) : http.createServer(options),
     isSecure: arrivedOverTls(settings.trustProxy),
     now: Date.now,
     log,

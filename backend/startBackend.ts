@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import type { Server, ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { HOUR, SECOND } from '../domain/time';
@@ -10,6 +10,7 @@ import type { Context } from './core/context';
 import { createPool, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
+import { messageClassesFor } from './core/messageClasses';
 import { migrate } from './core/migrate';
 import { createRelay } from './core/relay';
 import { repeat } from './core/repeat';
@@ -25,8 +26,8 @@ const DRAIN_LIMIT = 20 * SECOND;
 const KEEP_ALIVE = 150 * SECOND;
 
 export interface BackendOptions extends HttpOptions {
-  /** Not yet listening. The entry point decides whether it speaks TLS. */
-  server: Server;
+  /** The entry point decides whether it speaks TLS. */
+  createServer(options: ServerOptions): Server;
   host: string;
   port: number;
   databaseUrl: string;
@@ -36,7 +37,7 @@ export interface BackendOptions extends HttpOptions {
 
 /** Migrates, then serves the API and sockets. */
 export async function startBackend(options: BackendOptions) {
-  const { server, host, port, databaseUrl, now, log } = options;
+  const { host, port, databaseUrl, now, log } = options;
   await migrate(databaseUrl);
 
   const pool = createPool(databaseUrl, POOL_SIZE, QUERY_LIMIT);
@@ -51,8 +52,9 @@ export async function startBackend(options: BackendOptions) {
   // Makes up for the revocations, moves and events that other servers sent meanwhile.
   relay.onListening(() => void reviewSockets().then(() => io.local.emit('sync:hint', {})));
 
-  server.keepAliveTimeout = KEEP_ALIVE;
-  server.on('request', createHttpApp(context, routes(context), identify, options));
+  const app = createHttpApp(context, routes(context), identify, options);
+  const server = options.createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE });
+  server.on('request', app);
   io.attach(server);
   const jobs = [
     repeat(SOCKET_REVIEW_INTERVAL, log, reviewSockets),

@@ -1,5 +1,7 @@
 import type pg from 'pg';
 
+import type { LiveTrail } from '../../domain/position/livePosition';
+import type { VehicleSession } from '../../domain/records';
 import type { Instant } from '../../domain/time';
 import type { Log } from '../config/logger';
 import type { CompanyWriter } from './companyWrite';
@@ -23,6 +25,14 @@ export interface Scope {
   now: Instant;
 }
 
+export interface LiveState extends LiveTrail {
+  /** The time of the newest fix that has been judged, plausible or not. */
+  newestAt: Instant | null;
+}
+
+export type TrackedSession = Pick<VehicleSession, 'id' | 'vehicleId' | 'startAt' | 'endAt'> &
+  LiveState;
+
 export interface Driver {
   companyId: string;
   operatorId: string;
@@ -30,4 +40,6 @@ export interface Driver {
   /** Set when the token may only upload work dated before this. */
   cutOffAt: Instant | null;
   clockShiftMs: number;
+  /** Read along with the token, which saves each fix and each socket a query. */
+  openSession: TrackedSession | null;
 }

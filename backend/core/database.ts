@@ -1,10 +1,13 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
-import { SECOND } from '../../domain/time';
+import { MINUTE, SECOND } from '../../domain/time';
 
 export interface Sql {
+  /** Each connection parses the statement once, and may keep one plan for all values. */
   rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** For filters whose best plan depends on their values, and so is made afresh each time. */
+  search<Row>(text: string, values: unknown[]): Promise<Row[]>;
 }
 
 const { builtins, getTypeParser } = pg.types;
@@ -29,6 +32,8 @@ export function createPool(databaseUrl: string, size: number, queryLimit?: numbe
     application_name: 'binnacle',
     connectionTimeoutMillis: 10 * SECOND,
     query_timeout: queryLimit,
+    // A new connection has every statement to prepare again.
+    idleTimeoutMillis: 5 * MINUTE,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
     // A server that vanishes mid-write must not keep its company's lock.
@@ -41,9 +46,29 @@ export function createPool(databaseUrl: string, size: number, queryLimit?: numbe
   return pool;
 }
 
-export function sqlOn(connection: pg.Pool | pg.PoolClient): Sql {
-  return { rows: async (text, values) => (await connection.query(text, values)).rows };
+/** Edits can combine their fields in thousands of ways, and each statement kept takes memory. */
+const MOST_PREPARED = 500;
+const statementNames = new Map<string, string>();
+
+function nameFor(text: string) {
+  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED) {
+    statementNames.set(text, `statement${statementNames.size}`);
+  }
+  return statementNames.get(text);
 }
+
+export const sqlOn = (connection: pg.Pool | pg.PoolClient): Sql => ({
+  rows: async (text, values) =>
+    (await connection.query({ name: values && nameFor(text), text, values })).rows,
+  search: async (text, values) => (await connection.query(text, values)).rows,
+});
+
+/**
+ * SQL for an array parameter. PostgreSQL plans a statement anew for every short array, unless it
+ * cannot see the length.
+ */
+export const arrayOf = (type: string, parameter: string) =>
+  `(select ${parameter}::${type}[])::${type}[]`;
 
 export async function inTransaction<T>(pool: pg.Pool, work: (sql: Sql) => Promise<T>): Promise<T> {
   const client = await pool.connect();

@@ -26,6 +26,7 @@ export interface HttpOptions {
 }
 
 const pathId = id.label('id');
+const isForPhones = ({ access }: Route) => access === 'driver' || access === 'uploader';
 
 export function createHttpApp(
   context: Context,
@@ -56,13 +57,22 @@ export function createHttpApp(
     };
 
   const app = express();
-  app.set('trust proxy', options.trustProxy ?? false).set('etag', false);
-  app.use(requireTls(options.isSecure), helmet());
-  app.use(cors({ origin: options.allowedOrigins, exposedHeaders: 'Retry-After', maxAge: 600 }));
+  app
+    .set('trust proxy', options.trustProxy ?? false)
+    .disable('etag')
+    .disable('x-powered-by');
+  app.use(
+    requireTls(options.isSecure),
+    helmet.strictTransportSecurity(),
+    helmet.xContentTypeOptions(),
+  );
+  if (options.allowedOrigins.length > 0) {
+    app.use(cors({ origin: options.allowedOrigins, exposedHeaders: 'Retry-After', maxAge: 600 }));
+  }
 
   const limitCaller = limitCallers(options.requestsPerMinute);
   const limitAnonymous = limitAnonymousPosts();
-  for (const route of routes) {
+  function mount(route: Route) {
     const { access, accepts } = route;
     // The caller is known before any of the body is read.
     const steps =
@@ -72,6 +82,10 @@ export function createHttpApp(
     if (route.method === 'get') steps.push(compression());
     app[route.method](route.path, ...steps, serve(route));
   }
+  routes.filter(isForPhones).forEach(mount);
+  // The other headers guard pages, and would cost a phone more data than the fix that it sent.
+  app.use(helmet());
+  routes.filter((route) => !isForPhones(route)).forEach(mount);
 
   const description = describeApi(routes);
   app.get('/openapi.json', compression(), (_request, response) => void response.json(description));

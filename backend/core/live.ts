@@ -1,6 +1,15 @@
 import type { Server } from 'socket.io';
 
+import type { FleetPosition } from '../../domain/position/fleet';
+import type { VehicleSession } from '../../domain/records';
+import { SECOND } from '../../domain/time';
 import type { DriverEvents } from '../../domain/wire';
+import { spacedOut } from './spacedOut';
+
+/** Each event passes through PostgreSQL to the other servers, so a busy fleet shares them. */
+const BETWEEN_POSITION_EVENTS_MS = 40;
+/** Every phone that gets a hint pulls, so a rush of scans must not send a crowd one for each. */
+const BETWEEN_CROWD_HINTS = SECOND;
 
 export const rooms = {
   office: (companyId: string) => `office:${companyId}`,
@@ -25,9 +34,13 @@ export function createLive(io: Server) {
     hint(room: string) {
       this.toDrivers(room, 'sync:hint', {});
     },
-    toOffice(companyId: string, event: 'fleet:session' | 'fleet:positions', payload: unknown) {
-      io.to(rooms.office(companyId)).emit(event, payload);
+    hintCrowd: spacedOut<void>(BETWEEN_CROWD_HINTS, (room) => io.to(room).emit('sync:hint', {})),
+    sessionToOffice(companyId: string, session: VehicleSession) {
+      io.to(rooms.office(companyId)).emit('fleet:session', session);
     },
+    positionToOffice: spacedOut<FleetPosition>(BETWEEN_POSITION_EVENTS_MS, (companyId, positions) =>
+      io.to(rooms.office(companyId)).emit('fleet:positions', positions),
+    ),
     disconnect(room: string) {
       // This server's sockets go at once, without waiting for the others to be told.
       io.local.in(room).disconnectSockets(true);

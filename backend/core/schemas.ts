@@ -31,16 +31,22 @@ export function checked<T>(schema: Joi.Schema<T>, input: unknown): T {
 }
 
 const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const DATE = /^(?:19[6-9]\d|2\d{3})-\d{2}-\d{2}$/;
-const TIME = /^T(?:[01]\d|2[0-3]):\d{2}(?::\d{2}(?:\.\d+)?)?(?:Z|[+-]\d{2}:\d{2})$/;
+const DATE = /(?:19[6-9]\d|2\d{3})-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/;
+const TIME = /T(?:[01]\d|2[0-3]):\d{2}(?::\d{2}(?:\.\d+)?)?(?:Z|[+-]\d{2}:\d{2})/;
+const DATE_ALONE = new RegExp(`^${DATE.source}$`);
+const INSTANT = new RegExp(`^${DATE.source}${TIME.source}$`);
 
 // Date.parse lets 30 February run on into March.
-const isCalendarDate = (text: string) =>
-  DATE.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+function dayExists(text: string) {
+  const day = Number(text.slice(8, 10));
+  return day <= 28 || new Date(text.slice(0, 10)).getUTCDate() === day;
+}
+
+const isCalendarDate = (text: string) => DATE_ALONE.test(text) && dayExists(text);
 
 /** NaN unless the text is a real ISO 8601 instant with its offset. */
 export const parseInstant = (text: string) =>
-  isCalendarDate(text.slice(0, 10)) && TIME.test(text.slice(10)) ? Date.parse(text) : NaN;
+  INSTANT.test(text) && dayExists(text) ? Date.parse(text) : NaN;
 
 export const id = Joi.string()
   .trim()

@@ -1,7 +1,7 @@
 import type { Instant } from '../../domain/time';
 import type { Write } from './companyWrite';
 import type { Scope } from './context';
-import { isUniqueViolation } from './database';
+import { arrayOf, isUniqueViolation, type Sql } from './database';
 import { HttpRefusal, invalid, notFound } from './errors';
 
 const PAGE_SIZE = 200;
@@ -45,16 +45,22 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     ...Object.entries(spec.computed ?? {}).map(([field, sql]) => `(${sql}) as "${field}"`),
   ].join(', ');
 
-  async function all({ sql, companyId, now }: Scope, filters: Filters, limit?: number) {
+  async function select(scope: Scope, run: Sql['rows'], filters: Filters, limit?: number) {
+    const { companyId, now } = scope;
     const conditions = given({ 'r.company_id = ?': companyId, ...filters });
     const where = conditions.map(([text], index) => `(${text.replaceAll('?', `$$${index + 1}`)})`);
-    const rows = await sql.rows<T>(
+    const rows = await run<T>(
       `select ${selection} from ${name} r where ${where.join(' and ')}
        order by r.${orderBy}, r.id limit ${limit ?? 'all'}`,
       conditions.map(([, value]) => value),
     );
     return finish ? rows.map((row) => finish(row, now)) : rows;
   }
+
+  const all = (scope: Scope, filters: Filters) => select(scope, scope.sql.rows, filters);
+
+  const withIds = (scope: Scope, ids: string[]) =>
+    all(scope, { [`r.id = any(${arrayOf('uuid', '?')})`]: ids });
 
   async function find(scope: Scope, id: string, filters?: Filters): Promise<T | undefined> {
     return (await all(scope, { 'r.id = ?': id, ...filters }))[0];
@@ -72,7 +78,8 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     filters?: Filters,
   ): Promise<Page<T>> {
     const afterCursor = `(r.${orderBy}, r.id) > (select ${orderBy}, id from ${name} where company_id = $1 and id = ?)`;
-    const rows = await all(scope, { ...filters, [afterCursor]: cursor }, PAGE_SIZE + 1);
+    const wanted = { ...filters, [afterCursor]: cursor };
+    const rows = await select(scope, scope.sql.search, wanted, PAGE_SIZE + 1);
     if (cursor && rows.length === 0 && !(await find(scope, cursor))) {
       throw invalid('"cursor" must be the "next" of an earlier page of this list.');
     }
@@ -110,7 +117,7 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     ]);
   }
 
-  return { noun, all, find, get, page, insert, update };
+  return { noun, all, withIds, find, get, page, insert, update };
 }
 
 export type Table<T extends { id: string }> = ReturnType<typeof defineTable<T>>;

@@ -31,6 +31,8 @@ create table shifts (
 );
 create index on shifts (company_id, clock_in, id);
 create index on shifts (operator_id, clock_in, id);
+create index on shifts (company_id, clock_in, id) where clock_out is null;
+create index on shifts (operator_id, coalesce(clock_out, 'infinity'));
 create index on shifts using gist (operator_id, tstzrange(clock_in, clock_out));
 
 create table vehicle_sessions (
@@ -61,6 +63,7 @@ create index on vehicle_sessions (company_id, start_at, id);
 create index on vehicle_sessions (vehicle_id, start_at, id);
 create index on vehicle_sessions (operator_id, start_at, id);
 create index on vehicle_sessions (shift_id);
+create index on vehicle_sessions (company_id, start_at, id) where end_at is null;
 create index on vehicle_sessions (vehicle_id) where end_at is null;
 create index on vehicle_sessions (operator_id) where end_at is null;
 create index on vehicle_sessions (taken_over_by) where taken_over_by is not null;

@@ -51,7 +51,7 @@ create table session_positions (
   oldest_at timestamptz not null,
   -- Leaves out fixes dated in the future.
   newest_at timestamptz,
-  trail jsonb not null,
+  trail json not null,
   doubted boolean not null
 ) with (fillfactor = 70);
 create index on session_positions (company_id, oldest_at);

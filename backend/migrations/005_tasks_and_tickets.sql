@@ -26,7 +26,12 @@ create table tasks (
 );
 create index on tasks (company_id, created_at, id);
 create index on tasks (assigned_vehicle_id, created_at, id);
-create index on tasks (company_id, scheduled_date);
+create index on tasks (company_id, scheduled_date, created_at, id);
+create index on tasks (company_id, status, created_at, id) where status <> 'completed';
+create index on tasks (company_id, created_at, id) where cancelled_at is not null;
+create index on tasks (company_id, updated_at);
+
+create extension if not exists pg_trgm;
 
 create table addresses (
   company_id uuid not null references companies,
@@ -39,6 +44,9 @@ create table addresses (
   used_at timestamptz not null,
   primary key (company_id, search_hash)
 );
+-- One for words that few addresses hold, and one for words that many do.
+create index on addresses using gin (search_key gin_trgm_ops) with (fastupdate = off);
+create index on addresses (company_id, used_at);
 
 create table bin_scans (
   id uuid primary key,

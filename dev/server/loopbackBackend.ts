@@ -18,7 +18,7 @@ export async function startLoopbackBackend(options: Options & { databaseUrl: str
     allowedOrigins,
     now,
     log,
-    server: http.createServer(),
+    createServer: http.createServer,
     host: '127.0.0.1',
     isSecure: () => true,
   });

@@ -201,6 +201,7 @@ describe('a socket', () => {
 
     await speakInEveryRoom();
     await listeners[1].hears('fleet:positions', { at: today('18:00') });
+    await listeners[2].hears('sync:hint');
 
     expect(await Promise.all(listeners.map(backend.allHeardBy))).toEqual([
       ['sync:hint', 'task:cancel', 'task:upsert', 'ticket:message', 'weigh:result'],

@@ -88,3 +88,16 @@ test('an address gets 600 sign-ins a minute, whoever it claims to forward for', 
   expect(await signIn(600)).toMatchObject(refusal(429, /address/));
   expect((await http.get('/health')).status).toBe(200);
 });
+
+test('a phone is spared the headers that only guard pages', async () => {
+  const [toPhone, toBrowser] = [await driver.http.get('/v1/sync'), await driver.http.get('/docs/')];
+  for (const { headers } of [toPhone, toBrowser]) {
+    expect(headers['strict-transport-security']).toMatch(/max-age/);
+    expect([headers['x-content-type-options'], headers['x-powered-by']]).toEqual([
+      'nosniff',
+      undefined,
+    ]);
+  }
+  expect(toBrowser.headers['content-security-policy']).toMatch(/default-src/);
+  expect(toPhone.headers['content-security-policy']).toBeUndefined();
+});

@@ -209,4 +209,12 @@ describe('proof', () => {
     expect((await sendFile(photoId, JPEG)).status).toBe(200);
     expect(await sendFile(photoId, PNG)).toMatchObject(refusal(409));
   });
+
+  test('of two files sent at once one stands, and the phones learn of it', async () => {
+    const photoId = await takePhoto();
+    const { cursor } = await driver.pull();
+    const answers = await Promise.all([JPEG, PNG].map((file) => sendFile(photoId, file)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect((await driver.pull(cursor)).changed.photos).toMatchObject([{ uploadState: 'uploaded' }]);
+  });
 });

@@ -16,6 +16,12 @@ test('a batch sent twice is stored once, exactly as sent', async () => {
   expect(await track()).toMatchObject({ distanceM: 300, fixes, stops: [], gaps: [] });
 });
 
+test('a time repeated within the first batch is stored once', async () => {
+  const { fix, send, track } = await startDriving();
+  await send([fix(0), fix(15), fix(15, { speedKmh: 99 })]).expect(200, { refused: [] });
+  expect((await track()).fixes).toMatchObject([fix(0), fix(15)]);
+});
+
 test('one bad fix of 500 is refused, and the other 499 are stored', async () => {
   const { fix, send, stored } = await startDriving({ secondsAgo: 7500 });
   const fixes = Array.from({ length: 500 }, (_, index) => fix(15 * index));

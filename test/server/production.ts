@@ -5,11 +5,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { generate } from 'selfsigned';
 
 import { createPool, sqlOn } from '../../backend/core/database';
 import { addCompany } from '../../backend/modules/companies/companies.service';
 import { createScratchDatabase } from '../../dev/server/databases';
+import { loopbackCertificate } from '../../dev/server/loopbackCertificate';
 import { HOUR, toInstant } from '../../domain/time';
 import { apiClient, type Target } from '../support/apiClient';
 import { waitUntil } from '../support/waitUntil';
@@ -73,11 +73,7 @@ export function productionForTests() {
     }),
 
     async withOwnTls() {
-      const { cert, private: key } = await generate(undefined, {
-        keyType: 'ec',
-        algorithm: 'sha256',
-        extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-      });
+      const { cert, key } = await loopbackCertificate();
       writeFileSync(path.join(folder, 'cert.pem'), cert);
       writeFileSync(path.join(folder, 'key.pem'), key);
       const settings = { HOST: '127.0.0.1', TLS_CERT_FILE: 'cert.pem', TLS_KEY_FILE: 'key.pem' };

@@ -18,10 +18,13 @@ export async function rememberAddress({ sql, companyId, now }: Write, site: Addr
   );
 }
 
-export const findAddresses = ({ sql, companyId }: Scope, query: string) =>
-  sql.rows<AddressSuggestion>(
+export function findAddresses({ sql, companyId }: Scope, query: string) {
+  // Search words hold only letters and digits, so none can act as a pattern.
+  const patterns = searchWords(query).map((word) => `%${word}%`);
+  const holdsEach = patterns.map((_, index) => `and search_key like $${index + 2}`).join(' ');
+  return sql.search<AddressSuggestion>(
     `select customer_name as "customerName", address, lat, lng from addresses
-     where company_id = $1 and search_key like all($2) order by used_at desc limit $3`,
-    // Search words hold only letters and digits, so none can act as a pattern.
-    [companyId, searchWords(query).map((word) => `%${word}%`), SUGGESTIONS],
+     where company_id = $1 ${holdsEach} order by used_at desc limit ${SUGGESTIONS}`,
+    [companyId, ...patterns],
   );
+}

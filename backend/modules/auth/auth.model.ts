@@ -2,8 +2,9 @@ import type { Operator } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
-import type { Sql } from '../../core/database';
+import { arrayOf, type Sql } from '../../core/database';
 import { defineTable } from '../../core/table';
+import { trackedSession } from '../positions/positions.model';
 
 export interface SignIn {
   id: string;
@@ -31,15 +32,17 @@ export async function findAccount(sql: Sql, email: string) {
   return account;
 }
 
+const DRIVERS = `
+  select asked.place, id as "signInId", company_id as "companyId", operator_id as "operatorId",
+    cut_off_at as "cutOffAt", clock_shift_ms as "clockShiftMs", iso(last_used_at) as "lastUsedAt",
+    ${trackedSession('s.operator_id = sign_in.operator_id and s.end_at is null')} as "openSession"
+  from unnest(${arrayOf('bytea', '$1')}) with ordinality asked (hash, place),
+    lateral (select * from sign_ins where token_hash = hash and revoked_at is null limit 1) sign_in`;
+
 /** In the order asked, with undefined for a token that is unknown or revoked. */
 export async function findDrivers(sql: Sql, tokenHashes: Buffer[]) {
-  const rows = await sql.rows<Driver & { lastUsedAt: Instant; place: number }>(
-    `select asked.place, id as "signInId", company_id as "companyId", operator_id as "operatorId",
-       cut_off_at as "cutOffAt", clock_shift_ms as "clockShiftMs", last_used_at as "lastUsedAt"
-     from unnest($1::bytea[]) with ordinality asked (token_hash, place)
-     join sign_ins using (token_hash) where revoked_at is null`,
-    [tokenHashes],
-  );
+  type Found = Driver & { lastUsedAt: Instant; place: number };
+  const rows = await sql.rows<Found>(DRIVERS, [tokenHashes]);
   const byPlace = new Map(rows.map((row) => [row.place, row]));
   return tokenHashes.map((_, index) => byPlace.get(index + 1));
 }

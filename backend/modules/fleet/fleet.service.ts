@@ -17,8 +17,8 @@ export async function listFleet(scope: Scope, cursor?: string): Promise<Page<Fle
   const sessionIds = holders.map(({ sessionId }) => sessionId);
   const operatorIds = holders.map(({ operatorId }) => operatorId);
   const [findSession, findOperator, findWhereabouts] = await Promise.all([
-    finderFor(sessions.all(scope, { 'r.id = any(?)': sessionIds })),
-    finderFor(operators.all(scope, { 'r.id = any(?)': operatorIds })),
+    finderFor(sessions.withIds(scope, sessionIds)),
+    finderFor(operators.withIds(scope, operatorIds)),
     finderFor(whereaboutsOf(scope.sql, sessionIds)),
   ]);
 

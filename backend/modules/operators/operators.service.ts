@@ -3,7 +3,7 @@ import type { Call } from '../../core/route';
 import { cutOffSignIns } from '../auth/auth.model';
 import { hashPassword } from '../auth/auth.secrets';
 import { clearAttempts } from '../auth/auth.throttle';
-import { vehiclesHeldBy } from '../sessions/sessions.model';
+import { vehicleHeldBy } from '../sessions/sessions.model';
 import { publish } from '../sync/sync.model';
 import { operators } from './operators.model';
 import type { OperatorFields } from './operators.validation';
@@ -27,7 +27,7 @@ export async function editOperator({ write, id, body }: Call<'office', Partial<O
       tx.announce((live) => live.disconnect(rooms.operator(id)));
     }
     // A vehicle's record names its holder.
-    const [vehicleId] = await vehiclesHeldBy(tx.sql, [id]);
+    const vehicleId = await vehicleHeldBy(tx.sql, id);
     if (vehicleId) await publish(tx, 'vehicles', vehicleId);
     return operator;
   });

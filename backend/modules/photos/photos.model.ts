@@ -1,4 +1,5 @@
 import type { Photo } from '../../../domain/records';
+import type { Sql } from '../../core/database';
 import { defineTable, type Authored } from '../../core/table';
 
 const photosServedFrom = (root: string) =>
@@ -26,3 +27,13 @@ export const photoFiles = defineTable<{
   columns: ['id', 'mediaType', 'file'],
   orderBy: 'taken_at',
 });
+
+/** False if the photo already has a different file. */
+export async function keepFile(sql: Sql, id: string, mediaType: string, file: Buffer) {
+  const kept = await sql.rows(
+    'update photos set file = $2, media_type = $3 where id = $1 and file is null returning id',
+    [id, file, mediaType],
+  );
+  if (kept.length > 0) return true;
+  return (await sql.rows('select from photos where id = $1 and file = $2', [id, file])).length > 0;
+}

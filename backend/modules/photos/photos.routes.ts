@@ -13,8 +13,7 @@ export const photoRoutes = [
     accepts: PHOTO_MEDIA_TYPES,
     body: Joi.binary(),
     answer: photoRecord,
-    handle: ({ write, driver, id, body }) =>
-      write((tx) => storePhotoFile(tx, driver.operatorId, id, body)),
+    handle: storePhotoFile,
   }),
   driverRoute('GET /v1/photos/:id/file', {
     summary: "Fetch a task's photo, or one from your own ticket",

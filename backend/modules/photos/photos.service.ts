@@ -1,17 +1,18 @@
+import { Semaphore } from 'async-mutex';
+
 import { LIMITS } from '../../../domain/limits';
 import { newPhoto } from '../../../domain/newRecords';
 import type { Photo } from '../../../domain/records';
-import type { Write } from '../../core/companyWrite';
 import type { Scope } from '../../core/context';
 import { HttpRefusal, invalid } from '../../core/errors';
-import { FileAnswer } from '../../core/route';
+import { type Call, FileAnswer } from '../../core/route';
 import { ownedBy, type Filters } from '../../core/table';
 import type { ChangeHandler } from '../changes/changes.handler';
 import { publish } from '../sync/sync.model';
 import { tasks } from '../tasks/tasks.model';
 import { tickets } from '../tickets/tickets.model';
 import { weighs } from '../weighing/weighing.model';
-import { photoFiles, photos } from './photos.model';
+import { keepFile, photoFiles, photos } from './photos.model';
 import { photoMediaType } from './photos.validation';
 
 /** A ticket's photos are its author's alone. A task's are for whoever drives it next as well. */
@@ -45,15 +46,20 @@ export const addPhoto: ChangeHandler<'photo.add'> = async (write, change, operat
   await publish(write, 'photos', photo.id, audience);
 };
 
+/** A depot's photos all arrive when its lorries reach the Wi-Fi, and must not fill the pool. */
+const fileWriters = new Semaphore(2);
+
 /** Proof cannot be swapped: the first file stands, and sending it again changes nothing. */
-export async function storePhotoFile(write: Write, operatorId: string, id: string, file: Buffer) {
-  const stored = await photoFiles.get(write, id, ownedBy(operatorId));
-  if (stored.file?.equals(file)) return photos.get(write, id);
-  if (stored.file)
+export async function storePhotoFile({ scope, write, driver, id, body }: Call<'uploader', Buffer>) {
+  const { operatorId } = driver;
+  const photo = await photos.get(scope, id, ownedBy(operatorId));
+  const audience = await audienceOf(scope, photo, operatorId);
+  const mediaType = photoMediaType(body);
+  // Outside the company's lock. A failure after this is not acknowledged, and the retry publishes.
+  if (!(await fileWriters.runExclusive(() => keepFile(scope.sql, id, mediaType, body))))
     throw new HttpRefusal(409, 'already_exists', 'This photo already has another file.');
-  const photo = await photos.update(write, id, { file, mediaType: photoMediaType(file) });
-  await publish(write, 'photos', id, await audienceOf(write, photo, operatorId));
-  return photo;
+  await write((tx) => publish(tx, 'photos', id, audience));
+  return photos.get(scope, id);
 }
 
 export async function readPhotoFile(scope: Scope, id: string, filters?: Filters) {

@@ -21,7 +21,7 @@ async function forgetSome(sql: Sql, companyId: string, before: Instant) {
          (select min(at) from position_fixes where session_id = p.session_id and at >= $2),
          'infinity'),
        trail = jsonb_path_query_array(
-         trail, '$[*] ? (@.at >= $before)', jsonb_build_object('before', iso($2)))
+         trail::jsonb, '$[*] ? (@.at >= $before)', jsonb_build_object('before', iso($2)))
      where session_id = any($1)`,
     [due.map(({ id }) => id), before],
   );

@@ -1,8 +1,9 @@
 import { LIVE_WINDOW, liveTrail } from '../../../domain/position/livePosition';
 import type { PositionFix } from '../../../domain/records';
 import { laterOf, toEpochMs, toInstant } from '../../../domain/time';
+import type { LiveState } from '../../core/context';
 import type { Sql } from '../../core/database';
-import { type LiveState, newestFixesOf } from './positions.model';
+import { newestFixesOf } from './positions.model';
 import type { Upload } from './positions.store';
 
 /** Of two fixes with one time the first stands, as it does in the table. */

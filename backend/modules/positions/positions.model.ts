@@ -1,34 +1,25 @@
-import { LIVE_WINDOW, type LiveTrail } from '../../../domain/position/livePosition';
+import { LIVE_WINDOW } from '../../../domain/position/livePosition';
 import type { PositionFix, VehicleSession } from '../../../domain/records';
-import type { Instant } from '../../../domain/time';
+import type { TrackedSession } from '../../core/context';
 import type { Sql } from '../../core/database';
 import type { StoredFix } from './positions.validation';
 
 type Span = Pick<VehicleSession, 'id' | 'startAt' | 'endAt'>;
 
-export interface LiveState extends LiveTrail {
-  /** The time of the newest fix that has been judged, plausible or not. */
-  newestAt: Instant | null;
-}
+/** SQL for the `TrackedSession` whose row `s` meets a condition, or null. */
+export const trackedSession = (condition: string) => `(
+  select to_json(tracked) from (
+    select s.id, vehicle_id as "vehicleId", iso(start_at) as "startAt", iso(end_at) as "endAt",
+      iso(newest_at) as "newestAt", coalesce(trail, '[]') as trail, doubted is true as doubted
+    from vehicle_sessions s left join session_positions on session_id = s.id
+    where ${condition} limit 1) tracked)`;
 
-export interface TrackedSession extends Span, LiveState {
-  companyId: string;
-  operatorId: string;
-  vehicleId: string;
-}
-
-/** In the order asked, with undefined for an id that is unknown. */
-export async function findTrackedSessions(sql: Sql, ids: string[]) {
-  const rows = await sql.rows<TrackedSession>(
-    `select s.id, s.company_id as "companyId", operator_id as "operatorId",
-        vehicle_id as "vehicleId", iso(start_at) as "startAt", iso(end_at) as "endAt",
-        iso(newest_at) as "newestAt", coalesce(trail, '[]') as trail, doubted is true as doubted
-      from vehicle_sessions s left join session_positions on session_id = s.id
-      where s.id = any($1)`,
-    [ids],
+export async function findTrackedSession(sql: Sql, operatorId: string, id: string) {
+  const [found] = await sql.rows<{ session: TrackedSession | null }>(
+    `select ${trackedSession('s.id = $1 and s.operator_id = $2')} as session`,
+    [id, operatorId],
   );
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return ids.map((id) => byId.get(id));
+  return found!.session;
 }
 
 const FIX = `iso(f.at) as at, lat, lng, speed_kmh as "speedKmh", heading,

@@ -1,3 +1,5 @@
+import { Semaphore } from 'async-mutex';
+
 import { Refusal } from '../../../domain/refusal';
 import { CLOCK_TOLERANCE, toInstant } from '../../../domain/time';
 import type { FixesAnswer } from '../../../domain/wire';
@@ -7,10 +9,9 @@ import { grouped } from '../../core/grouped';
 import type { Call } from '../../core/route';
 import { clockShiftFor, refuseIfAfterCutOff } from '../auth/auth.uploads';
 import { type FlagName, raiseFlag } from '../flags/flags.model';
-import { createPositionFeed } from '../fleet/fleet.feed';
 import { sessions } from '../sessions/sessions.model';
 import { liveStateAfter } from './positions.live';
-import { findTrackedSessions } from './positions.model';
+import { findTrackedSession } from './positions.model';
 import { type JudgedUpload, storeUploads } from './positions.store';
 import { checkedFix, type FixBatch, type SentFix } from './positions.validation';
 
@@ -18,7 +19,7 @@ type UploadCall = Call<'uploader', FixBatch>;
 
 /** Larger uploads are stored apart, so that a live fix never waits behind a backlog. */
 const LARGEST_LIVE_UPLOAD = 20;
-const BACKLOGS_PER_COMMIT = 4;
+const BACKLOGS_AT_ONCE = 3;
 
 function sortOut(items: unknown[], driver: Driver, shiftMs: number) {
   const fixes: SentFix[] = [];
@@ -43,17 +44,21 @@ async function flagSession({ scope, write, body }: UploadCall, name: FlagName) {
 }
 
 export function createFixIntake(context: Context) {
-  const findSession = grouped((ids: string[]) => findTrackedSessions(context.sql, ids));
-  const store = (uploads: JudgedUpload[]) => storeUploads(context, uploads);
+  const store = (uploads: JudgedUpload[]) => storeUploads(context.sql, uploads);
   const storeLive = grouped(store);
-  const storeBacklog = grouped(store, BACKLOGS_PER_COMMIT);
-  const announce = createPositionFeed(context);
+  const backlogs = new Semaphore(BACKLOGS_AT_ONCE);
+  const storeBacklog = (upload: JudgedUpload) => backlogs.runExclusive(() => store([upload]));
 
   return async (call: UploadCall): Promise<FixesAnswer> => {
     const { driver, body } = call;
     const shiftMs = await clockShiftFor(context, driver, body.sentAt);
-    const session = await findSession(body.vehicleSessionId);
-    if (session?.operatorId !== driver.operatorId) throw notFound('session');
+    const { companyId, operatorId, openSession } = driver;
+    const { vehicleSessionId } = body;
+    const session =
+      openSession?.id === vehicleSessionId
+        ? openSession
+        : await findTrackedSession(context.sql, operatorId, vehicleSessionId);
+    if (!session) throw notFound('session');
     const { fixes, refused } = sortOut(body.fixes, driver, shiftMs);
     if (fixes.length === 0) return { refused };
 
@@ -62,6 +67,7 @@ export function createFixIntake(context: Context) {
     if (fixes.some(({ mocked }) => mocked)) await flagSession(call, 'mocked');
 
     const upload = {
+      companyId,
       session,
       fixes,
       shiftMs,
@@ -72,8 +78,12 @@ export function createFixIntake(context: Context) {
 
     const position = live.trail.at(-1);
     if (position && position.at !== session.trail.at(-1)?.at) {
-      const { id, companyId, vehicleId, operatorId } = session;
-      announce(companyId, { vehicleId, operatorId, vehicleSessionId: id, ...position });
+      context.live.positionToOffice(companyId, {
+        vehicleId: session.vehicleId,
+        operatorId,
+        vehicleSessionId,
+        ...position,
+      });
     }
     return { refused };
   };

@@ -110,15 +110,12 @@ export const noteDriverEnd = (sql: Sql, sessionId: string, at: Instant) =>
     at,
   ]);
 
-/** In the order asked, with null for an operator who holds none. */
-export async function vehiclesHeldBy(sql: Sql, operatorIds: string[]) {
-  const rows = await sql.rows<{ vehicleId: string | null }>(
-    `select (select vehicle_id from vehicle_sessions where operator_id = asked.id and end_at is null)
-       as "vehicleId"
-     from unnest($1::uuid[]) with ordinality asked (id, place) order by place`,
-    [operatorIds],
+export async function vehicleHeldBy(sql: Sql, operatorId: string) {
+  const [session] = await sql.rows<{ vehicleId: string }>(
+    'select vehicle_id as "vehicleId" from vehicle_sessions where operator_id = $1 and end_at is null',
+    [operatorId],
   );
-  return rows.map(({ vehicleId }) => vehicleId);
+  return session?.vehicleId;
 }
 
 export async function vehicleLastScannedBy(sql: Sql, operatorId: string, at: Instant) {

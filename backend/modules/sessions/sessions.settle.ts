@@ -7,17 +7,17 @@ import { conflictsAmong, factsAroundShift, sessions } from './sessions.model';
 
 /** Tells the drivers' phones and the office how these sessions and their vehicles now stand. */
 async function publishSessions(write: Write, ids: string[]) {
-  const records = await sessions.all(write, { 'r.id = any(?)': ids });
+  const records = await sessions.withIds(write, ids);
   for (const { id, operatorId, vehicleId, shiftId } of records) {
     await publish(write, 'sessions', id, { operatorId, rootId: shiftId });
     await publish(write, 'vehicles', vehicleId);
   }
   write.announce(async (live) => {
-    for (const session of records) live.toOffice(write.companyId, 'fleet:session', session);
+    for (const session of records) live.sessionToOffice(write.companyId, session);
     for (const operatorId of new Set(records.map((session) => session.operatorId))) {
       await live.operatorMoved(operatorId);
     }
-    live.hint(rooms.onFoot(write.companyId));
+    live.hintCrowd(rooms.onFoot(write.companyId));
   });
 }
 

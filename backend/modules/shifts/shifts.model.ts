@@ -68,7 +68,7 @@ export const overlapsAround = (sql: Sql, shiftId: string) =>
   sql.rows<{ id: string; flagged: boolean }>(
     `select r.id, exists(select ${OTHERS_OVERLAPPING}) as flagged
      from shifts changed join shifts r using (operator_id)
-     where changed.id = $1 and (r.clock_out is null or r.clock_out >= changed.clock_in)`,
+     where changed.id = $1 and coalesce(r.clock_out, 'infinity') >= changed.clock_in`,
     [shiftId],
   );
 

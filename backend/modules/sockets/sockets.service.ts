@@ -3,20 +3,21 @@ import type { Server, Socket } from 'socket.io';
 import { Refusal } from '../../../domain/refusal';
 import type { Context } from '../../core/context';
 import { unauthorised } from '../../core/errors';
-import { grouped } from '../../core/grouped';
 import { rooms } from '../../core/live';
 import type { Caller, Identify } from '../../core/middleware/identifyCaller';
 import { TOKEN_PREFIX } from '../auth/auth.secrets';
-import { vehiclesHeldBy } from '../sessions/sessions.model';
 
 const REVIEWED_AT_ONCE = 100;
 
-const fixedRooms = (caller: Caller) =>
+const roomsOf = (caller: Caller) =>
   'operatorId' in caller
     ? [
         rooms.company(caller.companyId),
         rooms.operator(caller.operatorId),
         rooms.signIn(caller.signInId),
+        caller.openSession
+          ? rooms.vehicle(caller.openSession.vehicleId)
+          : rooms.onFoot(caller.companyId),
       ]
     : [rooms.office(caller.companyId)];
 
@@ -24,22 +25,12 @@ const fixedRooms = (caller: Caller) =>
  * The server alone decides a socket's rooms, from its token and the vehicle its operator holds.
  * The result reviews every socket, which mends whatever a lost message between servers left wrong.
  */
-export function admitSockets(io: Server, { sql, live }: Context, identify: Identify) {
-  const vehicleHeldBy = grouped((operatorIds: string[]) => vehiclesHeldBy(sql, operatorIds));
-
+export function admitSockets(io: Server, { live }: Context, identify: Identify) {
   async function roomsFor({ handshake }: Socket): Promise<string[]> {
     const token: unknown = handshake.auth.token;
     if (typeof token !== 'string') throw unauthorised('Send a token as auth: { token }.');
-    const caller = await identify(
-      token,
-      token.startsWith(TOKEN_PREFIX.office) ? 'office' : 'driver',
-    );
-    if (!('operatorId' in caller)) return fixedRooms(caller);
-    const vehicleId = await vehicleHeldBy(caller.operatorId);
-    return [
-      ...fixedRooms(caller),
-      vehicleId ? rooms.vehicle(vehicleId) : rooms.onFoot(caller.companyId),
-    ];
+    const access = token.startsWith(TOKEN_PREFIX.office) ? 'office' : 'driver';
+    return roomsOf(await identify(token, access));
   }
 
   async function review(socket: Socket) {

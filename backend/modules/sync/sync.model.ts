@@ -36,7 +36,7 @@ export async function publishToCompany<T extends { id: string }>(
   record: T,
 ) {
   await publish(write, kind, record.id);
-  write.announce((live) => live.hint(rooms.company(write.companyId)));
+  write.announce((live) => live.hintCrowd(rooms.company(write.companyId)));
   return record;
 }
 

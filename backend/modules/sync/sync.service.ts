@@ -19,7 +19,7 @@ const PAGE_SIZE = 1000;
 /** A full copy each day is what clears finished work off the phone. */
 const CURSOR_LIFE = DAY;
 
-const TABLES: { [K in RecordKind]: Pick<Table<RecordTypes[K]>, 'all'> } = {
+const TABLES: { [K in RecordKind]: Pick<Table<RecordTypes[K]>, 'withIds'> } = {
   vehicles,
   sessions,
   shifts,
@@ -53,7 +53,7 @@ export async function pull(scope: Scope, operatorId: string, cursor?: string): P
   const changed: Record<string, unknown[]> = {};
   for (const kind of RECORD_KINDS) {
     const ids = entries.filter((entry) => entry.kind === kind).map(({ id }) => id);
-    if (ids.length > 0) changed[kind] = await TABLES[kind].all(scope, { 'r.id = any(?)': ids });
+    if (ids.length > 0) changed[kind] = await TABLES[kind].withIds(scope, ids);
   }
 
   const more = entries.length === PAGE_SIZE;
