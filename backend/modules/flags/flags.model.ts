@@ -1,6 +1,7 @@
 import type { RecordKind } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
+import { arrayOf } from '../../core/database';
 import { defineTable } from '../../core/table';
 
 export const FLAG_MEANINGS = {
@@ -70,7 +71,8 @@ export async function setFlags(
 ) {
   for (const { id, flagged } of records) if (flagged) await raiseFlag(write, kind, id, name);
   await write.sql.rows(
-    'update flags set cleared = true where record_kind = $1 and name = $2 and record_id = any($3)',
+    `update flags set cleared = true
+     where record_kind = $1 and name = $2 and record_id = any(${arrayOf('uuid', '$3')})`,
     [kind, name, records.filter(({ flagged }) => !flagged).map(({ id }) => id)],
   );
 }
