@@ -1,4 +1,4 @@
-import { getBounds, getDistance } from 'geolib';
+import { getBounds } from 'geolib';
 import type { Coordinates } from '../records';
 
 export interface Region {
@@ -7,9 +7,16 @@ export interface Region {
   lngSpan: number;
 }
 
-const UNROUNDED = 0;
+const RADIANS = Math.PI / 180;
+const EARTH_RADIUS_M = 6_378_137;
 
-export const distanceM = (a: Coordinates, b: Coordinates): number => getDistance(a, b, UNROUNDED);
+/** Every reading and fix needs several of these, and geolib's spends its time parsing the points. */
+export function distanceM(a: Coordinates, b: Coordinates): number {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const east = Math.sin(((b.lng - a.lng) * RADIANS) / 2);
+  const haversine = north ** 2 + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
 
 export const pathLengthM = (points: readonly Coordinates[]): number =>
   points.reduce((sum, point, index) => sum + distanceM(points[index - 1] ?? point, point), 0);
@@ -47,6 +54,16 @@ export const partWay = (from: Coordinates, to: Coordinates, share: number): Coor
   lat: from.lat + (to.lat - from.lat) * share,
   lng: nearestTurn(from.lng + (nearestTurn(to.lng, from.lng) - from.lng) * share, 0),
 });
+
+/** Radians clockwise from north, between nearby points. */
+export const bearing = (from: Coordinates, to: Coordinates) =>
+  Math.atan2(nearestTurn(to.lng - from.lng, 0) * Math.cos(from.lat * RADIANS), to.lat - from.lat);
+
+/** The change of direction at the middle one of three nearby points, in radians to the right. */
+export function turnAt(from: Coordinates, corner: Coordinates, to: Coordinates): number {
+  const turn = bearing(corner, to) - bearing(from, corner);
+  return turn - 2 * Math.PI * Math.round(turn / (2 * Math.PI));
+}
 
 /** Ends a line at the date line, and starts another there, wherever it crosses. */
 export function cutAtDateLine(line: readonly Coordinates[]): Coordinates[][] {

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../records';
+import { MINUTE, SECOND } from '../time';
 import { distanceM, partWay } from './geometry';
-import { paceMps, PARKED_DRIFT_M, reportedMps, STANDSTILL } from './reach';
+import { paceMps, PLACE_M, reportedMps, STANDSTILL } from './reach';
 import type { Sample } from './reading';
 
 /** What the readings so far say about whether the vehicle is going anywhere. */
@@ -8,104 +9,94 @@ export interface Motion {
   last: Sample;
   /** The pace at which it reached `last`. */
   paceMps: number;
-  /** The reading before `last`, if the vehicle has not moved since. */
-  beforeLast: Sample | null;
-  /** Where and when it last moved, or was first seen. */
-  anchor: Sample;
+  /** When it last moved, or was first seen. */
+  sinceMs: number;
   hasMoved: boolean;
   /** The mean of the readings since then. */
   centre: Coordinates;
-  /** How far readings scatter while it stands, whatever accuracy they claim. */
-  jitterM: number;
-  /** How far from `centre` they have lately been while it stands. */
-  wanderM: number;
-  /** How many readings in a row have reported some speed. */
+  /** How many readings in a row have reported a walking pace or more. */
   rolling: number;
-  /** Until this receiver has shown a speed, its 0 may only mean "unknown". */
-  knowsSpeed: boolean;
+  drift: Drift;
 }
 
-const LEAST_DRIFT_M = 20;
-/** Any wider, and a walking pace would not leave the circle within a minute. */
-const MOVING_DRIFT_M = 25;
-const ROLLING_MPS = 0.4;
-/** A parked receiver reports bursts of speed, but not this fast and not for this long. */
+/** Drift doubles back on itself and driving does not, so it can be measured during either. */
+interface Drift {
+  /** How far the position has lately doubled back within two minutes, on average. */
+  metres: number;
+  marks: Coordinates[];
+  markedMs: number;
+}
+
+const MARK_INTERVAL = 14 * SECOND;
+const MARKS = 8;
+const FIRST_DRIFT_M = 15;
+const DRIFT_WEIGHT = 0.15;
+/** Further than this in a minute is driving, and so is half of it twice running. */
+const DRIVEN_M = 110;
+
+/** Given time, drift strays further. The circle widens by this much, from the one time to the other. */
+const PARKED = { widerM: 35, from: 90 * SECOND, to: 4 * MINUTE };
+/** Readings further apart than this cannot wait for one another's agreement. */
+const SPARSE = 8 * SECOND;
+
+const ROLLING_MPS = 1;
+/** A parked receiver reports bursts of speed, but not this fast and seldom for this long. */
 const DRIVING_MPS = 5.5;
-const ROLLING_READINGS = 4;
-const FIRST_JITTER_M = 7;
-const JITTER_WEIGHT = 0.05;
-const FIRST_WANDER_M = 5;
-const WANDER_MEMORY = 2 * STANDSTILL;
-const SETTLING = STANDSTILL / 3;
+const ROLLING_READINGS = 3;
 
 export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
-  motion !== null && motion.hasMoved && nowMs - motion.anchor.ms < STANDSTILL;
+  motion !== null && motion.hasMoved && nowMs - motion.sinceMs < STANDSTILL;
 
-const anchoredAt = (sample: Sample) => ({
-  last: sample,
-  beforeLast: null,
-  anchor: sample,
-  centre: { lat: sample.lat, lng: sample.lng },
-});
-
-/** Measured from the line between a reading's neighbours, so that a steady crawl adds nothing. */
-function jitterWith({ beforeLast, last, jitterM }: Motion, sample: Sample) {
-  if (!beforeLast) return jitterM;
-  const share = (last.ms - beforeLast.ms) / (sample.ms - beforeLast.ms);
-  const offLineM = distanceM(last, partWay(beforeLast, sample, share));
-  return jitterM + (Math.min(offLineM, PARKED_DRIFT_M) - jitterM) * JITTER_WEIGHT;
-}
-
-function wanderWith({ anchor, centre, last, wanderM }: Motion, sample: Sample) {
-  if (sample.ms - anchor.ms < SETTLING) return wanderM;
-  const weight = Math.min(0.2, (sample.ms - last.ms) / WANDER_MEMORY);
-  return wanderM + (distanceM(centre, sample) - wanderM) * weight;
+function driftWith(drift: Drift, { lat, lng, ms }: Sample, hasSpeed: boolean): Drift {
+  if (ms - drift.markedMs < MARK_INTERVAL) return drift;
+  const here = { lat, lng };
+  const [first = here, middle = here] = [drift.marks[0], drift.marks[drift.marks.length >> 1]];
+  const [outM, onM] = [distanceM(first, middle), distanceM(middle, here)];
+  const driven = hasSpeed || Math.max(outM, onM) > DRIVEN_M || Math.min(outM, onM) > DRIVEN_M / 2;
+  let { metres } = drift;
+  if (!driven && first !== middle) {
+    // Capped, so that one corner or one stray reading teaches it little.
+    const backM = Math.min(outM + onM - distanceM(first, here), 3 * (metres + 1));
+    metres += (backM - metres) * DRIFT_WEIGHT;
+  }
+  return { metres, marks: [...drift.marks, here].slice(-MARKS), markedMs: ms };
 }
 
 /** A receiver that has been steady is believed over a short hop, from one bin to the next. */
-function driftM(motion: Motion, sample: Sample) {
-  const { jitterM, knowsSpeed, last, wanderM } = motion;
-  const standing = knowsSpeed && sample.speedKmh !== null && reportedMps(sample) < ROLLING_MPS;
-  const widestM = isMoving(motion, last.ms) && !standing ? MOVING_DRIFT_M : PARKED_DRIFT_M;
+function radiusM({ drift, last, sinceMs }: Motion, sample: Sample) {
   const accuracyM = Math.max(sample.accuracyM ?? 0, last.accuracyM ?? 0);
-  return Math.max(LEAST_DRIFT_M, Math.min(widestM, 6 * wanderM), 2.5 * accuracyM, 3.5 * jitterM);
+  const parked = (last.ms - sinceMs - PARKED.from) / (PARKED.to - PARKED.from);
+  return (
+    Math.max(PLACE_M, 1.7 * drift.metres, 1.5 * accuracyM) +
+    PARKED.widerM * Math.max(0, Math.min(1, parked))
+  );
 }
 
-/** Speed alone never counts as movement, but it makes a shorter displacement convincing. */
+/** Speed alone never counts as movement, but it makes one short displacement convincing. */
 function hasLeft(motion: Motion, sample: Sample, hasSpeed: boolean) {
-  const from = isMoving(motion, motion.last.ms) ? motion.anchor : motion.centre;
-  const speedShows = hasSpeed && paceMps(motion.last, sample) > reportedMps(sample) / 3;
-  return distanceM(from, sample) > driftM(motion, sample) / (speedShows ? 2 : 1);
+  const { centre, last } = motion;
+  const [outM, circleM] = [distanceM(centre, sample), radiusM(motion, sample)];
+  if (hasSpeed && paceMps(last, sample) > reportedMps(sample) / 3) return outM > circleM / 2;
+  if (outM <= circleM) return false;
+  const lastAgrees = distanceM(centre, last) > circleM && distanceM(last, sample) < outM;
+  return lastAgrees || sample.ms - last.ms > SPARSE;
 }
 
 export function followMotion(motion: Motion | null, sample: Sample): Motion {
   const rolling = reportedMps(sample) >= ROLLING_MPS ? (motion?.rolling ?? 0) + 1 : 0;
   const hasSpeed = rolling >= ROLLING_READINGS || reportedMps(sample) >= DRIVING_MPS;
-  const speed = {
-    rolling,
-    paceMps: paceMps(motion?.last, sample),
-    knowsSpeed: hasSpeed || (motion?.knowsSpeed ?? false),
-  };
-  if (!motion) {
-    return {
-      ...anchoredAt(sample),
-      ...speed,
-      hasMoved: hasSpeed,
-      jitterM: FIRST_JITTER_M,
-      wanderM: FIRST_WANDER_M,
-    };
-  }
-  if (hasLeft(motion, sample, hasSpeed)) {
-    return { ...motion, ...anchoredAt(sample), ...speed, hasMoved: true };
-  }
-  const share = (sample.ms - motion.last.ms) / (sample.ms - motion.anchor.ms);
-  return {
-    ...motion,
+  const drift = motion?.drift ?? { metres: FIRST_DRIFT_M, marks: [], markedMs: -Infinity };
+  const next: Motion = {
     last: sample,
-    beforeLast: motion.last,
-    centre: partWay(motion.centre, sample, Math.min(share, 0.5)),
-    jitterM: jitterWith(motion, sample),
-    wanderM: wanderWith(motion, sample),
-    ...speed,
+    paceMps: paceMps(motion?.last, sample),
+    sinceMs: sample.ms,
+    hasMoved: motion !== null || hasSpeed,
+    centre: { lat: sample.lat, lng: sample.lng },
+    rolling,
+    drift: driftWith(drift, sample, hasSpeed),
   };
+  if (!motion || hasLeft(motion, sample, hasSpeed)) return next;
+  const { centre, hasMoved, last, sinceMs } = motion;
+  const share = Math.min(0.5, (sample.ms - last.ms) / (sample.ms - sinceMs));
+  return { ...next, sinceMs, hasMoved, centre: partWay(centre, sample, share) };
 }

@@ -6,8 +6,11 @@ import type { CleanReading, Sample } from './reading';
 export const SILENCE = 5 * MINUTE;
 /** This long in one place is a stop, and slows the cadence. */
 export const STANDSTILL = MINUTE;
-/** How far a parked receiver's position wanders, given time. */
-export const PARKED_DRIFT_M = 45;
+/** However steady the receiver, positions closer than this are one place. */
+export const PLACE_M = 15;
+export const UNDER_WAY_MPS = 2;
+/** Reflections between tall buildings throw readings about by less than this. */
+export const LEAP_M = 100;
 
 /** Worse than this comes from phone masts, and cannot tell one street from the next. */
 const COARSE_M = 150;
@@ -25,6 +28,8 @@ export const isGap = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) > SILENCE;
 export const secondsBetween = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) / SECOND;
 
 export const reportedMps = ({ speedKmh }: CleanReading) => (speedKmh ?? 0) / 3.6;
+
+export const isDriven = (reading: CleanReading) => reportedMps(reading) > UNDER_WAY_MPS;
 
 /** The average speed along a straight line, or 0 where either end is missing. */
 export const paceMps = (a: Sample | undefined, b: Sample | undefined) =>
@@ -53,3 +58,7 @@ export function surgeM(a: Sample, b: Sample): number {
   const seconds = secondsBetween(a, b);
   return Math.min((ACCELERATION_MPS2 * seconds) / 4, SURGE_MPS) * seconds + errorBetweenM(a, b);
 }
+
+/** Whether a vehicle going at this pace got further than it could have, noise allowed for. */
+export const isLeap = (a: Sample, b: Sample, mps: number) =>
+  unexplainedM(a, b, mps) > surgeM(a, b) + LEAP_M;

@@ -2,7 +2,7 @@ import type { PositionFix } from '../records';
 import { MINUTE, SECOND, toInstant } from '../time';
 import { distanceM } from './geometry';
 import { followMotion, isMoving, type Motion } from './motion';
-import { isCoarse, paceMps, surgeM, unexplainedM, withinReach } from './reach';
+import { isCoarse, isLeap, LEAP_M, paceMps, SILENCE, withinReach } from './reach';
 import { cleanReading, type Reading, type Sample } from './reading';
 import { type Delivery, FRESH, type ReceiverClock, stampReadings } from './readingTime';
 
@@ -33,8 +33,6 @@ interface Step {
 const MOVING_INTERVAL = 15 * SECOND;
 const STATIONARY_INTERVAL = 2 * MINUTE;
 const CADENCE_TOLERANCE = 2 * SECOND;
-/** Reflections between tall buildings throw readings about by less than this. */
-const LEAP_M = 100;
 const CLEARLY_DRIVING_MPS = 5;
 
 const intervalWhen = (moving: boolean) => (moving ? MOVING_INTERVAL : STATIONARY_INTERVAL);
@@ -86,14 +84,18 @@ function stepGood(state: SamplerState, read: Sample): Step {
 }
 
 const followsOn = ({ last, paceMps: pace }: Motion, sample: Sample) =>
-  withinReach(last, sample) && unexplainedM(last, sample, pace) <= surgeM(last, sample) + LEAP_M;
+  withinReach(last, sample) && !isLeap(last, sample, pace);
+
+/** Records earlier readings as well, where the track would be misread without them. */
+function precededBy(earlier: Sample[], { state, taken }: Step): Step {
+  const untaken = earlier.filter(({ ms }) => !state.takenMs.includes(ms));
+  return { state, taken: [...untaken, ...taken] };
+}
 
 /** Both sides of the jump are recorded, or the track could take it for a brisk drive. */
 function stepAfterJump(state: SamplerState, motion: Motion, stray: Sample, sample: Sample): Step {
-  const next = stepGood({ ...state, motion: { ...motion, last: stray, beforeLast: null } }, sample);
-  const sides = distanceM(motion.last, stray) > LEAP_M ? [motion.last, stray] : [];
-  const untaken = sides.filter(({ ms }) => !state.takenMs.includes(ms));
-  return { state: next.state, taken: [...untaken, ...next.taken] };
+  const next = stepGood({ ...state, motion: { ...motion, last: stray } }, sample);
+  return distanceM(motion.last, stray) > LEAP_M ? precededBy([motion.last, stray], next) : next;
 }
 
 function step(before: SamplerState, sample: Sample): Step {
@@ -106,8 +108,14 @@ function step(before: SamplerState, sample: Sample): Step {
     withinReach(stray, sample) &&
     distanceM(stray, sample) < distanceM(motion.last, sample);
   if (agreesWithStray) return stepAfterJump(state, motion, stray, sample);
-  if (followsOn(motion, sample)) return stepGood(state, sample);
-  return stepDoubtful({ ...state, stray: sample }, sample);
+  if (followsOn(motion, sample)) {
+    const next = stepGood(state, sample);
+    // A silence begins at the last reading, which may be 2 min after the last fix.
+    const looksSilent = sample.ms - Math.max(...state.takenMs) > SILENCE;
+    return looksSilent ? precededBy([motion.last], next) : next;
+  }
+  const next = stepDoubtful({ ...state, stray: sample }, sample);
+  return next.taken.length > 0 && !stray ? precededBy([motion.last], next) : next;
 }
 
 /** Thins the system's readings to a fix every 15 s while moving and every 2 min while not. */

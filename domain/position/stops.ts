@@ -13,7 +13,7 @@ export interface Stop extends Coordinates {
 
 const LORRY_ACCELERATION_MPS2 = 1;
 /** Assumed for a hop so short that no fix caught the vehicle under way. */
-const SHUNTING_MPS = 2;
+const SHUNTING_MPS = 3;
 
 /**
  * A vehicle halts and pulls away between fixes. This is the time between the fix at the edge of a

@@ -1,4 +1,4 @@
-import { distanceM } from './geometry';
+import { bearing, distanceM } from './geometry';
 import {
   errorBetweenM,
   isGap,
@@ -45,18 +45,17 @@ function detourLength(samples: Sample[], start: number) {
   if (jumpM <= surgeM(from, first)) return 0;
 
   let last = first;
-  let travelledM = distanceM(from, first);
   let paceWithin = 0;
   for (const [passed, to] of samples.slice(start + 1, start + 1 + LONGEST_DETOUR).entries()) {
-    travelledM += distanceM(last, to);
     const pace = Math.max(paceWithin, paceMps(from, to));
     const paceAfter = believablePace(to, samples[start + passed + 2]);
     const undone =
       unexplainedM(last, to, Math.max(pace, paceAfter)) > jumpM / 2 &&
-      travelledM - distanceM(from, to) > jumpM / 2;
+      Math.cos(bearing(last, to) - bearing(from, first)) < 0;
     if (undone && withinReach(from, to)) {
       return unexplainedM(from, first, pace) > surgeM(from, first) ? passed + 1 : 0;
     }
+    if (isGap(last, to)) return 0;
     paceWithin = believablePace(last, to);
     // It kept up the pace of the "jump", so that was only a brisk start.
     if (passed === 0 && unexplainedM(from, first, paceWithin) <= surgeM(from, first)) return 0;

@@ -1,9 +1,10 @@
-import type { Coordinates, PositionFix } from '../records';
+import type { PositionFix } from '../records';
 import { type Instant, toEpochMs } from '../time';
-import { pathLengthM } from './geometry';
+import { drivenM } from './length';
 import { isCoarse, isGap, outOfReach } from './reach';
 import { findRests } from './rests';
 import { splitWhere } from './runs';
+import { withScatter } from './scatter';
 import { type Stop, findStops } from './stops';
 import { withoutJumps } from './suspects';
 
@@ -47,21 +48,14 @@ export function judgeFixes(given: readonly GivenFix[]) {
 
 export function buildTrack(given: readonly GivenFix[]): Track {
   const { fixes, samples } = judgeFixes(given);
-  let distanceM = 0;
-  const stops: Stop[] = [];
-  // Where both sides of an impossible leg are believed, the leg itself was still never driven.
-  for (const { items } of splitWhere(samples, outOfReach)) {
-    const path: Coordinates[] = [...items];
-    const rests = findRests(items);
-    for (const { place, from, to } of rests) path.fill(place, from, to);
-    stops.push(...findStops(rests, items));
-    distanceM += pathLengthM(path);
-  }
+  const scattered = withScatter(samples);
+  const rests = findRests(scattered);
   const gaps = samples.flatMap((sample, index) => {
     const next = samples[index + 1];
     return next && isGap(sample, next) ? [{ start: sample.fix.at, end: next.fix.at }] : [];
   });
-  return { distanceM: Math.round(distanceM), fixes, stops, gaps };
+  const distanceM = Math.round(drivenM(scattered, rests));
+  return { distanceM, fixes, stops: findStops(rests, samples), gaps };
 }
 
 /** The stretches of a track that can be drawn as roads. */

@@ -71,3 +71,5 @@ export function sample(readings: Reading[], run: Run = {}) {
 }
 
 export const trackOf = (readings: Reading[]) => buildTrack(sample(readings).fixes);
+
+export const errorOf = (metres: number, trueMetres: number) => Math.abs(metres / trueMetres - 1);

@@ -51,6 +51,10 @@ describe("Google's road map", () => {
     ['Kashgar', 39.4704, 75.9898],
     ['Harbin', 45.8038, 126.535],
     ['Dandong', 40.1292, 124.3854],
+    ['Fuyuan', 48.36, 134.29],
+    ['Manzhouli', 49.6, 117.38],
+    ['Heihe', 50.245, 127.49],
+    ['Ruili', 24.01, 97.85],
   ])('shifts %s', (_, lat, lng) => {
     const shiftM = distanceM({ lat, lng }, onGoogleRoadMap({ lat, lng }));
     expect(shiftM).toBeGreaterThan(100);
@@ -67,6 +71,11 @@ describe("Google's road map", () => {
     ['Fukuoka', 33.5904, 130.4017],
     ['Vladivostok', 43.1155, 131.8855],
     ['Khabarovsk', 48.4802, 135.0719],
+    ['Blagoveshchensk', 50.27, 127.54],
+    ['Zabaykalsk', 49.65, 117.33],
+    ['Kraskino', 42.71, 130.78],
+    ['Musan', 42.22, 129.21],
+    ['Lào Cai', 22.48, 103.97],
     ['Ulaanbaatar', 47.8864, 106.9057],
     ['Almaty', 43.222, 76.8512],
     ['Delhi', 28.6139, 77.209],

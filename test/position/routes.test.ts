@@ -3,10 +3,19 @@ import { drive } from '../../dev/routes/drive';
 import { binRound, steadyRun, townRound } from '../../dev/routes/plans';
 import { receive } from '../../dev/routes/receiver';
 import { trackLines } from '../../domain/position/track';
-import { DEPOT, northbound, PHONES, readingsOf, secondOf, START, thrown, trackOf } from './drives';
+import {
+  DEPOT,
+  errorOf,
+  northbound,
+  PHONES,
+  readingsOf,
+  secondOf,
+  START,
+  thrown,
+  trackOf,
+} from './drives';
 
 const town = townRound(1, 22);
-const errorOf = (metres: number, trueMetres: number) => Math.abs(metres / trueMetres - 1);
 
 describe.each(PHONES)('a phone that gives %s', (_, values) => {
   test.each([

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { moved } from '../../dev/routes/drive';
 import { buildTrack, type Track, trackLines } from '../../domain/position/track';
+import type { PositionFix } from '../../domain/records';
 import { DEPOT, fixAt, secondOf, thrown } from './drives';
 
 const driving = Array.from({ length: 60 }, (_, index) => fixAt(15 * index));
@@ -77,6 +79,33 @@ test('driving up a dead end and back is not a jump', () => {
     at: fixAt(15 * index).at,
   }));
   expect(buildTrack(fixes).distanceM).toBe(900);
+});
+
+/** Fixes with no speed or accuracy, each so many seconds and metres east of the last. */
+function eastward(legs: number[][]) {
+  let [second, east] = [0, 0];
+  return [[0, 0], ...legs].map(([seconds, metres]) => {
+    const place = moved(DEPOT, (east += metres), 90);
+    return fixAt((second += seconds), { ...place, speedKmh: null, accuracyM: null });
+  });
+}
+
+test('two bursts of speed the same way are not a jump and its return', () => {
+  const metres = [10, 10, 350, 100, 10, 10, 350, 10, 10];
+  const bend = (fix: PositionFix, index: number) => thrown(fix, index === 5 ? 120 : 0);
+  const fixes = eastward(metres.map((each, index) => [index === 4 || index === 5 ? 60 : 15, each]));
+  expect(suspectsOf(buildTrack(fixes.map(bend)))).toEqual([]);
+});
+
+test('a lorry that inches along a street, seen once a minute, is not drifting', () => {
+  const legs = Array.from({ length: 30 }, (_, index) => [60, [25, 70, 40][index % 3]]);
+  expect(buildTrack(eastward(legs))).toMatchObject({ distanceM: 1350, stops: [] });
+});
+
+test.each([19, 20])('a 5 km jump beside a gap, at fix %d, adds no distance', (index) => {
+  const fixes = [...driving.slice(0, 20), ...driving.slice(45)];
+  const track = buildTrack(throwing([index], 5000, fixes));
+  expect([suspectsOf(track), track.distanceM]).toEqual([[index], 8850]);
 });
 
 test.each([
