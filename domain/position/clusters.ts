@@ -108,7 +108,7 @@ export function findClusters(samples: ScatteredSample[]): Cluster[] {
     firstMs: sample.ms,
     lastMs: sample.ms,
     scatterM: sample.scatterM,
-    driven: isDriven(sample),
+    driven: isDriven(samples[from - 1], sample),
     parked: isSlowCadence(samples[from - 1], sample) && isSlowCadence(sample, samples[from + 1]),
   }));
   for (let count = Infinity; clusters.length < count;) {

@@ -34,7 +34,7 @@ function pathThrough(samples: ScatteredSample[], rests: Rest[]): Sample[] {
   for (const [index, sample] of samples.entries()) {
     const [last, place] = [path.at(-1), places[index]];
     const strideM = Math.min(AMPLE_LEG_M, SCATTERS_A_LEG * sample.scatterM);
-    const needed = !last || sample === samples.at(-1) || isDriven(sample);
+    const needed = !last || sample === samples.at(-1) || isDriven(last, sample);
     if (place) path.push({ ...sample, ...place });
     else if (needed || distanceM(last, sample) > strideM) path.push(sample);
   }

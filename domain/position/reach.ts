@@ -29,11 +29,13 @@ export const secondsBetween = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) / 
 
 export const reportedMps = ({ speedKmh }: CleanReading) => (speedKmh ?? 0) / 3.6;
 
-export const isDriven = (reading: CleanReading) => reportedMps(reading) > UNDER_WAY_MPS;
-
 /** The average speed along a straight line, or 0 where either end is missing. */
 export const paceMps = (a: Sample | undefined, b: Sample | undefined) =>
   a && b ? distanceM(a, b) / Math.max(1, secondsBetween(a, b)) : 0;
+
+/** A reported speed is believed if the position changed at least as a tight turn would change it. */
+export const isDriven = (before: Sample | undefined, sample: Sample) =>
+  reportedMps(sample) > UNDER_WAY_MPS && paceMps(before, sample) > reportedMps(sample) / 8;
 
 /** How far apart two readings of one place may be. */
 export const errorBetweenM = (a: CleanReading, b: CleanReading) =>

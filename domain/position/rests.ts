@@ -1,7 +1,7 @@
 import type { Coordinates } from '../records';
 import { type Cluster, findClusters } from './clusters';
 import { distanceM, median, middleOf, pathLengthM } from './geometry';
-import { paceMps, PLACE_M, reportedMps } from './reach';
+import { paceMps, PLACE_M, reportedMps, UNDER_WAY_MPS } from './reach';
 import type { Sample } from './reading';
 import type { ScatteredSample } from './scatter';
 
@@ -26,10 +26,10 @@ function isCrawl(samples: Sample[]) {
 }
 
 /** Leaves out the fixes at either end that were taken while drawing up or pulling away. */
-function restWithin(samples: Sample[], { from, to, centre, driven, scatterM }: Cluster): Rest[] {
+function restWithin(samples: Sample[], { from, to, scatterM }: Cluster): Rest[] {
   // A session starts on the slow cadence, so its first halt may have only one fix.
-  if (to === 1 && !driven) return [{ from, to, place: middleOf([centre]) }];
-  if (to - from < 2) return [];
+  const fewest = from === 0 && samples[0] && reportedMps(samples[0]) < UNDER_WAY_MPS ? 1 : 2;
+  if (to - from < fewest) return [];
   const members = samples.slice(from, to);
   const place = middleOf(members);
   const spreadM = Math.max(scatterM, median(members.map((fix) => distanceM(place, fix))));
@@ -41,7 +41,7 @@ function restWithin(samples: Sample[], { from, to, centre, driven, scatterM }: C
     to: from + halted.lastIndexOf(true) + 1,
     place,
   };
-  return rest.to - rest.from > 1 && !isCrawl(samples.slice(rest.from, rest.to)) ? [rest] : [];
+  return rest.to - rest.from >= fewest && !isCrawl(samples.slice(rest.from, rest.to)) ? [rest] : [];
 }
 
 /** Every place where the vehicle stood, however briefly. */

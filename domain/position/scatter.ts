@@ -14,7 +14,7 @@ const WIDEST_SCATTER_M = 18;
 
 /** How far the track doubles back here, as drift does and driving does not. Null when under way. */
 function strayM(before: Sample | undefined, sample: Sample, after: Sample | undefined) {
-  if (!before || !after || isDriven(sample)) return null;
+  if (!before || !after || isDriven(before, sample)) return null;
   const stepM = distanceM(before, sample);
   if (stepM >= Math.min(LEAP_M, FASTEST_DRIFT_MPS * secondsBetween(before, sample))) return null;
   const detourM = stepM + distanceM(sample, after) - distanceM(before, after);

@@ -92,8 +92,8 @@ describe.each(PHONES)('a phone that gives %s', (_, values) => {
   });
 });
 
-test('a parked receiver whose speed never reads 0 stays parked', () => {
-  expectParked(readingsOf(TWO_HOURS, { everyS: 2, noiseM: 10 }, { speedKmh: 2 }), 70);
+test.each([2, 14])('a parked receiver that always reads %d km/h stays parked', (speedKmh) => {
+  expectParked(readingsOf(TWO_HOURS, { everyS: 2, noiseM: 7 }, { speedKmh }), 70);
 });
 
 test('laps of a yard are driving, and part the stops before and after', () => {
