@@ -28,6 +28,8 @@ const WANDERING = 10 * MINUTE;
 const PARKED_DRIFT_M = 45;
 /** Strays may lie this many times further off still, so long as the fixes come back. */
 const STRAY_FACTOR = 4;
+/** The closest join first, so that a fix taken between two bins cannot tie them together. */
+const SEPARATIONS = [0.25, 0.5, 0.75, 1];
 const SLOW_CADENCE = 110 * SECOND;
 
 const sizeOf = ({ from, to }: Cluster) => to - from;
@@ -37,8 +39,8 @@ const stoodMs = ({ firstMs, lastMs }: Cluster) => lastMs - firstMs;
 const isSlowCadence = (a?: Sample, b?: Sample) => !a || !b || b.ms - a.ms > SLOW_CADENCE;
 
 /** The distance between two clusters, where 1 is the most that one place could show. */
-function separation(a: Cluster, b: Cluster | undefined) {
-  if (!b || (a.driven && b.driven)) return Infinity;
+function separation(a: Cluster, b: Cluster) {
+  if (a.driven && b.driven) return Infinity;
   const scatterM = Math.max(a.scatterM, b.scatterM);
   const chanceM =
     STANDARD_ERRORS * Math.sqrt(a.scatterM ** 2 / sizeOf(a) + b.scatterM ** 2 / sizeOf(b));
@@ -64,44 +66,44 @@ function joined(a: Cluster, b: Cluster): Cluster {
   };
 }
 
-/** The closest pairs join first, so that a fix taken between two bins cannot tie them together. */
-function joinClosest(clusters: Cluster[]): Cluster[] {
-  const separations = clusters.map((cluster, index) => separation(cluster, clusters[index + 1]));
-  const after = (index: number) => separations[index] ?? Infinity;
+function joinWithin(clusters: Cluster[], mostSeparation: number): Cluster[] {
   const result: Cluster[] = [];
-  for (let index = 0, cluster; (cluster = clusters[index]); index++) {
-    const closest = after(index) <= Math.min(1, after(index - 1), after(index + 1));
-    const partner = closest && clusters[++index];
-    result.push(partner ? joined(cluster, partner) : cluster);
+  for (let cluster of clusters) {
+    for (let last; (last = result.at(-1)) && separation(last, cluster) <= mostSeparation;) {
+      cluster = joined(last, cluster);
+      result.pop();
+    }
+    result.push(cluster);
   }
   return result;
 }
 
-/** How many clusters from `start` only strayed from `home` before the fixes came back to it. */
-function straysFrom(home: Cluster, clusters: Cluster[], start: number) {
+/** Where the fixes are back at `home`, if those from `start` until then only strayed from it. */
+function returnTo(home: Cluster, clusters: Cluster[], start: number) {
   const furthestM = STRAY_FACTOR * Math.max(PLACE_M, RARELY * home.scatterM);
   const latestMs = (clusters[start]?.firstMs ?? 0) + Math.min(stoodMs(home), SILENCE);
   for (let index = start, away; (away = clusters[index]); index++) {
     const next = clusters[index + 1];
-    if (away.lastMs >= latestMs || (away.driven && next?.driven)) break;
+    if (!next || away.lastMs >= latestMs || (away.driven && next.driven)) break;
     if (distanceM(home.centre, away.centre) > furthestM) break;
-    if (separation(home, next) <= 1) return index + 1 - start;
+    if (separation(home, next) <= 1) return { cluster: next, index: index + 1 };
   }
-  return 0;
+  return null;
 }
 
 function joinAcrossStrays(clusters: Cluster[]): Cluster[] {
   const result: Cluster[] = [];
   for (let index = 0, home; (home = clusters[index]); index++) {
-    const strays = straysFrom(home, clusters, index + 1);
-    const back = strays > 0 && clusters[(index += strays + 1)];
-    result.push(back ? joined(home, back) : home);
+    for (let back; (back = returnTo(home, clusters, index + 1)); index = back.index) {
+      home = joined(home, back.cluster);
+    }
+    result.push(home);
   }
   return result;
 }
 
 export function findClusters(samples: ScatteredSample[]): Cluster[] {
-  let clusters = samples.map((sample, from): Cluster => ({
+  const singles = samples.map((sample, from): Cluster => ({
     from,
     to: from + 1,
     centre: sample,
@@ -111,10 +113,5 @@ export function findClusters(samples: ScatteredSample[]): Cluster[] {
     driven: isDriven(samples[from - 1], sample),
     parked: isSlowCadence(samples[from - 1], sample) && isSlowCadence(sample, samples[from + 1]),
   }));
-  for (let count = Infinity; clusters.length < count;) {
-    count = clusters.length;
-    clusters = joinClosest(clusters);
-    if (clusters.length === count) clusters = joinAcrossStrays(clusters);
-  }
-  return clusters;
+  return joinWithin(joinAcrossStrays(SEPARATIONS.reduce(joinWithin, singles)), 1);
 }

@@ -41,18 +41,22 @@ const SPARSE = 8 * SECOND;
 
 const ROLLING_MPS = 1;
 /** A parked receiver reports bursts of speed, but not this fast and seldom for this long. */
-const DRIVING_MPS = 5.5;
+const DRIVING_MPS = 4.5;
 const ROLLING_READINGS = 3;
 
 export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
   motion !== null && motion.hasMoved && nowMs - motion.sinceMs < STANDSTILL;
 
-function driftWith(drift: Drift, { lat, lng, ms }: Sample, hasSpeed: boolean): Drift {
+const isDriving = (sample: Sample) => reportedMps(sample) >= DRIVING_MPS;
+
+function driftWith(drift: Drift, sample: Sample): Drift {
+  const { lat, lng, ms } = sample;
   if (ms - drift.markedMs < MARK_INTERVAL) return drift;
   const here = { lat, lng };
   const [first = here, middle = here] = [drift.marks[0], drift.marks[drift.marks.length >> 1]];
   const [outM, onM] = [distanceM(first, middle), distanceM(middle, here)];
-  const driven = hasSpeed || Math.max(outM, onM) > DRIVEN_M || Math.min(outM, onM) > DRIVEN_M / 2;
+  const driven =
+    isDriving(sample) || Math.max(outM, onM) > DRIVEN_M || Math.min(outM, onM) > DRIVEN_M / 2;
   let { metres } = drift;
   if (!driven && first !== middle) {
     // Capped, so that one corner or one stray reading teaches it little.
@@ -62,29 +66,34 @@ function driftWith(drift: Drift, { lat, lng, ms }: Sample, hasSpeed: boolean): D
   return { metres, marks: [...drift.marks, here].slice(-MARKS), markedMs: ms };
 }
 
-/** A receiver that has been steady is believed over a short hop, from one bin to the next. */
-function radiusM({ drift, last, sinceMs }: Motion, sample: Sample) {
+/**
+ * A receiver that has been steady is believed over a short hop, from one bin to the next.
+ * Speed alone never counts as movement, but it makes a shorter displacement convincing.
+ */
+function radiusM({ drift, last, sinceMs }: Motion, sample: Sample, speedShows: boolean) {
   const accuracyM = Math.max(sample.accuracyM ?? 0, last.accuracyM ?? 0);
   const parked = (last.ms - sinceMs - PARKED.from) / (PARKED.to - PARKED.from);
+  const share = speedShows ? 0.5 : 1;
   return (
-    Math.max(PLACE_M, 1.7 * drift.metres, 1.5 * accuracyM) +
-    PARKED.widerM * Math.max(0, Math.min(1, parked))
+    Math.max(1.7 * drift.metres, share * Math.max(PLACE_M, 1.5 * accuracyM)) +
+    share * PARKED.widerM * Math.max(0, Math.min(1, parked))
   );
 }
 
-/** Speed alone never counts as movement, but it makes one short displacement convincing. */
 function hasLeft(motion: Motion, sample: Sample, hasSpeed: boolean) {
   const { centre, last } = motion;
-  const [outM, circleM] = [distanceM(centre, sample), radiusM(motion, sample)];
-  if (hasSpeed && paceMps(last, sample) > reportedMps(sample) / 3) return outM > circleM / 2;
+  const speedShows = hasSpeed && paceMps(last, sample) > reportedMps(sample) / 3;
+  const outM = distanceM(centre, sample);
+  if (speedShows && isDriving(sample) && isDriving(last) && outM > PLACE_M) return true;
+  const circleM = radiusM(motion, sample, speedShows);
   if (outM <= circleM) return false;
   const lastAgrees = distanceM(centre, last) > circleM && distanceM(last, sample) < outM;
-  return lastAgrees || sample.ms - last.ms > SPARSE;
+  return lastAgrees || isDriving(sample) || sample.ms - last.ms > SPARSE;
 }
 
 export function followMotion(motion: Motion | null, sample: Sample): Motion {
   const rolling = reportedMps(sample) >= ROLLING_MPS ? (motion?.rolling ?? 0) + 1 : 0;
-  const hasSpeed = rolling >= ROLLING_READINGS || reportedMps(sample) >= DRIVING_MPS;
+  const hasSpeed = rolling >= ROLLING_READINGS || isDriving(sample);
   const drift = motion?.drift ?? { metres: FIRST_DRIFT_M, marks: [], markedMs: -Infinity };
   const next: Motion = {
     last: sample,
@@ -93,7 +102,7 @@ export function followMotion(motion: Motion | null, sample: Sample): Motion {
     hasMoved: motion !== null || hasSpeed,
     centre: { lat: sample.lat, lng: sample.lng },
     rolling,
-    drift: driftWith(drift, sample, hasSpeed),
+    drift: driftWith(drift, sample),
   };
   if (!motion || hasLeft(motion, sample, hasSpeed)) return next;
   const { centre, hasMoved, last, sinceMs } = motion;
