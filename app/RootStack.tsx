@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { needsSettling } from '../domain/shifts';
+import { needsSettling } from '../domain/workday';
 import { useOperator, useWorkday } from '../hooks/useAppStore';
 import { useFromTime } from '../hooks/useNow';
 import { LongShiftScreen } from './auth/LongShiftScreen';
@@ -23,8 +23,9 @@ const Stack = createNativeStackNavigator<Routes>();
 
 /** One route for all three, so that losing the vehicle never closes a form open on top of it. */
 function Home() {
-  const { shift, session } = useWorkday();
-  const isUnsettled = useFromTime((now) => shift !== null && needsSettling(shift, now));
+  const workday = useWorkday();
+  const { shift, session } = workday;
+  const isUnsettled = useFromTime((now) => needsSettling(workday, now));
   if (shift && isUnsettled) return <LongShiftScreen shift={shift} />;
   return session ? <Tabs /> : <VehicleScanScreen />;
 }

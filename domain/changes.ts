@@ -50,6 +50,7 @@ export interface ChangeData {
     shiftId: string;
     vehicleId: string;
     method: VehicleSession['method'];
+    startOdometer?: number | null;
   };
   'session.odometer': { sessionId: string; startOdometer: number };
   'session.end': { sessionId: string; endOdometer?: number | null };

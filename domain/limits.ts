@@ -9,6 +9,8 @@ export const LIMITS = {
   name: 200,
   address: 500,
   notes: 4000,
+  email: 254,
+  typedPassword: 1000,
   signaturePath: 60_000,
   chipCode: 128,
   chipsPerTask: 500,

@@ -21,7 +21,7 @@ export function eddystoneTagId(frame: Uint8Array | undefined): string | null {
 /** iOS reports 127 when it has no figure. */
 export const isSignalReading = (rssi: number | null): rssi is number => rssi !== null && rssi < 0;
 
-export function bandOf(rssi: number): ProximityBand | null {
+function bandOf(rssi: number): ProximityBand | null {
   if (rssi >= DANGER_DBM) return 'danger';
   return rssi >= NEAR_DBM ? 'near' : null;
 }

@@ -140,7 +140,8 @@ export interface Photo extends Place {
   /** A path on the API, once the server holds the file. */
   remoteUrl: string | null;
   takenAt: Instant;
-  uploadState: 'pending' | 'uploaded' | 'failed';
+  /** A file that the server refused stays pending, and shows as failed in the queue. */
+  uploadState: 'pending' | 'uploaded';
 }
 
 export interface Signature {

@@ -1,10 +1,9 @@
+import type { Change } from './changes';
 import { sortedBy } from './collections';
 import type { Break, Shift } from './records';
-import { earlierOf, HOUR, laterOf, MINUTE, toEpochMs, type Instant } from './time';
+import { DAY, earlierOf, HOUR, laterOf, MINUTE, toEpochMs, toInstant, type Instant } from './time';
 
-export const LONG_SHIFT = 15 * HOUR;
-/** "Still working" is asked again after this long, so one answer cannot cover the night too. */
-const CONFIRMATION_LASTS = 3 * HOUR;
+const LONG_SHIFT = 15 * HOUR;
 
 export type ShiftTimes = Pick<Shift, 'clockIn' | 'clockOut' | 'breaks'>;
 type MinuteSpan = [from: number, to: number];
@@ -67,7 +66,19 @@ export function withBreakEnded(breaks: Break[], id: string, at: Instant): Break[
 export const isLongShift = (shift: Pick<Shift, 'clockIn'>, until: number) =>
   until - toEpochMs(shift.clockIn) > LONG_SHIFT;
 
-/** The driver must say whether this open shift is really still running. */
-export const needsSettling = (shift: Shift, now: number) =>
-  isLongShift(shift, now) &&
-  (shift.confirmedAt === null || now - toEpochMs(shift.confirmedAt) > CONFIRMATION_LASTS);
+/**
+ * When a driver's End Shift takes effect. A typed true end is a time of day as they remember it, so
+ * a wrong phone clock can spoil only its date: that is moved by whole days into the shift.
+ */
+export function driverEnd(
+  { at, data }: Change<'shift.end'>,
+  clockIn: Instant,
+  lastScanAt: Instant,
+): Instant {
+  let end = toEpochMs(data.trueEnd ?? at);
+  const daysLate = Math.ceil((end - toEpochMs(at)) / DAY);
+  if (daysLate > 0) end -= daysLate * DAY;
+  const daysEarly = Math.ceil((toEpochMs(clockIn) - end) / DAY);
+  if (daysEarly > 0) end += daysEarly * DAY;
+  return laterOf(lastScanAt, earlierOf(at, toInstant(end)));
+}

@@ -34,8 +34,16 @@ export function requestedWeigh(
   };
 }
 
-export function manualWeighEffect({ at, data }: Change<'weigh.manual'>): Partial<WeighRequest> {
-  return { status: 'manual', weightKg: data.weightKg, ticketNo: data.ticketNo, weighedAt: at };
+export function manualWeighEffect(
+  weigh: WeighRequest,
+  { at, data }: Change<'weigh.manual'>,
+): Partial<WeighRequest> {
+  return {
+    status: 'manual',
+    weightKg: data.weightKg,
+    ticketNo: data.ticketNo ?? weigh.ticketNo,
+    weighedAt: at,
+  };
 }
 
 /** A weight the driver typed stands; the bridge's is kept beside it. */
@@ -44,7 +52,8 @@ export function bridgeResultEffect(
   { weightKg, ticketNo }: { weightKg: number; ticketNo: string },
   at: Instant,
 ): Partial<WeighRequest> {
-  if (weigh.status === 'manual') return { bridgeWeightKg: weightKg };
+  if (weigh.status === 'manual')
+    return { bridgeWeightKg: weightKg, ticketNo: weigh.ticketNo ?? ticketNo };
   return { status: 'weighed', weightKg, bridgeWeightKg: weightKg, ticketNo, weighedAt: at };
 }
 

@@ -1,6 +1,13 @@
 import { sortedBy, where } from './collections';
 import type { Shift, Vehicle, VehicleSession } from './records';
 import type { RecordSet } from './replay/recordSet';
+import { isLongShift } from './shifts';
+import { HOUR, toEpochMs } from './time';
+
+/** This long without a vehicle, the next scan may well be the start of another day. */
+const LONG_ON_FOOT = 6 * HOUR;
+/** "Still working" is asked again after this long, so one answer cannot cover the night too. */
+const CONFIRMATION_LASTS = 3 * HOUR;
 
 /** Where a driver's day stands, as one phone sees it. */
 export interface Workday {
@@ -36,3 +43,15 @@ export function workdayOf(
 /** The reading that a new one should not be below. */
 export const previousOdometer = ({ lastSession, vehicle }: Workday) =>
   lastSession?.startOdometer ?? vehicle?.lastOdometer ?? null;
+
+export function mayBeForgotten({ shift, lastSession }: Workday, now: number): boolean {
+  const onFootFor = lastSession?.endAt ? now - toEpochMs(lastSession.endAt) : 0;
+  return shift !== null && (isLongShift(shift, now) || onFootFor > LONG_ON_FOOT);
+}
+
+/** The driver must say whether the open shift is really still running. */
+export function needsSettling(workday: Workday, now: number): boolean {
+  const confirmedAt = workday.shift?.confirmedAt;
+  const isConfirmed = confirmedAt && now - toEpochMs(confirmedAt) <= CONFIRMATION_LASTS;
+  return mayBeForgotten(workday, now) && !isConfirmed;
+}

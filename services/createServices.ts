@@ -7,7 +7,7 @@ import { createRadio } from './bluetooth/radio';
 import type { Core, Platform } from './core';
 import { oneAtATime } from './oneAtATime';
 import { createProximity } from './proximity/proximity';
-import { checkFormat } from './store/format';
+import { checkFormat, countDamaged } from './store/format';
 import { createSyncControl } from './sync/syncControl';
 import { createStampClock } from './time/stampClock';
 import { resultWithin } from './time/timers';
@@ -19,6 +19,7 @@ import { createTaskActions } from './work/taskActions';
 import { createTicketActions } from './work/ticketActions';
 import { createWeighActions } from './work/weighActions';
 import { createWorkContext } from './work/workContext';
+import { remindOfLongShift } from './workday/reminder';
 import { createScanner } from './workday/scanner';
 import { createShiftActions } from './workday/shiftActions';
 
@@ -44,7 +45,12 @@ export function createServices(platform: Platform) {
   async function readStorage() {
     await checkFormat(device.storage);
     await Promise.all([time.open(), proximity.load(), chipReader.load()]);
+    const damagedBefore = await countDamaged(device.storage);
     await accounts.open();
+    if ((await countDamaged(device.storage)) > damagedBefore) {
+      const text = 'Some unsent work on this phone is damaged. Tell the office.';
+      stores.toast.setState({ toast: { tone: 'danger', text } });
+    }
     // Stray files only take up room, and the next start sweeps again.
     await photos.sweep(accounts.queuedPhotoIds()).catch(() => {});
     stores.account.setState({ storage: 'open' });
@@ -65,6 +71,7 @@ export function createServices(platform: Platform) {
 
   const hurry = async () => void ((await open()) && (await sync.hurry()));
   const subscriptions = [
+    remindOfLongShift(core),
     device.location.onReadings(async (readings) => {
       if (!(await open())) return;
       await tracker.deliver(readings);
@@ -88,6 +95,7 @@ export function createServices(platform: Platform) {
     shift: oneAtATime(createShiftActions(core, accounts)),
     restartTracking: tracker.refresh,
     currentPosition: work.whereabouts.now,
+    freshPosition: work.whereabouts.fresh,
     proximity,
     chipReader,
     photos,

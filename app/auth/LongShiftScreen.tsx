@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Shift } from '../../domain/records';
+import { isLongShift } from '../../domain/shifts';
 import { useAction } from '../../hooks/useAction';
 import { useOperator } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
@@ -41,7 +42,9 @@ export function LongShiftScreen({ shift }: { shift: Shift }) {
       <EmptyState
         picture="time"
         tone="warning"
-        title="Your shift is over 15 hours"
+        title={
+          isLongShift(shift, now) ? 'Your shift is over 15 hours' : 'Your shift is still running'
+        }
         text={`You clocked in ${ago(shift.clockIn, now)} (${format.when(shift.clockIn, now)}). If you forgot to clock out, end it with the time you really finished.`}
       />
     </Screen>

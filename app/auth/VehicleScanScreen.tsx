@@ -16,7 +16,6 @@ import { Row } from '../../components/ui/Row';
 import { colours, space } from '../../components/ui/theme/tokens';
 import { useIsCovered } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { openBreak } from '../../domain/shifts';
 import { useAction } from '../../hooks/useAction';
 import { useAppStore, useOperator, useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
@@ -43,11 +42,7 @@ function RunningShift() {
       <Card style={{ paddingVertical: space.sm }}>
         <Row
           icon="time"
-          title={
-            openBreak(shift)
-              ? 'You are on a break'
-              : `On shift since ${format.when(shift.clockIn, now)}`
-          }
+          title={`On shift since ${format.when(shift.clockIn, now)}`}
           detail="Breaks and End shift"
           trailing={<Icon name="chevron-forward" colour={colours.muted} />}
           onPress={() => stack.navigate('ShiftOnFoot')}

@@ -7,7 +7,6 @@ import { Button } from '../../components/ui/Button';
 import { Choices } from '../../components/ui/Choices';
 import { Field } from '../../components/ui/Field';
 import { useServices } from '../../contexts/ServicesContext';
-import { isPlaced } from '../../domain/nearest';
 import type { Coordinates, TaskType } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import type { AddressSuggestion } from '../../domain/wire';
@@ -19,7 +18,7 @@ import { TASK_TYPE_LABELS } from '../../utils/labels';
 const BLANK = { customerName: '', address: '', containerSize: '', orderRef: '', instructions: '' };
 
 export function NewTaskScreen() {
-  const { tasks, currentPosition, stores } = useServices();
+  const { tasks, freshPosition, stores } = useServices();
   const [saving, locating] = [useAction(), useAction()];
   const [text, setText] = useState(BLANK);
   const [type, setType] = useState<TaskType>('skip_collection');
@@ -46,9 +45,8 @@ export function NewTaskScreen() {
   }
 
   async function pinHere() {
-    const position = await currentPosition();
-    if (!isPlaced(position))
-      throw new Refusal('no_position', 'No GPS position yet. Type the address.');
+    const position = await freshPosition();
+    if (!position) throw new Refusal('no_position', 'No GPS position yet. Type the address.');
     setHere(position);
   }
 

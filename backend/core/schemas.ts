@@ -6,14 +6,25 @@ import type { Place } from '../../domain/records';
 import { toInstant, type Instant } from '../../domain/time';
 import { invalid } from './errors';
 
+function withPresence(schema: Joi.Schema) {
+  const isOptional = ['presence', 'default'].some((flag) => schema.$_getFlag(flag) !== undefined);
+  if (!isOptional) return schema.required();
+  // Many programs write null for a field that they leave out.
+  const nullMeansNothing = schema.validate(null).error && !schema.$_getFlag('empty');
+  return nullMeansNothing ? schema.empty(null) : schema;
+}
+
 /** An object with exactly the fields of `T`. Each is required unless optional or given a default. */
 export function shape<T>(fields: Record<keyof T, Joi.Schema>): Joi.ObjectSchema<T> {
-  const withPresence = Object.entries<Joi.Schema>(fields).map(([name, schema]) => {
-    const decided = ['presence', 'default'].some((flag) => schema.$_getFlag(flag) !== undefined);
-    return [name, decided ? schema : schema.required()];
-  });
-  return Joi.object(Object.fromEntries(withPresence));
+  const entries = Object.entries<Joi.Schema>(fields);
+  return Joi.object(
+    Object.fromEntries(entries.map(([name, schema]) => [name, withPresence(schema)])),
+  );
 }
+
+/** Lets a body carry fields of its record that only the server sets. */
+export const ignoring = <T>(names: string[], schema: Joi.ObjectSchema<T>) =>
+  schema.pattern(Joi.valid(...names), Joi.any().strip());
 
 /** The body of a PATCH: any of these fields, and at least one. */
 export function edits<T>(fields: Record<keyof T, Joi.Schema>): Joi.ObjectSchema<Partial<T>> {

@@ -19,7 +19,7 @@ create table shifts (
   operator_id uuid not null references operators,
   -- As given. Two phones can each end one shift.
   driver_ends timestamptz[] not null default '{}',
-  office_end_at timestamptz,
+  office_ends timestamptz[] not null default '{}',
   -- When End Shift was pressed, if the driver gave an earlier true end.
   uncorrected_end_at timestamptz,
   confirmed_at timestamptz,

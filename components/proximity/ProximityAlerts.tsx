@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useServices } from '../../contexts/ServicesContext';
 import type { ProximityBand } from '../../domain/records';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { NearbyWorker } from '../../stores/proximityStore';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,6 +20,7 @@ const BAND_WORDS: Record<ProximityBand, string> = {
 function FullScreenAlert({ nearby }: { nearby: NearbyWorker[] }) {
   const { proximity } = useServices();
   const { top, bottom } = useSafeAreaInsets();
+  useBackButton(proximity.dismiss);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

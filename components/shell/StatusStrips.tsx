@@ -1,7 +1,11 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOverlay } from '../../contexts/OverlayContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { openBreak } from '../../domain/shifts';
+import { useAction } from '../../hooks/useAction';
 import { useAppStore } from '../../hooks/useAppStore';
 import { PasswordSheet } from '../account/PasswordSheet';
 import { RadioSheet } from '../proximity/RadioSheet';
@@ -13,13 +17,21 @@ import { column, space, type Tone } from '../ui/theme/tokens';
 
 /** Lasting warnings, under the header of every screen. */
 export function StatusStrips() {
+  const services = useServices();
   const overlay = useOverlay();
+  const action = useAction();
   const needsPassword = useAppStore('sync', ({ trouble }) => trouble === 'needs_password');
   const tracking = useAppStore('tracking', ({ problem, cannotSave }) =>
     cannotSave ? 'cannot_save' : problem,
   );
   const noRadio = useAppStore('proximity', ({ unavailable }) => unavailable);
-  if (!needsPassword && !tracking && !noRadio) return null;
+  const onShiftScreen = useRoute().name.startsWith('Shift');
+  // A break that is forgotten costs the driver pay.
+  const onBreak = useAppStore(
+    'records',
+    ({ workday: { shift } }) => !onShiftScreen && shift && openBreak(shift),
+  );
+  if (!needsPassword && !tracking && !noRadio && !onBreak) return null;
 
   const strip = (tone: Tone, title: string, sheet: ReactElement) => (
     <Notice
@@ -41,6 +53,20 @@ export function StatusStrips() {
       {tracking && strip('danger', TRACKING_PROBLEM_WORDS[tracking].title, <TrackingSheet />)}
       {noRadio &&
         strip('warning', 'Proximity alerts unavailable', <RadioSheet problem={noRadio} />)}
+      {onBreak && (
+        <Notice
+          tone="info"
+          icon="cafe"
+          title="Your break is running"
+          action={
+            <Button
+              kind="link"
+              label="Resume"
+              onPress={() => action.run(services.shift.endBreak)}
+            />
+          }
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { typedTimeOfDay } from '../../domain/input/numbers';
 import type { Shift } from '../../domain/records';
 import { isLongShift, openBreak } from '../../domain/shifts';
+import { mayBeForgotten } from '../../domain/workday';
 import { useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -23,19 +24,19 @@ function EndShiftForm({ shift }: { shift: Shift }) {
   const services = useServices();
   const format = useFormat();
   const now = useNow();
-  const { lastSession } = useWorkday();
+  const workday = useWorkday();
   const resting = openBreak(shift);
-  const isLong = isLongShift(shift, now);
+  const inDoubt = mayBeForgotten(workday, now);
 
   // Work stopped on the day of the last scan or, on a night shift, the day after.
-  const lastScanDay = dayjs(lastSession?.startAt).startOf('day');
+  const lastScanDay = dayjs(workday.lastSession?.startAt).startOf('day');
   const days = [lastScanDay, lastScanDay.add(1, 'day')]
     .filter((day) => !day.isAfter(now))
     .map((day) => day.toISOString());
   const [ending, setEnding] = useState<keyof typeof ENDINGS>('earlier');
   const [day, setDay] = useState(lastScanDay.toISOString());
   const [time, setTime] = useState('');
-  const isCorrecting = isLong && ending === 'earlier';
+  const isCorrecting = inDoubt && ending === 'earlier';
 
   function trueEnd() {
     const { hour, minute } = typedTimeOfDay(time);
@@ -49,11 +50,15 @@ function EndShiftForm({ shift }: { shift: Shift }) {
 
   return (
     <Sheet title="End your shift" actions={form.button}>
-      {isLong && (
+      {inDoubt && (
         <>
           <Notice
             tone="warning"
-            title="This shift is over 15 hours"
+            title={
+              isLongShift(shift, now)
+                ? 'This shift is over 15 hours'
+                : 'You left the vehicle hours ago'
+            }
             detail={`You clocked in ${format.when(shift.clockIn, now)}.`}
           />
           <Choices

@@ -1,18 +1,21 @@
+import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import { counted } from '../../utils/format';
 import { CHANGE_LABELS } from '../../utils/labels';
+import { PasswordSheet } from '../account/PasswordSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 /** Says, before a driver leaves, that everything is either with the office or safely queued. */
 export function SyncCheck() {
   const { sync } = useServices();
-  const unsynced = useAppStore('sync', (state) => state.unsynced);
-  const positionsWait = useAppStore(
+  const overlay = useOverlay();
+  const { unsynced, telemetryWaiting, telemetryRefusal, trouble } = useAppStore(
     'sync',
-    (state) => state.telemetryWaiting > 0 && state.trouble !== null,
+    (state) => state,
   );
+  const positionsWait = telemetryWaiting > 0 && (trouble ?? telemetryRefusal) !== null;
   const failed = unsynced.filter(({ refusal }) => refusal);
 
   if (failed[0]) {
@@ -27,6 +30,18 @@ export function SyncCheck() {
   }
   if (unsynced.length === 0 && !positionsWait)
     return <Notice tone="success" title="Everything is synced" />;
+  if (trouble === 'needs_password') {
+    return (
+      <Notice
+        tone="danger"
+        title="Your work is waiting for your password"
+        detail="It stays on this phone until you sign in here again."
+        action={
+          <Button kind="link" label="Sign in" onPress={() => overlay.open(<PasswordSheet />)} />
+        }
+      />
+    );
+  }
   return (
     <Notice
       tone="info"

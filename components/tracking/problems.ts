@@ -23,7 +23,8 @@ export const TRACKING_PROBLEM_WORDS: Record<Problem, { title: string; advice: st
   },
   no_readings: {
     title: 'No GPS signal',
-    advice: 'Keep the phone where it can see the sky. If that does not help, restart tracking.',
+    advice:
+      'Keep the phone where it can see the sky. If that does not help, restart tracking, or the phone.',
   },
   cannot_save: {
     title: 'Positions are not being saved',

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IsCoveredContext, OverlayContext, type Overlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { CrashGuard } from './CrashGuard';
 import { covering, space } from './theme/tokens';
 import { Toast } from './Toast';
@@ -26,14 +27,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     [stores],
   );
 
-  useEffect(() => {
-    if (!isCovered || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      overlay.close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isCovered, overlay]);
+  useBackButton(isCovered ? overlay.close : null);
 
   return (
     <OverlayContext value={overlay}>

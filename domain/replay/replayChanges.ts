@@ -1,4 +1,4 @@
-import type { Change } from '../changes';
+import type { Change, TelemetryType } from '../changes';
 import {
   newBinScan,
   newPhoto,
@@ -54,7 +54,7 @@ function replayChange(draft: Draft, change: Change, by: Operator): unknown {
       return draft.add('weighs', requestedWeigh(change, by.id));
     case 'weigh.manual':
       draft.add('weighs', requestedWeigh(change, by.id));
-      return draft.edit('weighs', change.data.weighId, () => manualWeighEffect(change));
+      return draft.edit('weighs', change.data.weighId, (weigh) => manualWeighEffect(weigh, change));
     case 'ticket.create':
       return draft.add('tickets', newTicket(change, by.id));
     case 'ticket.reply': {
@@ -62,9 +62,8 @@ function replayChange(draft: Draft, change: Change, by: Operator): unknown {
       if (!draft.add('messages', reply)) return;
       return draft.edit('tickets', reply.ticketId, () => ({ status: ticketStatusAfter(reply) }));
     }
-    case 'proximity.record':
-    case 'tracking.report':
-      return;
+    default:
+      return change.type satisfies TelemetryType;
   }
 }
 

@@ -2,7 +2,7 @@ import type { Change } from '../changes';
 import { sortedBy, where } from '../collections';
 import type { Operator, Vehicle, VehicleHolder, VehicleSession } from '../records';
 import { isLaterScan, sessionEnd, type Scan, type SessionEnd } from '../sessions';
-import { breaksUpTo } from '../shifts';
+import { breaksUpTo, driverEnd } from '../shifts';
 import { earlierOf, laterOf, type Instant } from '../time';
 import type { Draft } from './recordSet';
 
@@ -38,7 +38,7 @@ export function startSession(draft: Draft, { at, data }: Change<'session.start'>
     endAt: null,
     endedBy: null,
     takenOverBy: null,
-    startOdometer: null,
+    startOdometer: data.startOdometer ?? null,
     endOdometer: null,
     flags: [],
   };
@@ -88,13 +88,14 @@ export function endSession(draft: Draft, sessionId: string, at: Instant) {
   if (session) settle(draft, session, [{ at, cause: 'driver' }], []);
 }
 
-export function endShift(draft: Draft, { at, data }: Change<'shift.end'>) {
+export function endShift(draft: Draft, change: Change<'shift.end'>) {
+  const { at, data } = change;
   const shift = draft.records.shifts.get(data.shiftId);
   if (!shift) return;
   const sessions = sessionsOf(draft, shift.id);
   const driven = sessions.filter(({ startAt }) => startAt <= laterOf(shift.clockIn, at));
   const last = driven.at(-1);
-  const end = laterOf(last?.startAt ?? shift.clockIn, earlierOf(data.trueEnd ?? at, at));
+  const end = driverEnd(change, shift.clockIn, last?.startAt ?? shift.clockIn);
   for (const { id } of driven) endSession(draft, id, end);
   if (last) noteOdometer(draft, last.id, 'endOdometer', data.endOdometer);
   if (driven.length < sessions.length) return;

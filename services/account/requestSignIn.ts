@@ -1,4 +1,5 @@
 import { normaliseEmail, typedText } from '../../domain/input/text';
+import { LIMITS } from '../../domain/limits';
 import { Refusal } from '../../domain/refusal';
 import { ApiFailure } from '../api/api';
 import type { Core } from '../core';
@@ -20,12 +21,16 @@ export async function requestSignIn(
   const email = typedText(normaliseEmail(typedEmail), {
     field: 'email',
     name: 'your company e-mail',
-    max: 254,
+    max: LIMITS.email,
   });
   if (!/^[^\s@]+@[^\s@]+$/.test(email)) {
     throw new Refusal('invalid_input', 'Enter an e-mail like name@company.com.', 'email');
   }
-  const password = typedText(typedPassword, { field: 'password', name: 'your password', max: 200 });
+  const password = typedText(typedPassword, {
+    field: 'password',
+    name: 'your password',
+    max: LIMITS.typedPassword,
+  });
   try {
     return await time.measuring(() => api.signIn({ email, password, device: device.description }));
   } catch (error) {

@@ -91,4 +91,3 @@ export function createRadio({ bluetooth, clock }: Device, readerService: string)
 }
 
 export type Radio = ReturnType<typeof createRadio>;
-export type RadioShare = ReturnType<Radio['join']>;

@@ -44,14 +44,15 @@ export function createProximity(core: Core, accounts: Accounts, radio: Radio) {
 
   function follow() {
     yardMode.follow();
-    const { started, moving } = tracking.getState();
+    const { started, moving, problem } = tracking.getState();
     // Android's Bluetooth prompt sends the app to the background, where tracking cannot be started.
     const sessionId = started ? records.getState().workday.session?.id : undefined;
     if (sessionId !== guard?.sessionId) {
       guard?.stop();
       guard = sessionId ? startGuard(sessionId) : null;
     }
-    guard?.arm(moving || proximity.getState().yardMode);
+    // Without a position, the vehicle may be moving.
+    guard?.arm(moving || problem !== null || proximity.getState().yardMode);
   }
 
   const subscriptions = [records.subscribe(follow), tracking.subscribe(follow)];

@@ -11,6 +11,8 @@ export const KEYS = {
   accounts: 'accounts',
   yardMode: 'yardMode',
   chipReader: 'chipReader',
+  /** Followed by the key that the value had. */
+  damaged: 'damaged:',
   of(operatorId: string) {
     const all = `operator/${operatorId}/`;
     return {
@@ -36,3 +38,6 @@ export async function checkFormat(storage: Storage) {
     );
   }
 }
+
+export const countDamaged = async (storage: Storage) =>
+  (await storage.keys()).filter((key) => key.startsWith(KEYS.damaged)).length;

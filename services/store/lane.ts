@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import type { Storage } from '../device/storage/storage';
-import { readJson, writeJson } from './json';
+import { KEYS } from './format';
+import { writeJson } from './json';
 
 /** Small, because adding an item rewrites its chunk. */
 const CHUNK_CHARACTERS = 8000;
@@ -9,6 +10,18 @@ const CHUNK_CHARACTERS = 8000;
 interface Chunk<T> {
   number: number;
   items: T[];
+}
+
+/** A damaged chunk is set aside, so that it is neither lost nor keeps the rest from being sent. */
+async function readChunk<T>(storage: Storage, key: string): Promise<T[]> {
+  const text = (await storage.get(key)) ?? '[]';
+  try {
+    return JSON.parse(text);
+  } catch {
+    await storage.set(KEYS.damaged + key, text);
+    await storage.remove(key);
+    return [];
+  }
 }
 
 /** An ordered, stored list. Adding to it is one small key write, however long it has grown. */
@@ -30,7 +43,7 @@ export class Lane<T extends object> {
     const chunks = await Promise.all(
       numbers.map(async (number) => ({
         number,
-        items: (await readJson<T[]>(storage, prefix + number)) ?? [],
+        items: await readChunk<T>(storage, prefix + number),
       })),
     );
     return new Lane(

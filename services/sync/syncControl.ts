@@ -32,5 +32,3 @@ export function createSyncControl(accounts: Accounts) {
     },
   };
 }
-
-export type SyncControl = ReturnType<typeof createSyncControl>;

@@ -8,7 +8,7 @@ import { workdayOf } from '../../domain/workday';
 import type { SyncTrouble } from '../../stores/syncStore';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
-import { readJson, writeJson } from '../store/json';
+import { readOrNull, writeJson } from '../store/json';
 import { openSnapshot } from '../store/snapshot';
 import { every } from '../time/timers';
 import { createLiveLink } from './liveLink';
@@ -27,7 +27,7 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
   const { api, device, stores, time } = core;
   const keys = KEYS.of(operator.id);
   const snapshot = await openSnapshot(device.storage, keys.snapshot);
-  let scannedHere = (await readJson<string[]>(device.storage, keys.scannedHere)) ?? [];
+  let scannedHere = (await readOrNull<string[]>(device.storage, keys.scannedHere)) ?? [];
   let records = snapshot.records;
   let lastPullStartedAt = -Infinity;
   let networkIsUp = true;

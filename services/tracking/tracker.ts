@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Reading } from '../../domain/position/reading';
 import type { VehicleSession } from '../../domain/records';
-import { needsSettling } from '../../domain/shifts';
+import { needsSettling } from '../../domain/workday';
 import { MINUTE } from '../../domain/time';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
@@ -23,6 +23,7 @@ export function createTracker(core: Core, accounts: Accounts) {
   const trails = new WeakMap<Workspace, Promise<Trail | null>>();
   let active: ReturnType<typeof begin> | null = null;
   let lastAskedAt = 0;
+  let lastAskFailed = false;
 
   function begin(session: VehicleSession) {
     const workspace = accounts.signedIn();
@@ -46,22 +47,23 @@ export function createTracker(core: Core, accounts: Accounts) {
   /** A stream that is not working may only need asking for again. */
   function isWorthRestarting() {
     const { started, problem } = tracking.getState();
-    if (problem !== 'no_readings') return problem !== null || !started;
+    if (problem !== 'no_readings') return problem !== null || !started || lastAskFailed;
     return Math.abs(clock.now() - lastAskedAt) >= TIME_TO_FIND_SATELLITES;
   }
 
   /** A session forgotten overnight must not start tracking again at the driver's home. */
   function isUnsettled() {
-    const { shift } = records.getState().workday;
-    return active && shift && !tracking.getState().started && needsSettling(shift, core.time.now());
+    const { workday } = records.getState();
+    return active && !tracking.getState().started && needsSettling(workday, core.time.now());
   }
 
-  /** A failed start shows up as a health problem, and a failed stop is repeated at the next reading. */
+  /** A failed start is repeated at the next check, and a failed stop at the next reading. */
   const refresh = (): Promise<void> =>
     switching.runExclusive(async () => {
       const wanted = isUnsettled() ? null : active;
       lastAskedAt = clock.now();
-      await (wanted ? location.start() : location.stop()).catch(() => {});
+      lastAskFailed = false;
+      await (wanted ? location.start() : location.stop()).catch(() => (lastAskFailed = true));
       if (!wanted || wanted !== active) return;
       tracking.setState({ started: true });
       await wanted.health.checkNow();
@@ -89,6 +91,7 @@ export function createTracker(core: Core, accounts: Accounts) {
     async deliver(readings: Reading[]) {
       const current = active;
       if (!current || isUnsettled()) return refresh();
+      lastAskFailed = false;
       if (await current.recorder.record(readings)) await current.health.heardReading();
     },
 

@@ -12,7 +12,7 @@ export interface Position extends Place {
   accuracyM: number | null;
 }
 
-export const NOWHERE: Position = { lat: null, lng: null, accuracyM: null };
+const NOWHERE: Position = { lat: null, lng: null, accuracyM: null };
 
 /** Where the phone is, for the records that carry a place. */
 export function createWhereabouts({ device: { clock, location }, stores, time }: Core) {
@@ -21,14 +21,27 @@ export function createWhereabouts({ device: { clock, location }, stores, time }:
     return latest && time.now() - toEpochMs(latest.at) <= ageMs ? latest : null;
   }
 
-  async function askThePhone() {
-    const reading =
-      (await resultWithin(clock, FIX_WAIT, location.current())) ??
-      (await resultWithin(clock, SECOND, location.lastKnown()));
-    return (reading && cleanReading(reading)) ?? stores.tracking.getState().latest;
+  async function fresh() {
+    if (!stores.records.getState().workday.session) return null;
+    const tracked = trackedWithin(FRESH_FOR);
+    if (tracked) return tracked;
+    const reading = await resultWithin(clock, FIX_WAIT, location.current());
+    return reading && cleanReading(reading);
+  }
+
+  async function lastKnown() {
+    const { session } = stores.records.getState().workday;
+    if (!session) return null;
+    const reading = await resultWithin(clock, SECOND, location.lastKnown());
+    // One from before the scan could be the driver's home.
+    const isOfSession =
+      reading && clock.now() - reading.time <= time.now() - toEpochMs(session.startAt);
+    return (isOfSession && cleanReading(reading)) || stores.tracking.getState().latest;
   }
 
   return {
+    fresh,
+
     /** Without waiting. */
     lately(): Place {
       const { lat, lng } = trackedWithin(USABLE_FOR) ?? NOWHERE;
@@ -37,11 +50,8 @@ export function createWhereabouts({ device: { clock, location }, stores, time }:
 
     /** A fresh position; failing that after 10 s the last known one, or none. */
     async now(): Promise<Position> {
-      if (!stores.records.getState().workday.session) return NOWHERE;
-      const { lat, lng, accuracyM } = trackedWithin(FRESH_FOR) ?? (await askThePhone()) ?? NOWHERE;
+      const { lat, lng, accuracyM } = (await fresh()) ?? (await lastKnown()) ?? NOWHERE;
       return { lat, lng, accuracyM };
     },
   };
 }
-
-export type Whereabouts = ReturnType<typeof createWhereabouts>;

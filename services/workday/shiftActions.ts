@@ -2,12 +2,15 @@ import { where } from '../../domain/collections';
 import { typedOdometer } from '../../domain/input/numbers';
 import { Refusal } from '../../domain/refusal';
 import { isLongShift, openBreak } from '../../domain/shifts';
-import { toEpochMs, toInstant } from '../../domain/time';
+import { HOUR, toEpochMs, toInstant } from '../../domain/time';
 import { previousOdometer } from '../../domain/workday';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
 
 export const ODOMETER_LOWER = 'odometer_lower';
+
+/** A new day always needs a new scan, even in a shift that really is still running. */
+const NEW_DAY_AFTER = 20 * HOUR;
 
 export interface OdometerEntry {
   typed: string;
@@ -76,9 +79,13 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
     },
 
     async confirmStillWorking() {
-      await accounts
-        .signedIn()
-        .commit({ type: 'shift.confirm', data: { shiftId: openShift().id } });
+      const { session } = workday();
+      const confirmation = { type: 'shift.confirm' as const, data: { shiftId: openShift().id } };
+      const isNewDay = session && time.now() - toEpochMs(session.startAt) > NEW_DAY_AFTER;
+      const ends = isNewDay
+        ? [{ type: 'session.end' as const, data: { sessionId: session.id } }]
+        : [];
+      await accounts.signedIn().commit(confirmation, ...ends);
     },
 
     /** `trueEnd` is for a shift that was left running. Resolves to the id of the ended shift. */

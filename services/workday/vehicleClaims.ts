@@ -1,7 +1,7 @@
 import { where } from '../../domain/collections';
 import { normaliseTagUid } from '../../domain/input/codes';
 import { Refusal } from '../../domain/refusal';
-import { needsSettling } from '../../domain/shifts';
+import { needsSettling } from '../../domain/workday';
 import { SECOND } from '../../domain/time';
 import type { Claim, ScanSetback } from '../../stores/scanStore';
 import type { Accounts } from '../account/accounts';
@@ -26,7 +26,7 @@ export function createVehicleClaims({ device, stores, time }: Core, accounts: Ac
     const { workday, vehicles } = stores.records.getState();
     const { shift, lastSession } = workday;
     // Once this scan had joined it, yesterday's shift could no longer be ended yesterday.
-    if (shift && needsSettling(shift, time.now())) {
+    if (needsSettling(workday, time.now())) {
       throw new Refusal('unsettled_shift', 'Your last shift is still open. End it, then scan.');
     }
     for (const earlier of [vehicles.get(vehicle.id)?.holder?.since, lastSession?.startAt])

@@ -63,13 +63,22 @@ export function expectedShifts(allScans: Scan[], shiftEnds: ShiftEnd[]) {
     const end = minutesFrom(last.minute).find((each) => ends.includes(each));
     const reopened = ends.some((each) => each < last.minute);
     const minutes = minutesFrom(minute, end).map((each) => `${operatorId} ${each}`);
-    return { id, minute, end, reopened, minutes, lastScanId: last.id };
+    const isPaused = (now: number) =>
+      ends.some(
+        (ended) => ended <= now && !scans.some((scan) => scan.minute > ended && scan.minute <= now),
+      );
+    return { id, operatorId, minute, end, reopened, minutes, isPaused, lastScanId: last.id };
   });
 
   const paid = new Set<string>();
-  return inOrder(shifts).map(({ id, minute, end, reopened, minutes, lastScanId }) => {
+  return inOrder(shifts).map((shift, place, ordered) => {
+    const { id, operatorId, minute, end, reopened, minutes, isPaused, lastScanId } = shift;
+    const next = ordered.slice(place + 1).find((other) => other.operatorId === operatorId);
     const others = shifts.filter((other) => other.id !== id).flatMap((other) => other.minutes);
-    const unpaid = minutes.filter((each) => !paid.has(each));
+    const unpaid = minutesFrom(minute, end ?? next?.minute)
+      .filter((each) => !isPaused(each))
+      .map((each) => `${operatorId} ${each}`)
+      .filter((each) => !paid.has(each));
     unpaid.forEach((each) => paid.add(each));
     return {
       id,

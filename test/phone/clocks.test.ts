@@ -34,7 +34,7 @@ async function clockIn(clockErrorMs = 0) {
   const memory = createMemoryDevice(clock);
   memory.hardware.set({ clockErrorMs });
   const phone = await depot.atWork(depot.driver, memory);
-  const { id: sessionId, shiftId } = phone.workday().session!;
+  const { shiftId } = phone.workday().session!;
   const { client } = depot.server;
   const trueTimeAt = new Map<number, number>();
 
@@ -53,7 +53,8 @@ async function clockIn(clockErrorMs = 0) {
     },
     async expectTrueRecords(clockOut: number) {
       const shift = await client.get<Shift>(`/shifts/${shiftId}`);
-      const fixes = await depot.office.fixesOf(sessionId);
+      const sessions = await client.list<{ id: string }>('/sessions');
+      const fixes = (await Promise.all(sessions.map(({ id }) => depot.office.fixesOf(id)))).flat();
       const recorded = [shift.clockIn, ...fixes.map(({ at }) => at), shift.clockOut!];
       const actual = [MONDAY_MORNING, ...fixes.map(({ lat }) => trueTimeAt.get(lat)!), clockOut];
       // Setting a clock back hides the time since the last reading, and so the fix that was due.
@@ -119,6 +120,8 @@ describe.each(ERRORS)('a clock %s', (_name, clockErrorMs) => {
     day.phone.hardware.set({ clockErrorMs });
     const phone = await day.restart(day.phone, HOUR);
     await phone.shift.confirmStillWorking();
+    // A phone that takes it for a new day asks for a new scan.
+    if (!phone.workday().session) await phone.tapTag(day.vehicle.nfcTagUid);
     await day.driveAMinute(phone);
     await phone.set({ online: true });
     await day.driveAMinute(phone);

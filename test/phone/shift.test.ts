@@ -1,5 +1,6 @@
-import { needsSettling, workedMinutes } from '../../domain/shifts';
+import { workedMinutes } from '../../domain/shifts';
 import { HOUR, MINUTE, toInstant } from '../../domain/time';
+import { needsSettling } from '../../domain/workday';
 import { MONDAY_MORNING } from '../standIn/samples';
 import { dayBegun, listOf, standInDepot } from './depot';
 
@@ -103,7 +104,7 @@ describe('a spare phone', () => {
 describe('over 15 h', () => {
   test('tracking goes on across the line, and an answer lasts 3 h', async () => {
     const { phone, pass } = await dayBegun();
-    const mustAsk = () => needsSettling(phone.workday().shift!, phone.now());
+    const mustAsk = () => needsSettling(phone.workday(), phone.now());
     phone.proximity.setYardMode(false);
     await pass(15 * HOUR);
     expect(mustAsk()).toBe(false);
@@ -118,7 +119,7 @@ describe('over 15 h', () => {
 
   test('a forgotten session records nothing at home, until the driver says they are working', async () => {
     const { phone, restart, server, pass } = await dayBegun();
-    const nextMorning = await restart(phone, 23 * HOUR);
+    const nextMorning = await restart(phone, 17 * HOUR);
     nextMorning.hardware.streaming = true;
     await nextMorning.drive(MINUTE);
     expect([server.tables.fixes.size, nextMorning.hardware.streaming]).toEqual([0, false]);

@@ -1,7 +1,7 @@
 import type { NodePhone } from '../../dev/node/nodePhone';
 import type { Vehicle } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { needsSettling } from '../../domain/shifts';
+import { needsSettling } from '../../domain/workday';
 import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
 import { MONDAY_MORNING, readingAt } from '../standIn/samples';
 import * as deeds from './deeds';
@@ -61,8 +61,8 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
     });
 
   const settleOldShift: deeds.Deed = async (app) => {
-    const { shift } = app.stores.records.getState().workday;
-    return shift && needsSettling(shift, app.now()) ? deeds.endShift(app, ledger) : [];
+    const { workday } = app.stores.records.getState();
+    return needsSettling(workday, app.now()) ? deeds.endShift(app, ledger) : [];
   };
 
   /** Readings come far enough apart for every one of them to be due as a fix. */

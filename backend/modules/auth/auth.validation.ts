@@ -1,13 +1,14 @@
 import Joi from 'joi';
 
 import { normaliseEmail } from '../../../domain/input/text';
+import { LIMITS } from '../../../domain/limits';
 import type { SignInRequest } from '../../../domain/wire';
 import { id, instant, name, shape, text } from '../../core/schemas';
 import type { SignIn } from './auth.model';
 import { normalisePassword } from './auth.secrets';
 
-export const typedEmail = text(254).custom(normaliseEmail);
-export const typedPassword = text(1000).custom(normalisePassword);
+export const typedEmail = text(LIMITS.email).custom(normaliseEmail);
+export const typedPassword = text(LIMITS.typedPassword).custom(normalisePassword);
 
 export const signInRequest = shape<SignInRequest>({
   email: typedEmail,

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import type { Operator } from '../../../domain/records';
-import { edits, id, name, shape } from '../../core/schemas';
+import { edits, id, ignoring, name, shape } from '../../core/schemas';
 import { typedEmail, typedPassword } from '../auth/auth.validation';
 
 export type OperatorFields = Pick<Operator, 'name' | 'email' | 'active'> & { password: string };
@@ -16,7 +16,7 @@ const fields = {
   password: typedPassword.min(8).max(72, 'utf8').message('{{#label}} must be at most 72 bytes'),
 };
 
-export const newOperator = shape<OperatorFields>(fields);
+export const newOperator = ignoring(['companyId'], shape<OperatorFields>(fields));
 export const operatorEdits = edits<OperatorFields>(fields);
 export const operatorRecord = shape<Operator>({
   id,

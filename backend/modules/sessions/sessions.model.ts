@@ -60,7 +60,7 @@ export const factsAroundShift = (sql: Sql, shiftId: string) =>
            (s.driver_end_at, 'driver'),
            (s.office_end_at, 'office'),
            ((select min(at) from unnest(shift.driver_ends) at where at >= s.start_at), 'driver'),
-           (case when shift.office_end_at >= s.start_at then shift.office_end_at end, 'office')
+           ((select min(at) from unnest(shift.office_ends) at where at >= s.start_at), 'office')
          ) given (at, cause) where at is not null
        ) as "givenEnds",
        array(

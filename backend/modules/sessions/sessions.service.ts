@@ -17,7 +17,10 @@ export const startSession: ChangeHandler<'session.start'> = async (
 ) => {
   const { sessionId, shiftId, vehicleId, method } = data;
   const vehicle = await vehicles.get(write, vehicleId);
-  if (!(await shifts.find(write, shiftId, ownedBy(operatorId)))) {
+  if (await shifts.find(write, shiftId, ownedBy(operatorId))) {
+    const sameScan = { 'r.shift_id = ?': shiftId, 'r.vehicle_id = ?': vehicleId };
+    if (await sessions.find(write, sessionId, sameScan)) return;
+  } else {
     await shifts.insert(write, {
       id: shiftId,
       operatorId,
@@ -33,6 +36,7 @@ export const startSession: ChangeHandler<'session.start'> = async (
     method,
     startAt: at,
   });
+  await noteOdometer(write, sessionId, 'startOdometer', data.startOdometer);
   if (method === 'manual') await raiseFlag(write, 'sessions', sessionId, 'manual');
   if (vehicle.status === 'off_road') await raiseFlag(write, 'sessions', sessionId, 'off_road');
   await settleSessions(write, shiftId, sessionId);
@@ -83,8 +87,11 @@ export async function officeEnd(write: Write, lastScan: SessionRecord, asked: In
 
 export async function endSessionAsOffice(write: Write, id: string, at?: Instant) {
   const session = await sessions.get(write, id);
-  await sessions.update(write, id, { officeEndAt: await officeEnd(write, session, at) });
-  await raiseFlag(write, 'sessions', id, 'ended_by_office');
+  const { endAt } = session;
+  if (endAt && endAt <= write.now && !at) return session;
+  const officeEndAt = await officeEnd(write, session, at);
+  await sessions.update(write, id, { officeEndAt });
+  if (!endAt || officeEndAt < endAt) await raiseFlag(write, 'sessions', id, 'ended_by_office');
   await settleSessions(write, session.shiftId, id);
   await settleShift(write, session.shiftId);
   return sessions.get(write, id);

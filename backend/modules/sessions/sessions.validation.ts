@@ -13,6 +13,7 @@ export const sessionStarted = shape<ChangeData['session.start']>({
   shiftId: id,
   vehicleId: id,
   method,
+  startOdometer: odometer.allow(null).optional(),
 });
 
 export const sessionOdometer = shape<ChangeData['session.odometer']>({

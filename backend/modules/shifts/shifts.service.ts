@@ -1,5 +1,5 @@
-import { withBreakEnded, withBreakStarted } from '../../../domain/shifts';
-import { earlierOf, laterOf, type Instant } from '../../../domain/time';
+import { driverEnd, withBreakEnded, withBreakStarted } from '../../../domain/shifts';
+import { laterOf, type Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import { ownedBy } from '../../core/table';
 import type { ChangeHandler } from '../changes/changes.handler';
@@ -7,7 +7,7 @@ import { raiseFlag } from '../flags/flags.model';
 import { sessions } from '../sessions/sessions.model';
 import { noteOdometer, officeEnd } from '../sessions/sessions.service';
 import { settleSessions } from '../sessions/sessions.settle';
-import { addDriverEnd, shifts, storedBreaks } from './shifts.model';
+import { addDriverEnd, setOfficeEnd, shifts, storedBreaks } from './shifts.model';
 import { settleShift } from './shifts.settle';
 
 export const noteBreak: ChangeHandler<'break.start' | 'break.end'> = async (
@@ -32,7 +32,8 @@ export const confirmShift: ChangeHandler<'shift.confirm'> = async (
   await settleShift(write, id);
 };
 
-export const endShift: ChangeHandler<'shift.end'> = async (write, { at, data }, operatorId) => {
+export const endShift: ChangeHandler<'shift.end'> = async (write, change, operatorId) => {
+  const { at, data } = change;
   const { id, clockIn } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
   // The end and the reading belong to the vehicle driven last, whatever was scanned afterwards.
   const driven = await sessions.all(write, {
@@ -40,8 +41,7 @@ export const endShift: ChangeHandler<'shift.end'> = async (write, { at, data }, 
     'r.start_at <= ?': laterOf(clockIn, at),
   });
   const lastScan = driven.at(-1)!;
-  const endAt = laterOf(lastScan.startAt, earlierOf(at, data.trueEnd ?? at));
-  await addDriverEnd(write.sql, id, endAt);
+  await addDriverEnd(write.sql, id, driverEnd(change, clockIn, lastScan.startAt));
   if (data.trueEnd) {
     await shifts.update(write, id, { uncorrectedEndAt: at });
     await raiseFlag(write, 'shifts', id, 'corrected');
@@ -52,10 +52,13 @@ export const endShift: ChangeHandler<'shift.end'> = async (write, { at, data }, 
 };
 
 export async function endShiftAsOffice(write: Write, id: string, at?: Instant) {
-  const { vehicleSessionId } = await shifts.get(write, id);
+  const shift = await shifts.get(write, id);
+  const { vehicleSessionId, clockOut } = shift;
+  if (clockOut && !at) return shift;
   const lastScan = await sessions.get(write, vehicleSessionId);
-  await shifts.update(write, id, { officeEndAt: await officeEnd(write, lastScan, at) });
-  await raiseFlag(write, 'shifts', id, 'ended_by_office');
+  const end = await officeEnd(write, lastScan, at);
+  await setOfficeEnd(write.sql, id, end, lastScan.startAt);
+  if (!clockOut || end < clockOut) await raiseFlag(write, 'shifts', id, 'ended_by_office');
   await settleSessions(write, id, vehicleSessionId);
   await settleShift(write, id);
   return shifts.get(write, id);

@@ -40,6 +40,13 @@ function readCursor(cursor = '') {
   return { epoch, copiedAt: Number(copiedAt), position: Number(position) };
 }
 
+/** Where another driver stood for a scan or a photo is for the office alone. */
+function asSeenBy(operatorId: string, record: object) {
+  const isOthersPlace =
+    'lat' in record && 'operatorId' in record && record.operatorId !== operatorId;
+  return isOthersPlace ? { ...record, lat: null, lng: null } : record;
+}
+
 /** A cursor that cannot be followed is never an error: it gets a full copy. */
 export async function pull(scope: Scope, operatorId: string, cursor?: string): Promise<SyncPage> {
   const now = toEpochMs(scope.now);
@@ -53,7 +60,9 @@ export async function pull(scope: Scope, operatorId: string, cursor?: string): P
   const changed: Record<string, unknown[]> = {};
   for (const kind of RECORD_KINDS) {
     const ids = entries.filter((entry) => entry.kind === kind).map(({ id }) => id);
-    if (ids.length > 0) changed[kind] = await TABLES[kind].withIds(scope, ids);
+    if (ids.length === 0) continue;
+    const records = await TABLES[kind].withIds(scope, ids);
+    changed[kind] = records.map((record) => asSeenBy(operatorId, record));
   }
 
   const more = entries.length === PAGE_SIZE;

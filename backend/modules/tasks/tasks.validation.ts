@@ -9,6 +9,7 @@ import {
   edits,
   flagNames,
   id,
+  ignoring,
   instant,
   name,
   oneOf,
@@ -51,15 +52,18 @@ const officeFields = {
     .description('Lowest first, null last'),
 };
 
-export const newOfficeTask = withWholePlace(
-  shape<OfficeTaskFields & { id?: string; source: 'office'; status: 'assigned' }>({
-    ...officeFields,
-    source: Joi.valid('office').default('office'),
-    status: Joi.valid('assigned').default('assigned'),
-    id: id
-      .optional()
-      .description('Give your own, and a repeated request cannot add the task twice'),
-  }),
+export const newOfficeTask = ignoring(
+  ['companyId', 'updatedAt', 'completedAt', 'failReason'],
+  withWholePlace(
+    shape<OfficeTaskFields & { id?: string; source: 'office'; status: 'assigned' }>({
+      ...officeFields,
+      source: Joi.valid('office').default('office'),
+      status: Joi.valid('assigned').default('assigned'),
+      id: id
+        .optional()
+        .description('Give your own, and a repeated request cannot add the task twice'),
+    }),
+  ),
 );
 export const taskEdits = withWholePlace(edits<OfficeTaskFields>(officeFields));
 

@@ -7,7 +7,7 @@ import {
   type Vehicle,
   type VehicleHolder,
 } from '../../../domain/records';
-import { edits, id, instant, name, oneOf, shape, text } from '../../core/schemas';
+import { edits, id, ignoring, instant, name, oneOf, shape, text } from '../../core/schemas';
 
 export type VehicleFields = Pick<
   Vehicle,
@@ -22,7 +22,7 @@ const fields = {
   status: oneOf(['available', 'off_road']).default('available'),
 };
 
-export const newVehicle = shape<VehicleFields>(fields);
+export const newVehicle = ignoring(['companyId'], shape<VehicleFields>(fields));
 export const vehicleEdits = edits<VehicleFields>(fields);
 
 export const vehicleRecord = shape<Vehicle>({

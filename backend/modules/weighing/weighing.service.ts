@@ -39,7 +39,11 @@ export const noteManualWeight: ChangeHandler<'weigh.manual'> = async (
   const { weighId } = change.data;
   if (!(await weighs.find(write, weighId, ownedBy(operatorId))))
     await requestWeigh(write, change, operatorId);
-  const { taskId } = await weighs.update(write, weighId, manualWeighEffect(change));
+  const { taskId } = await weighs.update(
+    write,
+    weighId,
+    manualWeighEffect(await weighs.get(write, weighId), change),
+  );
   await publish(write, 'weighs', weighId, { rootId: taskId });
 };
 

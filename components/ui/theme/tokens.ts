@@ -45,7 +45,7 @@ export const shadows = {
   lift: '0 8px 24px rgba(2, 6, 23, 0.6)',
 } as const;
 
-export const space = { xs: 4, sm: 8, snug: 12, md: 16, lg: 24, xl: 32 } as const;
+export const space = { xs: 4, sm: 8, snug: 12, md: 16 } as const;
 export const corners = { input: 12, button: 18, card: 24, header: 28, round: 999 } as const;
 export const sizes = { touch: 48, main: 60, dock: 72, widest: 560 } as const;
 

@@ -1,7 +1,7 @@
 import type { Haulier } from '../support/haulier';
 
-export const LONG_NAME = 'Siobhán Ní Mhuircheartaigh-Wojciechowska';
-export const LONG_CUSTOMER = 'Société Générale de Démolition & Récupération (Yorkshire) Limited';
+const LONG_NAME = 'Siobhán Ní Mhuircheartaigh-Wojciechowska';
+const LONG_CUSTOMER = 'Société Générale de Démolition & Récupération (Yorkshire) Limited';
 export const ARABIC_CUSTOMER = 'مطعم الشرق للمأكولات';
 export const CHIPS = ['E2801160600002095C7D0001', 'E2801160600002095C7D0002'];
 

@@ -1,0 +1,82 @@
+import { DAY, HOUR, MINUTE, SECOND, toInstant } from '../../domain/time';
+import { KEYS } from '../../services/store/format';
+import { MONDAY_MORNING, readingAt } from '../standIn/samples';
+import { dayBegun, listOf, standInDepot } from './depot';
+
+test('a scan after a night without a vehicle does not join the old shift unasked', async () => {
+  const { phone, vehicle, restart } = await dayBegun();
+  await phone.shift.leaveVehicle();
+  const nextMorning = await restart(phone, 9 * HOUR);
+  expect(await nextMorning.tapTag(vehicle.nfcTagUid)).toMatchObject({
+    message: expect.stringContaining('still open'),
+  });
+  await nextMorning.shift.confirmStillWorking();
+  expect(await nextMorning.tapTag(vehicle.nfcTagUid)).toBeNull();
+});
+
+test('a new day needs a new scan, even in a shift that is confirmed', async () => {
+  const { phone, restart, pass } = await dayBegun();
+  const nextMorning = await restart(phone, 23 * HOUR);
+  await nextMorning.shift.confirmStillWorking();
+  await pass();
+  expect(nextMorning.workday()).toMatchObject({ session: null, shift: { clockOut: null } });
+  expect(nextMorning.hardware.streaming).toBe(false);
+});
+
+test('crossing 15 hours chimes once', async () => {
+  const { phone, restart } = await dayBegun();
+  const late = await restart(phone, 15 * HOUR - MINUTE);
+  await late.drive(3 * MINUTE);
+  expect(late.hardware.alerts.filter((kind) => kind === 'chime')).toHaveLength(1);
+});
+
+test('a true end typed on a phone whose date has jumped is the time that was typed', async () => {
+  const { phone, restart, atOffice } = await dayBegun();
+  const evening = await restart(phone, 9 * HOUR);
+  await evening.set({ online: false, clockErrorMs: DAY });
+  await evening.shift.endShift({ typed: '18400' }, MONDAY_MORNING + 8 * HOUR);
+  await evening.set({ online: true });
+  expect(listOf(atOffice().shifts)).toMatchObject([
+    { clockOut: toInstant(MONDAY_MORNING + 8 * HOUR) },
+  ]);
+});
+
+test('a position from before the scan is never given as the last known one', async () => {
+  const { phone, pass } = await dayBegun();
+  phone.device.location.current = () => new Promise(() => {});
+  phone.hardware.lastReading = readingAt(MONDAY_MORNING - 10 * HOUR, 30_000, 0);
+  const position = phone.currentPosition();
+  await pass(11 * SECOND);
+  expect(await position).toEqual({ lat: null, lng: null, accuracyM: null });
+});
+
+test('proximity alerts are armed while it is not known whether the vehicle moves', async () => {
+  const { phone, pass } = await dayBegun();
+  phone.proximity.setYardMode(false);
+  expect(phone.hardware.scans.size).toBe(0);
+  await pass(4 * MINUTE);
+  expect([phone.tracking().problem, phone.hardware.scans.size]).toEqual(['no_readings', 1]);
+});
+
+test('a stream that failed to start is asked for again within 15 s', async () => {
+  const { signedIn, vehicle, pass } = await standInDepot();
+  const phone = await signedIn();
+  jest.spyOn(phone.device.location, 'start').mockRejectedValue(new Error('In the background'));
+  await phone.tapTag(vehicle.nfcTagUid);
+  await pass(SECOND);
+  jest.restoreAllMocks();
+  await pass(15 * SECOND);
+  expect(phone.hardware.streaming).toBe(true);
+});
+
+test('a damaged part of the queue is kept and reported, and work goes on', async () => {
+  const { phone, driver, restart, pass, atOffice } = await dayBegun();
+  const key = `${KEYS.of(driver.id).changes}7`;
+  phone.hardware.stored.set(key, '[{"change":');
+  const reopened = await restart(phone);
+  expect(reopened.toast()).toContain('damaged');
+  expect(reopened.hardware.stored.get(KEYS.damaged + key)).toBe('[{"change":');
+  await reopened.raiseTicket();
+  await pass();
+  expect(atOffice().tickets.size).toBe(1);
+});
