@@ -40,7 +40,7 @@ export function createHttpApp(
       const caller: Caller | undefined = response.locals.caller;
       const answer = await route.handle({
         context,
-        id: checked(pathId, request.params.id),
+        id: request.params.id === undefined ? '' : checked(pathId, request.params.id),
         query: route.query && checked(route.query, request.query),
         body: route.body && checked(route.body, request.body),
         ...(caller && {

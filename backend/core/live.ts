@@ -6,7 +6,7 @@ import { SECOND } from '../../domain/time';
 import type { DriverEvents } from '../../domain/wire';
 import { spacedOut } from './spacedOut';
 
-/** Each event passes through PostgreSQL to the other servers, so a busy fleet shares them. */
+/** Each event passes through PostgreSQL to the other servers, so all companies share them. */
 const BETWEEN_POSITION_EVENTS_MS = 40;
 /** Every phone that gets a hint pulls, so a rush of scans must not send a crowd one for each. */
 const BETWEEN_CROWD_HINTS = SECOND;
@@ -21,11 +21,26 @@ export const rooms = {
   signIn: (signInId: string) => `sign-in:${signInId}`,
 };
 
+type CompanyPosition = [companyId: string, position: FleetPosition];
 type MoveListener = (operatorId: string) => Promise<void>;
 
 /** Speaks to sockets, whichever server process they are on. */
 export function createLive(io: Server) {
   const moveListeners: MoveListener[] = [];
+
+  function showOwnOffices(lot: CompanyPosition[]) {
+    const byCompany: Record<string, FleetPosition[]> = {};
+    for (const [companyId, position] of lot) (byCompany[companyId] ??= []).push(position);
+    for (const [companyId, positions] of Object.entries(byCompany)) {
+      io.local.to(rooms.office(companyId)).emit('fleet:positions', positions);
+    }
+  }
+  io.on('positions', (lot: string) => showOwnOffices(JSON.parse(lot)));
+  const spread = spacedOut<CompanyPosition>(BETWEEN_POSITION_EVENTS_MS, (event, lot) => {
+    showOwnOffices(lot);
+    // As text, which the adapter need not search for binary parts and pack field by field.
+    io.serverSideEmit(event, JSON.stringify(lot));
+  });
 
   return {
     toDrivers<E extends keyof DriverEvents>(room: string, event: E, payload: DriverEvents[E]) {
@@ -38,9 +53,7 @@ export function createLive(io: Server) {
     sessionToOffice(companyId: string, session: VehicleSession) {
       io.to(rooms.office(companyId)).emit('fleet:session', session);
     },
-    positionToOffice: spacedOut<FleetPosition>(BETWEEN_POSITION_EVENTS_MS, (companyId, positions) =>
-      io.to(rooms.office(companyId)).emit('fleet:positions', positions),
-    ),
+    positionToOffice: (...sighting: CompanyPosition) => spread('positions', sighting),
     disconnect(room: string) {
       // This server's sockets go at once, without waiting for the others to be told.
       io.local.in(room).disconnectSockets(true);

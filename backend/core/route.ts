@@ -26,7 +26,7 @@ export type Call<A extends Access, Body = unknown, Query = unknown> = Callers[A]
   query: Query;
 };
 
-/** An answer that is not JSON. */
+/** An answer that is sent as it stands. */
 export class FileAnswer {
   constructor(
     readonly mediaType: string,

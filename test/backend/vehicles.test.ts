@@ -1,6 +1,6 @@
 import type { Vehicle } from '../../domain/records';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
-import { refusal } from '../support/apiClient';
+import { apiClient, refusal } from '../support/apiClient';
 import { change, newScan, type WireDriver } from '../support/wireDriver';
 import { backendForTests, today, type Company } from './testBackend';
 
@@ -35,6 +35,14 @@ describe('cab tags', () => {
     expect(await register('08A25B75')).toMatchObject(refusal(400, /random/));
     expect(await register('04A25B')).toMatchObject(refusal(400, /This one has 3/));
     expect(await register('cab tag')).toMatchObject(refusal(400, /hex digits/));
+  });
+
+  test('an edit made on one server is in the next pull from another', async () => {
+    const elsewhere = apiClient(await backend.secondServer(), company.officeKey);
+    await ada.pull();
+    await elsewhere.patch(`/v1/office/vehicles/${lorry.id}`, { registration: 'ÅB "1"' });
+    expect((await ben.pull()).changed.vehicles).toEqual([await lorryNow()]);
+    expect((await ada.pull()).changed.vehicles).toMatchObject([{ registration: 'ÅB "1"' }]);
   });
 
   test('a replaced tag reaches the phones at once', async () => {

@@ -7,7 +7,8 @@ import { rooms } from '../../core/live';
 import type { Caller, Identify } from '../../core/middleware/identifyCaller';
 import { TOKEN_PREFIX } from '../auth/auth.secrets';
 
-const REVIEWED_AT_ONCE = 100;
+/** Their tokens are checked in the same queries as those of requests, which wait meanwhile. */
+const REVIEWED_AT_ONCE = 20;
 
 const roomsOf = (caller: Caller) =>
   'operatorId' in caller

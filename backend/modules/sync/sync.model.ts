@@ -66,16 +66,25 @@ export async function readFeedHead({ sql, companyId, now }: Scope) {
   return head!;
 }
 
+/** Entries of one kind, with each record's position beside its id. */
+export interface FeedLot {
+  kind: RecordKind;
+  ids: string[];
+  positions: number[];
+}
+
 export const readFeed = (
   { sql, companyId }: Scope,
   operatorId: string,
   { after, upTo, limit }: { after: number; upTo: number; limit: number },
 ) =>
-  sql.rows<{ kind: RecordKind; id: string; position: number }>(
-    `select kind, record_id as id, position from feed
-     where company_id = $1 and position > $3 and position <= $4
-       and (operator_id is null or operator_id = $2)
-     order by position limit $5`,
+  sql.rows<FeedLot>(
+    `select kind, json_agg(record_id) as ids, json_agg(position) as positions from (
+       select * from feed
+       where company_id = $1 and position > $3 and position <= $4
+         and (operator_id is null or operator_id = $2)
+       order by position limit $5) page
+     group by kind`,
     [companyId, operatorId, after, upTo, limit],
   );
 

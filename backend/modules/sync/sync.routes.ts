@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import type { RecordLists, SyncPage } from '../../../domain/wire';
-import { driverRoute } from '../../core/route';
+import { driverRoute, FileAnswer } from '../../core/route';
 import { instant, shape } from '../../core/schemas';
 import { photoRecord } from '../photos/photos.validation';
 import { binScanRecord, signatureRecord } from '../proof/proof.validation';
@@ -43,6 +43,7 @@ export const syncRoutes = [
     summary: 'Pull what has changed since a cursor',
     query: shape<{ cursor?: string }>({ cursor: Joi.string().empty('').optional() }),
     answer: syncPage,
-    handle: ({ scope, driver, query }) => pull(scope, driver.operatorId, query.cursor),
+    handle: async ({ scope, driver, query }) =>
+      new FileAnswer('application/json', await pull(scope, driver.operatorId, query.cursor)),
   }),
 ];
