@@ -6,8 +6,6 @@ import { isCoarse, isLeap, LEAP_M, paceMps, SILENCE, withinReach } from './reach
 import { cleanReading, type Reading, type Sample } from './reading';
 import { type Delivery, FRESH, type ReceiverClock, stampReadings } from './readingTime';
 
-export { cleanReading };
-
 export interface SamplerState {
   moving: boolean;
   /** Readings before this are from before the session, or have been seen already. */

@@ -25,6 +25,7 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
   let state = { offsetMs: 0, phoneTime: 0, time: 0, eras: FIRST_ERA };
   /** Null until the stored state has been read, which a save would overwrite. */
   let savedAt: number | null = null;
+  let lastStamp = 0;
 
   function save() {
     if (savedAt === null) return;
@@ -69,6 +70,7 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
     if (Math.abs(stampError) > CLOCK_TOLERANCE) {
       state.eras = afterCorrection(state.eras, stampError);
       state.time += stampError;
+      lastStamp += stampError;
     }
     state.eras = afterCheck(state.eras);
     save();
@@ -83,21 +85,20 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
 
     async open() {
       state = (await readOrNull<typeof state>(storage, KEYS.clock)) ?? state;
-      savedAt = state.time;
+      savedAt = lastStamp = state.time;
       advance(true);
     },
 
     /** Later than every stamp before it, so that a driver's actions keep their order. */
     stamp(): Instant {
-      const previous = state.time;
-      state.time = Math.max(now(), previous + 1);
+      state.time = lastStamp = Math.max(now(), lastStamp + 1);
       return toInstant(state.time);
     },
 
     /** Something that another phone's clock dated has happened, so later stamps must follow it. */
     witness(instant: Instant) {
       const aheadMs = toEpochMs(instant) - now();
-      if (aheadMs > 0 && aheadMs <= CLOCK_TOLERANCE) state.time += aheadMs;
+      if (aheadMs >= 0 && aheadMs <= CLOCK_TOLERANCE) state.time = lastStamp = toEpochMs(instant);
     },
 
     /**

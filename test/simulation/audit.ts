@@ -96,8 +96,8 @@ export function auditPhone({ stores }: NodePhone, { disk }: FrailPhone, copies: 
   ];
 }
 
-/** Two follow the server's clock. A shift's flags are for the office, and another shift can set them. */
-const NOT_KEPT_IN_STEP = ['shifts.workedMinutes', 'weighs.status', 'shifts.flags'];
+/** These follow the server's clock. */
+const NOT_KEPT_IN_STEP = ['shifts.workedMinutes', 'weighs.status'];
 
 function disagreements(kind: RecordKind, phone: RecordSet, server: RecordSet) {
   return [...new Set([...phone[kind].keys(), ...server[kind].keys()])].flatMap((id) => {

@@ -84,8 +84,9 @@ export async function deriveShift(sql: Sql, shiftId: string) {
 
 /** The shift, and each other of its operator that had not ended when it began. */
 export const overlapsAround = (sql: Sql, shiftId: string) =>
-  sql.rows<{ id: string; flagged: boolean }>(
-    `select r.id, exists(select ${OTHERS_OVERLAPPING}) as flagged
+  sql.rows<{ id: string; ended: boolean; flagged: boolean }>(
+    `select r.id, r.clock_out is not null as ended,
+       exists(select ${OTHERS_OVERLAPPING}) as flagged
      from shifts changed join shifts r using (operator_id)
      where changed.id = $1 and coalesce(r.clock_out, 'infinity') >= changed.clock_in`,
     [shiftId],

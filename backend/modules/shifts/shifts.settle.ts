@@ -13,10 +13,11 @@ export async function settleShift(write: Write, id: string) {
   const ranLong = clockOut !== null && isLongShift(shift, toEpochMs(clockOut));
   if (shift.reopened) await raiseFlag(write, 'shifts', id, 'reopened');
   await setFlags(write, 'shifts', 'over_15h', [{ id, flagged: ranLong }]);
-  await setFlags(write, 'shifts', 'overlap', await overlapsAround(write.sql, id));
-  await publish(write, 'shifts', id, {
-    operatorId,
-    keepFor: clockOut ? FINISHED_RECORD_LIFE : undefined,
-  });
+  const affected = await overlapsAround(write.sql, id);
+  await setFlags(write, 'shifts', 'overlap', affected);
+  for (const each of affected) {
+    const keepFor = each.ended ? FINISHED_RECORD_LIFE : undefined;
+    await publish(write, 'shifts', each.id, { operatorId, keepFor });
+  }
   write.announce((live) => live.hint(rooms.operator(operatorId)));
 }
