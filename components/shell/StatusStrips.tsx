@@ -61,7 +61,7 @@ export function StatusStrips() {
           action={
             <Button
               kind="link"
-              label="Resume"
+              label="Back to work"
               onPress={() => action.run(services.shift.endBreak)}
             />
           }

@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { SECOND } from '../../domain/time';
@@ -18,9 +24,12 @@ export function useToastExpiry() {
     function restart() {
       clearTimeout(timer);
       const { toast } = stores.toast.getState();
+      if (!toast) return;
+      // iOS has no live regions.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
       // Bad news must outlast a glance at the road.
-      const seconds = toast?.tone === 'success' ? 3 : 10;
-      if (toast) timer = setTimeout(() => stores.toast.setState({ toast: null }), seconds * SECOND);
+      const seconds = toast.tone === 'success' ? 3 : 10;
+      timer = setTimeout(() => stores.toast.setState({ toast: null }), seconds * SECOND);
     }
     restart();
     const unsubscribe = stores.toast.subscribe(restart);

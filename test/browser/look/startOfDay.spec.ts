@@ -1,11 +1,12 @@
 import { HOUR, MINUTE } from '../../../domain/time';
+import { at } from '../steps/test';
 import { test } from '../support/test';
 import { addAwkwardData } from './awkwardData';
 import { inspector, SIZES } from './inspect';
 
 for (const viewport of SIZES) {
   test.describe(`${viewport.width} wide`, () => {
-    test.use({ viewport, startTime: '2027-01-11T05:30:00Z' });
+    test.use({ viewport, startTime: at('05:30') });
     test.slow();
 
     test('scan screens', async ({ phone, company, consoleWatch }) => {

@@ -1,12 +1,13 @@
 import type { Ticket } from '../../../domain/records';
 import { WEIGH_TIME_OUT } from '../../../domain/weighing';
+import { at } from '../steps/test';
 import { expect, test } from '../support/test';
 import { addAwkwardData, ARABIC_CUSTOMER, CHIPS } from './awkwardData';
 import { inspector, SIZES } from './inspect';
 
 for (const viewport of SIZES) {
   test.describe(`${viewport.width} wide`, () => {
-    test.use({ viewport, startTime: '2027-01-11T09:41:00Z' });
+    test.use({ viewport, startTime: at('09:41') });
     test.slow();
 
     test('task screens', async ({ phone, company }) => {
