@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { IconTile, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,11 +17,13 @@ interface Props {
 }
 
 export function EmptyState({ title, text, picture, tone, children }: Props) {
+  // On a short phone the words matter more than the picture.
+  const tileSize = useSafeAreaFrame().height < 600 ? 40 : 72;
   return (
     <View style={styles.state}>
       <View style={styles.picture}>
         {typeof picture === 'string' ? (
-          <IconTile name={picture as IconName} tone={tone} size={72} />
+          <IconTile name={picture as IconName} tone={tone} size={tileSize} />
         ) : (
           picture
         )}
