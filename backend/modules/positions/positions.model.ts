@@ -11,7 +11,8 @@ export const trackedSession = (condition: string) => `(
   select to_json(tracked) from (
     select s.id, vehicle_id as "vehicleId", iso(start_at) as "startAt", iso(end_at) as "endAt",
       iso(newest_at) as "newestAt", coalesce(trail, '[]') as trail, doubted is true as doubted
-    from vehicle_sessions s left join session_positions on session_id = s.id
+    from vehicle_sessions s
+    left join lateral (select * from session_positions where session_id = s.id limit 1) p on true
     where ${condition} limit 1) tracked)`;
 
 export async function findTrackedSession(sql: Sql, operatorId: string, id: string) {
