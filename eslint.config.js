@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
@@ -19,7 +20,25 @@ const mayImport = {
 const tooling = ['dev', 'test', 'bench'];
 const folders = [...Object.keys(mayImport), 'assets', ...tooling];
 
+// So do the backend's modules: each may import only those before it. One not listed comes last.
+const moduleOrder = [
+  ...['feed', 'flags', 'uploads', 'officeKeys', 'companies', 'operators', 'auth', 'diagnostics'],
+  ...['vehicles', 'workdays', 'sessions', 'shifts', 'corrections'],
+  ...['positions', 'tracks', 'visits', 'outages', 'fleet', 'reports', 'proximity'],
+  ...['addresses', 'tasks', 'proof', 'weighing', 'tickets', 'photos'],
+  ...['accounts', 'refusedWork', 'retention', 'changes', 'sync', 'sockets'],
+];
+const modules = readdirSync(`${__dirname}/backend/modules`);
+const modulePath = (name) => `backend/modules/${name}`;
+
 const zones = [
+  { target: ['backend/core', 'backend/config'], from: 'backend/modules' },
+  ...moduleOrder.map((name, index) => ({
+    target: modulePath(name),
+    from: modules
+      .filter((other) => !moduleOrder.slice(0, index + 1).includes(other))
+      .map(modulePath),
+  })),
   ...Object.entries(mayImport).map(([target, allowed]) => ({
     target,
     from: folders.filter((folder) => folder !== target && !allowed.includes(folder)),

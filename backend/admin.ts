@@ -26,7 +26,9 @@ async function replaceKeyEverywhere(sql: Sql, databaseUrl: string, companyId: st
   const replaced = await replaceOfficeKey(sql, companyId);
   const relay = createRelay(databaseUrl, createLog('error'));
   const io = new Server({ adapter: relay.adapter });
-  createLive(io).disconnect(rooms.office(replaced.companyId));
+  const live = createLive(io);
+  live.disconnect(rooms.office(replaced.companyId));
+  live.disconnect(rooms.weighbridges(replaced.companyId));
   await io.sockets.adapter.close();
   await relay.close();
   return replaced;

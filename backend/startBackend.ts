@@ -10,7 +10,6 @@ import type { Context } from './core/context';
 import { createPool, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
-import { messageClassesFor } from './core/messageClasses';
 import { migrate } from './core/migrate';
 import { createRelay } from './core/relay';
 import { repeat } from './core/repeat';
@@ -53,7 +52,7 @@ export async function startBackend(options: BackendOptions) {
   relay.onListening(() => void reviewSockets().then(() => io.local.emit('sync:hint', {})));
 
   const app = createHttpApp(context, routes(context), identify, options);
-  const server = options.createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE });
+  const server = options.createServer({ keepAliveTimeout: KEEP_ALIVE });
   server.on('request', app);
   io.attach(server);
   const jobs = [

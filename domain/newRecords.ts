@@ -1,5 +1,5 @@
 import type { Change } from './changes';
-import type { BinScan, Photo, Signature, Task, Ticket, TicketMessage } from './records';
+import type { BinScan, Photo, Signature, Task } from './records';
 import { chipMatches } from './tasks';
 
 // The record that each creating change stands for, on the phone and on the server alike.
@@ -18,16 +18,3 @@ export function newSignature({ at, data }: Change<'signature.add'>): Signature {
   const { signatureId, ...fields } = data;
   return { ...fields, id: signatureId, signedAt: at };
 }
-
-export function newTicket({ at, data }: Change<'ticket.create'>, operatorId: string): Ticket {
-  const { ticketId, ...fields } = data;
-  return { ...fields, id: ticketId, operatorId, status: 'open', createdAt: at };
-}
-
-export function newReply({ at, data }: Change<'ticket.reply'>): TicketMessage {
-  const { messageId, ...fields } = data;
-  return { ...fields, id: messageId, author: 'operator', sentAt: at };
-}
-
-export const ticketStatusAfter = ({ author }: TicketMessage): Ticket['status'] =>
-  author === 'office' ? 'answered' : 'open';

@@ -21,6 +21,13 @@ export interface SignInRequest {
   password: string;
   /** Shown to the office in the operator's list of sign-ins. */
   device?: string;
+  /** A random id that the phone keeps, so that guesses made elsewhere cannot lock it out. */
+  deviceId?: string;
+}
+
+export interface PasswordChange {
+  currentPassword: string;
+  newPassword: string;
 }
 
 export interface SignInAnswer {

@@ -18,6 +18,7 @@ function brokenRules(file: string, imported: string): string[] {
 test.each([
   ['index.ts', './dev/node/virtualClock'],
   ['app/App.tsx', '../dev/node/virtualClock'],
+  ['backend/modules/feed/feed.model.ts', '../tasks/tasks.model'],
   ['backend/server.ts', '../test/support/company'],
 ])('lint keeps %s from importing %s', (file, imported) => {
   expect(brokenRules(file, imported)).toEqual(['import/no-restricted-paths']);

@@ -10,6 +10,7 @@ type Environment = Record<string, string | undefined>;
 export type ProxyTrust = (address: string, hop: number) => boolean;
 
 const DEFAULT_PORT = 8443;
+export const VERSION = /^\d{1,5}\.\d{1,5}\.\d{1,5}$/;
 
 const read = (env: Environment, name: string) => env[name]?.trim() || undefined;
 const readList = (text = '') => text.split(/[\s,]+/).filter(Boolean);
@@ -60,6 +61,12 @@ function readProxyTrust(env: Environment): ProxyTrust | undefined {
   }
 }
 
+function readVersion(env: Environment, name: string) {
+  const text = read(env, name);
+  if (text === undefined || VERSION.test(text)) return text;
+  throw new StartupError(`Set ${name} to a version like 1.1.0, not "${text}".`);
+}
+
 export function readSettings(env: Environment) {
   const databaseUrl = readDatabaseUrl(env);
   const tls = readTls(env);
@@ -77,5 +84,6 @@ export function readSettings(env: Environment) {
     port: readWholeNumber(env, 'PORT', 0, 65_535) ?? DEFAULT_PORT,
     allowedOrigins: readList(read(env, 'CORS_ORIGINS')).map((origin) => origin.replace(/\/$/, '')),
     requestsPerMinute: readWholeNumber(env, 'REQUESTS_PER_MINUTE', 60, 10_000_000),
+    oldestAppVersion: readVersion(env, 'MIN_APP_VERSION'),
   };
 }

@@ -1,12 +1,11 @@
 import type pg from 'pg';
 
-import type { LiveTrail } from '../../domain/position/livePosition';
-import type { VehicleSession } from '../../domain/records';
 import type { Instant } from '../../domain/time';
 import type { Log } from '../config/logger';
 import type { CompanyWriter } from './companyWrite';
 import type { Sql } from './database';
 import type { Live } from './live';
+import type { TrackedSession } from './trackedSession';
 
 /** What one running backend shares between its modules. */
 export interface Context {
@@ -25,19 +24,20 @@ export interface Scope {
   now: Instant;
 }
 
-export interface LiveState extends LiveTrail {
-  /** The time of the newest fix that has been judged, plausible or not. */
-  newestAt: Instant | null;
-}
+export const OFFICE_ROLES = ['full', 'read_only', 'weighbridge'] as const;
 
-export type TrackedSession = Pick<VehicleSession, 'id' | 'vehicleId' | 'startAt' | 'endAt'> &
-  LiveState;
+export interface Office {
+  companyId: string;
+  keyId: string;
+  keyName: string;
+  role: (typeof OFFICE_ROLES)[number];
+}
 
 export interface Driver {
   companyId: string;
   operatorId: string;
   signInId: string;
-  /** Set when the token may only upload work dated before this. */
+  /** When deactivation or a new password left the token able only to hand in work. */
   cutOffAt: Instant | null;
   clockShiftMs: number;
   /** Read along with the token, which saves each fix and each socket a query. */

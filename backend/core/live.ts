@@ -13,6 +13,8 @@ const BETWEEN_CROWD_HINTS = SECOND;
 
 export const rooms = {
   office: (companyId: string) => `office:${companyId}`,
+  weighbridges: (companyId: string) => `weighbridges:${companyId}`,
+  officeKey: (keyId: string) => `office-key:${keyId}`,
   company: (companyId: string) => `company:${companyId}`,
   /** The company's drivers who hold no vehicle: the only ones who need holders at once. */
   onFoot: (companyId: string) => `on-foot:${companyId}`,
@@ -20,6 +22,8 @@ export const rooms = {
   operator: (operatorId: string) => `operator:${operatorId}`,
   signIn: (signInId: string) => `sign-in:${signInId}`,
 };
+
+export type OfficeChangeKind = 'task' | 'ticket' | 'message' | 'weigh_request' | 'flag';
 
 type CompanyPosition = [companyId: string, position: FleetPosition];
 type MoveListener = (operatorId: string) => Promise<void>;
@@ -42,7 +46,18 @@ export function createLive(io: Server) {
     io.serverSideEmit(event, JSON.stringify(lot));
   });
 
+  function tellOwnOffices(companyId: string, kind: OfficeChangeKind, ids: string[]) {
+    const audience = [rooms.office(companyId)];
+    if (kind === 'weigh_request') audience.push(rooms.weighbridges(companyId));
+    for (const id of ids) io.local.to(audience).emit('office:changed', { kind, id });
+  }
+  io.on('office:changed', tellOwnOffices);
+
   return {
+    changesToOffice(...change: Parameters<typeof tellOwnOffices>) {
+      tellOwnOffices(...change);
+      io.serverSideEmit('office:changed', ...change);
+    },
     toDrivers<E extends keyof DriverEvents>(room: string, event: E, payload: DriverEvents[E]) {
       io.to(room).emit<string>(event, payload);
     },

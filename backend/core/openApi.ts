@@ -1,6 +1,6 @@
 import type Joi from 'joi';
 
-import { version } from '../../package.json';
+import { version } from '../package.json';
 import type { Route } from './route';
 import { id, shape, wireError } from './schemas';
 

@@ -1,14 +1,17 @@
 import type Joi from 'joi';
 
+import { notFound } from './errors';
+import { periodQuery } from './period';
 import { officeRoute } from './route';
-import { instant, pageOf, pageQuery, shape } from './schemas';
-import type { Table } from './table';
+import { pageOf, pageQuery, shape } from './schemas';
+import { ifGiven, type Table } from './table';
 
 /** Query parameters: each with its schema and the SQL condition that it fills. */
 type Parameters = Record<string, [schema: Joi.Schema, condition: string]>;
 
 interface ListSpec {
   summary: string;
+  forWeighbridges?: boolean;
   record: Joi.Schema;
   parameters?: Parameters;
 }
@@ -19,6 +22,7 @@ export function listRoute<T extends { id: string }>(path: Path, table: Table<T>,
   const parameters = Object.entries(spec.parameters ?? {});
   return officeRoute(`GET ${path}`, {
     summary: spec.summary,
+    forWeighbridges: spec.forWeighbridges,
     query: shape<Record<string, string | undefined>>({
       ...Object.fromEntries(
         parameters.map(([name, [schema]]) => [name, schema.empty('').optional()]),
@@ -28,7 +32,7 @@ export function listRoute<T extends { id: string }>(path: Path, table: Table<T>,
     answer: pageOf(spec.record),
     handle({ scope, query }) {
       const filters = parameters.map(([name, [, condition]]) => [condition, query[name]]);
-      return table.page(scope, query.cursor, Object.fromEntries(filters));
+      return table.page(scope, query.cursor, ifGiven(Object.fromEntries(filters)));
     },
   });
 }
@@ -41,11 +45,15 @@ export function getRoute<T extends { id: string }>(
   return officeRoute(`GET ${path}`, {
     summary: `Read one ${table.noun}`,
     answer: record,
-    handle: ({ scope, id }) => table.get(scope, id),
+    async handle({ scope, id }) {
+      const [found] = await table.withIds(scope, [id]);
+      if (!found) throw notFound(table.noun);
+      return found;
+    },
   });
 }
 
 export const periodOf = (column: string): Parameters => ({
-  from: [instant.description('At or after this time'), `r.${column} >= ?`],
-  to: [instant.description('Before this time'), `r.${column} < ?`],
+  from: [periodQuery.from, `r.${column} >= ?`],
+  to: [periodQuery.to, `r.${column} < ?`],
 });

@@ -1,7 +1,7 @@
 import type Joi from 'joi';
 
 import type { Write } from './companyWrite';
-import type { Context, Driver, Scope } from './context';
+import type { Context, Driver, Office, Scope } from './context';
 
 /** `uploader` is a driver whose token may have been cut off, and can still hand in earlier work. */
 export type Access = 'public' | 'driver' | 'uploader' | 'office';
@@ -15,7 +15,7 @@ interface Callers {
   public: unknown;
   driver: CompanyCall & { driver: Driver };
   uploader: Callers['driver'];
-  office: CompanyCall;
+  office: CompanyCall & { office: Office };
 }
 
 export type Call<A extends Access, Body = unknown, Query = unknown> = Callers[A] & {
@@ -30,7 +30,8 @@ export type Call<A extends Access, Body = unknown, Query = unknown> = Callers[A]
 export class FileAnswer {
   constructor(
     readonly mediaType: string,
-    readonly content: Buffer | string,
+    /** Pieces are sent as the client takes them, so a large answer is never held whole. */
+    readonly content: Buffer | string | AsyncIterable<Buffer | string>,
     /** Offers the file as a download under this name. */
     readonly fileName?: string,
   ) {}
@@ -41,9 +42,13 @@ export interface Route<A extends Access = Access, Body = unknown, Query = unknow
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   access: A;
+  /** A weighbridge's key may make this call, and no other. */
+  forWeighbridges?: boolean;
   summary: string;
   query?: Joi.ObjectSchema<Query>;
   body?: Joi.Schema<Body>;
+  /** Where a JSON body must be smaller than usual. */
+  bodyBytes?: number;
   /** The full shape, where `body` leaves the items of a batch to the handler. */
   documentedBody?: Joi.Schema;
   /** The body is a file of one of these media types, not JSON. */

@@ -1,7 +1,7 @@
 import type { Instant } from '../../domain/time';
 import type { Write } from './companyWrite';
 import type { Scope } from './context';
-import { arrayOf, isUniqueViolation, type Sql } from './database';
+import { isUniqueViolation } from './database';
 import { HttpRefusal, invalid, notFound } from './errors';
 
 const PAGE_SIZE = 200;
@@ -14,11 +14,16 @@ export interface Page<T> {
 /** A record with the operator who made it. */
 export type Authored<T> = T & { operatorId: string };
 
-/** SQL conditions on the row `r`, each with the value for its `?`. Undefined leaves one out. */
-export type Filters = Record<string, unknown>;
+type FilterValue = string | number | boolean | readonly string[];
 
-/** Values by field name. Undefined leaves one out. */
-type Fields = object;
+/** SQL conditions on the row `r`, each with the value for its `?`. */
+export type Filters = Record<string, FilterValue>;
+
+/** Whoever asks for an operator's record by its id must say whose it may be. */
+type Owner<T> = T extends { operatorId: string } ? [owner: Filters] : [owner?: Filters];
+
+/** Values for some of a row's columns and nothing else, spread or not. Undefined leaves one be. */
+type Columns<Row, F> = F & Partial<Row> & Record<Exclude<keyof F, keyof Row>, never>;
 
 interface TableSpec<T> {
   name: string;
@@ -37,19 +42,19 @@ interface TableSpec<T> {
 const columnOf = (field: string) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const given = (values: object) => Object.entries(values).filter(([, value]) => value !== undefined);
 
-/** Reads and writes of one kind of record, always within one company. */
-export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
+/** Reads and writes of one kind of record, always within one company. `Row` is what it stores. */
+export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T>) {
   const { name, noun, orderBy, finish } = spec;
   const selection = [
     ...spec.columns.map((field) => `r.${columnOf(field)} as "${field}"`),
     ...Object.entries(spec.computed ?? {}).map(([field, sql]) => `(${sql}) as "${field}"`),
   ].join(', ');
 
-  async function select(scope: Scope, run: Sql['rows'], filters: Filters, limit?: number) {
+  async function select(scope: Scope, filters: Filters, limit?: number) {
     const { companyId, now } = scope;
-    const conditions = given({ 'r.company_id = ?': companyId, ...filters });
+    const conditions = Object.entries({ 'r.company_id = ?': companyId, ...filters });
     const where = conditions.map(([text], index) => `(${text.replaceAll('?', `$$${index + 1}`)})`);
-    const rows = await run<T>(
+    const rows = await scope.sql.rows<T>(
       `select ${selection} from ${name} r where ${where.join(' and ')}
        order by r.${orderBy}, r.id limit ${limit ?? 'all'}`,
       conditions.map(([, value]) => value),
@@ -57,17 +62,16 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     return finish ? rows.map((row) => finish(row, now)) : rows;
   }
 
-  const all = (scope: Scope, filters: Filters) => select(scope, scope.sql.rows, filters);
+  const all = (scope: Scope, filters: Filters) => select(scope, filters);
 
-  const withIds = (scope: Scope, ids: string[]) =>
-    all(scope, { [`r.id = any(${arrayOf('uuid', '?')})`]: ids });
+  const withIds = (scope: Scope, ids: string[]) => all(scope, { 'r.id = any(?::uuid[])': ids });
 
-  async function find(scope: Scope, id: string, filters?: Filters): Promise<T | undefined> {
-    return (await all(scope, { 'r.id = ?': id, ...filters }))[0];
+  async function find(scope: Scope, id: string, ...[owner]: Owner<T>): Promise<T | undefined> {
+    return (await all(scope, { 'r.id = ?': id, ...owner }))[0];
   }
 
-  async function get(scope: Scope, id: string, filters?: Filters): Promise<T> {
-    const record = await find(scope, id, filters);
+  async function get(scope: Scope, id: string, ...owner: Owner<T>): Promise<T> {
+    const record = await find(scope, id, ...owner);
     if (!record) throw notFound(noun);
     return record;
   }
@@ -78,9 +82,9 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     filters?: Filters,
   ): Promise<Page<T>> {
     const afterCursor = `(r.${orderBy}, r.id) > (select ${orderBy}, id from ${name} where company_id = $1 and id = ?)`;
-    const wanted = { ...filters, [afterCursor]: cursor };
-    const rows = await select(scope, scope.sql.search, wanted, PAGE_SIZE + 1);
-    if (cursor && rows.length === 0 && !(await find(scope, cursor))) {
+    const wanted = { ...filters, ...ifGiven({ [afterCursor]: cursor }) };
+    const rows = await select(scope, wanted, PAGE_SIZE + 1);
+    if (cursor && rows.length === 0 && (await withIds(scope, [cursor])).length === 0) {
       throw invalid('"cursor" must be the "next" of an earlier page of this list.');
     }
     const items = rows.slice(0, PAGE_SIZE);
@@ -98,7 +102,7 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     return finish ? finish(row, write.now) : row;
   }
 
-  function insert(write: Write, fields: Fields): Promise<T> {
+  function insert<F>(write: Write, fields: Columns<Row, F>): Promise<T> {
     const entries = given({ ...fields, companyId: write.companyId });
     const columns = entries.map(([field]) => columnOf(field));
     const slots = entries.map((_, index) => `$${index + 1}`);
@@ -106,9 +110,9 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
     return change(write, `insert into ${name} as r (${columns}) values (${slots})`, values);
   }
 
-  function update(write: Write, id: string, fields: Fields): Promise<T> {
-    const entries = given(fields);
-    if (entries.length === 0) return get(write, id);
+  function update<F>(write: Write, id: string, fields: Columns<Row, F>): Promise<T> {
+    // The id makes an edit of nothing a valid statement.
+    const entries = given({ ...fields, id });
     const assignments = entries.map(([field], index) => `${columnOf(field)} = $${index + 3}`);
     return change(write, `update ${name} r set ${assignments} where company_id = $1 and id = $2`, [
       write.companyId,
@@ -120,6 +124,15 @@ export function defineTable<T extends { id: string }>(spec: TableSpec<T>) {
   return { noun, all, withIds, find, get, page, insert, update };
 }
 
-export type Table<T extends { id: string }> = ReturnType<typeof defineTable<T>>;
+export type Table<T extends { id: string }> = Omit<
+  ReturnType<typeof defineTable<T>>,
+  'insert' | 'update'
+>;
 
 export const ownedBy = (operatorId: string) => ({ 'r.operator_id = ?': operatorId });
+
+/** For the office, and for a record whose id did not come from the caller. */
+export const ANY_OWNER: Filters = {};
+
+/** For filters that a caller may leave out. */
+export const ifGiven = (filters: Partial<Filters>): Filters => Object.fromEntries(given(filters));

@@ -1,5 +1,6 @@
 import type { Context } from '../core/context';
 import type { Route } from '../core/route';
+import { accountRoutes } from './accounts/accounts.routes';
 import { addressRoutes } from './addresses/addresses.routes';
 import { forgetOldAttempts } from './auth/auth.throttle';
 import { authRoutes } from './auth/auth.routes';
@@ -8,7 +9,7 @@ import { companyRoutes } from './companies/companies.routes';
 import { flagRoutes } from './flags/flags.routes';
 import { fleetRoutes } from './fleet/fleet.routes';
 import { healthRoutes } from './health/health.routes';
-import { operatorRoutes } from './operators/operators.routes';
+import { officeKeyRoutes } from './officeKeys/officeKeys.routes';
 import { photoRoutes } from './photos/photos.routes';
 import { maintainPositions } from './positions/positions.housekeeping';
 import { positionRoutes } from './positions/positions.routes';
@@ -16,7 +17,7 @@ import { proofRoutes } from './proof/proof.routes';
 import { proximityRoutes } from './proximity/proximity.routes';
 import { sessionRoutes } from './sessions/sessions.routes';
 import { shiftRoutes } from './shifts/shifts.routes';
-import { trimFeed } from './sync/sync.model';
+import { trimFeed } from './feed/feed.model';
 import { syncRoutes } from './sync/sync.routes';
 import { taskRoutes } from './tasks/tasks.routes';
 import { ticketRoutes } from './tickets/tickets.routes';
@@ -32,7 +33,8 @@ export const routes = (context: Context): Route[] => [
   ...authRoutes,
   ...addressRoutes,
   ...companyRoutes,
-  ...operatorRoutes,
+  ...officeKeyRoutes,
+  ...accountRoutes,
   ...vehicleRoutes,
   ...fleetRoutes,
   ...sessionRoutes,

@@ -2,7 +2,7 @@ import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import { counted } from '../../utils/format';
-import { CHANGE_LABELS } from '../../utils/labels';
+import { labelOf } from '../../domain/changes';
 import { PasswordSheet } from '../account/PasswordSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -23,7 +23,7 @@ export function SyncCheck() {
       <Notice
         tone="danger"
         title={`${counted(failed.length, 'item')} failed, and stay${failed.length === 1 ? 's' : ''} on this phone`}
-        detail={`${CHANGE_LABELS[failed[0].change.type]}: ${failed[0].refusal}`}
+        detail={`${labelOf(failed[0].change.type)}: ${failed[0].refusal}`}
         action={<Button kind="link" label="Retry" onPress={sync.retryAll} />}
       />
     );

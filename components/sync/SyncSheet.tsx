@@ -1,12 +1,12 @@
 import { useServices } from '../../contexts/ServicesContext';
-import { linksOf } from '../../domain/changeLinks';
+import { linksOf } from '../../domain/changes';
 import { useAction } from '../../hooks/useAction';
 import { useAppStore, useTask } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import type { SyncTrouble, UnsyncedRecord } from '../../stores/syncStore';
 import { dotted } from '../../utils/format';
-import { CHANGE_LABELS } from '../../utils/labels';
+import { labelOf } from '../../domain/changes';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -39,7 +39,7 @@ function UnsyncedRow({
     <Row
       icon={refusal ? 'alert-circle' : 'time-outline'}
       tone={refusal ? 'danger' : 'neutral'}
-      title={dotted(CHANGE_LABELS[change.type], task?.customerName)}
+      title={dotted(labelOf(change.type), task?.customerName)}
       detail={refusal ?? `Saved ${when}`}
       trailing={refusal ? <RetryButton /> : null}
     />

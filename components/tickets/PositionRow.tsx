@@ -1,6 +1,6 @@
 import { isPlaced } from '../../domain/nearest';
 import { useFormat } from '../../hooks/useFormat';
-import type { Position } from '../../services/tracking/whereabouts';
+import type { Position } from '../../services/work/whereabouts';
 import { degrees, dotted } from '../../utils/format';
 import { Row } from '../ui/Row';
 

@@ -6,7 +6,10 @@ import { startBackend, type BackendOptions } from '../../backend/startBackend';
 import { createScratchDatabase } from './databases';
 
 type Options = Partial<
-  Pick<BackendOptions, 'port' | 'allowedOrigins' | 'now' | 'log' | 'requestsPerMinute'>
+  Pick<
+    BackendOptions,
+    'port' | 'allowedOrigins' | 'now' | 'log' | 'requestsPerMinute' | 'oldestAppVersion'
+  >
 >;
 
 /** The real backend over plain HTTP, which is safe only because it listens on loopback. */

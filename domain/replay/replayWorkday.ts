@@ -1,10 +1,11 @@
-import type { Change } from '../changes';
+import type { Change, WorkdayChanges } from '../changes';
 import { sortedBy, where } from '../collections';
 import type { Operator, Vehicle, VehicleHolder, VehicleSession } from '../records';
 import { isLaterScan, sessionEnd, type Scan, type SessionEnd } from '../sessions';
-import { breaksUpTo, driverEnd } from '../shifts';
+import { breaksUpTo, driverEnd, withBreakEnded, withBreakStarted } from '../shifts';
 import { earlierOf, laterOf, type Instant } from '../time';
 import type { Draft } from './recordSet';
+import type { Replays } from './replays';
 
 const heldBy = (vehicle: Vehicle, holder: VehicleHolder | null): Partial<Vehicle> => ({
   holder,
@@ -28,7 +29,7 @@ function settle(draft: Draft, session: VehicleSession, given: SessionEnd[], late
   );
 }
 
-export function startSession(draft: Draft, { at, data }: Change<'session.start'>, by: Operator) {
+function startSession(draft: Draft, { at, data }: Change<'session.start'>, by: Operator) {
   const { sessionId, ...fields } = data;
   const session: VehicleSession = {
     ...fields,
@@ -71,7 +72,7 @@ export function startSession(draft: Draft, { at, data }: Change<'session.start'>
   }));
 }
 
-export function noteOdometer(
+function noteOdometer(
   draft: Draft,
   sessionId: string,
   reading: 'startOdometer' | 'endOdometer',
@@ -83,12 +84,12 @@ export function noteOdometer(
   draft.edit('vehicles', session.vehicleId, () => ({ lastOdometer: value }));
 }
 
-export function endSession(draft: Draft, sessionId: string, at: Instant) {
+function endSession(draft: Draft, sessionId: string, at: Instant) {
   const session = draft.records.sessions.get(sessionId);
   if (session) settle(draft, session, [{ at, cause: 'driver' }], []);
 }
 
-export function endShift(draft: Draft, change: Change<'shift.end'>) {
+function endShift(draft: Draft, change: Change<'shift.end'>) {
   const { at, data } = change;
   const shift = draft.records.shifts.get(data.shiftId);
   if (!shift) return;
@@ -102,3 +103,23 @@ export function endShift(draft: Draft, change: Change<'shift.end'>) {
   const clockOut = earlierOf(end, shift.clockOut ?? end);
   draft.put('shifts', { ...shift, clockOut, breaks: breaksUpTo(clockOut, shift.breaks) });
 }
+
+function noteBreak(draft: Draft, { type, at, data }: Change<'break.start' | 'break.end'>) {
+  const rule = type === 'break.start' ? withBreakStarted : withBreakEnded;
+  draft.edit('shifts', data.shiftId, ({ breaks }) => ({ breaks: rule(breaks, data.breakId, at) }));
+}
+
+export const WORKDAY_REPLAYS: Replays<keyof WorkdayChanges> = {
+  'session.start': startSession,
+  'session.odometer': (draft, { data }) =>
+    noteOdometer(draft, data.sessionId, 'startOdometer', data.startOdometer),
+  'session.end'(draft, { at, data }) {
+    endSession(draft, data.sessionId, at);
+    noteOdometer(draft, data.sessionId, 'endOdometer', data.endOdometer);
+  },
+  'break.start': noteBreak,
+  'break.end': noteBreak,
+  'shift.confirm': (draft, { at, data }) =>
+    draft.edit('shifts', data.shiftId, () => ({ confirmedAt: at })),
+  'shift.end': endShift,
+};

@@ -1,5 +1,4 @@
-import { linksOf } from '../../domain/changeLinks';
-import type { Change } from '../../domain/changes';
+import { linksOf, type Change } from '../../domain/changes';
 import type { UnsyncedRecord } from '../../stores/syncStore';
 import type { Credential } from '../account/credential';
 import type { Core } from '../core';

@@ -2,7 +2,7 @@ import { Refusal } from '../../domain/refusal';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
 import type { Workspace } from '../sync/workspace';
-import { createWhereabouts } from '../tracking/whereabouts';
+import { createWhereabouts } from './whereabouts';
 
 /** What the actions on tasks, proof, weighs and tickets all need. */
 export function createWorkContext(core: Core, accounts: Accounts) {

@@ -205,7 +205,7 @@ describe('a socket', () => {
 
     expect(await Promise.all(listeners.map(backend.allHeardBy))).toEqual([
       ['sync:hint', 'task:cancel', 'task:upsert', 'ticket:message', 'weigh:result'],
-      ['fleet:positions', 'fleet:session'],
+      ['fleet:positions', 'fleet:session', 'office:changed'],
       ['sync:hint'],
       [],
       [],

@@ -37,6 +37,7 @@ export function validRequest(
   return {
     method,
     url: path.replace(/([\w-]+)\/\{id\}/, (_, kind) => `${kind}/${day.ids[kind]}`),
+    params: day.queries[name],
     data: day.bodies[name],
     headers: requestBody && { 'Content-Type': Object.keys(requestBody.content)[0] },
   };
@@ -44,5 +45,6 @@ export function validRequest(
 
 export async function rightfulToken(day: WorkingDay, { needs, path }: DocumentedRoute) {
   if (needs === 'officeKey') return day.company.officeKey;
+  if (path === '/v1/password') return day.passwordChanger.token;
   return path === '/v1/sign-out' ? (await day.anotherPhone()).token : day.driver.token;
 }

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import http from 'node:http';
 import { gzipSync } from 'node:zlib';
 
 import { LIMITS } from '../../domain/limits';
 import { apiClient, asType, refusal } from '../support/apiClient';
+import { waitUntil } from '../support/waitUntil';
 import { change, type WireDriver } from '../support/wireDriver';
 import { JPEG, newTicket, photoOf } from './samples';
 import { backendForTests, today, type Company } from './testBackend';
@@ -24,6 +27,66 @@ test('a JSON body may be 1 MB, however well it compresses', async () => {
   const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
   const packed = gzipSync(bodyOf(5 * LIMITS.jsonBytes));
   expect(await driver.http.post('/v1/changes', packed, { headers })).toMatchObject(refusal(413));
+});
+
+test('a sign-in may be 8 kB', async () => {
+  const body = JSON.stringify(driver.login).padEnd(LIMITS.signInBytes + 1);
+  expect(
+    await apiClient(backend).post('/v1/sign-in', body, asType('application/json')),
+  ).toMatchObject(refusal(413, /8192/));
+});
+
+test('a body of too many values is refused before any is checked', async () => {
+  const task = { expectedBinChips: Array(250_000).fill('A') };
+  expect(await company.http.post('/v1/office/tasks', task)).toMatchObject(
+    refusal(413, /25000 values/),
+  );
+});
+
+test("a driver's stalled uploads hold at most 16 MB, and nobody else up", async () => {
+  const statuses: number[] = [];
+  const headers = {
+    Authorization: `Bearer ${driver.token}`,
+    'Content-Type': 'image/jpeg',
+    'Content-Length': LIMITS.photoBytes,
+  };
+  const stalled = Array.from({ length: 10 }, () =>
+    http
+      .request(`${backend.url}/v1/photos/${randomUUID()}/file`, {
+        method: 'PUT',
+        headers,
+        agent: false,
+      })
+      .on('response', ({ statusCode }) => statuses.push(statusCode))
+      .on('error', () => {}),
+  );
+  stalled.forEach((request) => request.write(JPEG));
+  await waitUntil(() => statuses.length === 7);
+  expect(statuses).toEqual(Array(7).fill(429));
+
+  const sendLarge = async ({ http }: WireDriver) =>
+    (
+      await http.put(
+        `/v1/photos/${randomUUID()}/file`,
+        Buffer.concat([JPEG], 2_000_000),
+        asType('image/jpeg'),
+      )
+    ).status;
+  expect(await sendLarge(await company.signedInDriver())).toBe(404);
+  stalled.forEach((request) => request.destroy());
+  await waitUntil(async () => (await sendLarge(driver)) === 404);
+});
+
+test('a driver may hold ten sockets, however fast they are opened', async () => {
+  const attempts = await Promise.allSettled(
+    Array.from({ length: 15 }, () => backend.listen(driver.token)),
+  );
+  const open = attempts.filter(({ status }) => status === 'fulfilled');
+  expect(open).toHaveLength(10);
+  await expect(backend.listen(driver.token)).rejects.toThrow(/10 sockets/);
+
+  open[0].value.socket.close();
+  await waitUntil(() => backend.listen(driver.token).catch(() => false));
 });
 
 test('a body may be nested ten deep', async () => {
@@ -81,12 +144,12 @@ test('a token over its rate is told to wait, and holds nobody else up', async ()
 });
 
 test('an address gets 600 sign-ins a minute, whoever it claims to forward for', async () => {
-  const http = apiClient(await backend.secondServer());
+  const client = apiClient(await backend.secondServer());
   const signIn = (count: number) =>
-    http.post('/v1/sign-in', {}, { headers: { 'X-Forwarded-For': `192.0.2.${count % 250}` } });
+    client.post('/v1/sign-in', {}, { headers: { 'X-Forwarded-For': `192.0.2.${count % 250}` } });
   for (let count = 0; count < 600; count += 1) expect((await signIn(count)).status).toBe(400);
   expect(await signIn(600)).toMatchObject(refusal(429, /address/));
-  expect((await http.get('/health')).status).toBe(200);
+  expect((await client.get('/health')).status).toBe(200);
 });
 
 test('a phone is spared the headers that only guard pages', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
-import { linksOf } from '../../domain/changeLinks';
+import { linksOf } from '../../domain/changes';
 import { LIMITS } from '../../domain/limits';
 import { apiClient, asType } from '../support/apiClient';
 import {
@@ -139,7 +139,10 @@ test('no malformed id or query gets a 5xx from any route', async () => {
           parameter.in === 'path'
             ? route.path.replace('{id}', () => odd)
             : `${validRequest(day, route).url}?${query}`;
-        await send(route, { url });
+        await send(route, {
+          url,
+          params: { ...day.queries[route.name], [parameter.name]: undefined },
+        });
       },
     );
     await fc.assert(property, {
@@ -190,7 +193,7 @@ test('every odd value in every field of a fix is stored or refused by itself', a
 });
 
 test('no damaged picture gets a 5xx', async () => {
-  const route = routes.find(({ method }) => method === 'put');
+  const route = routes.find(({ name }) => name === 'put /v1/photos/{id}/file');
   const property = fc.asyncProperty(
     fc.constantFrom(JPEG, PNG),
     fc.nat(30),

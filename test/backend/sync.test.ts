@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 
-import { trimFeed } from '../../backend/modules/sync/sync.model';
+import { trimFeed } from '../../backend/modules/feed/feed.model';
 import { editVehicle } from '../../backend/modules/vehicles/vehicles.service';
 import type { Vehicle } from '../../domain/records';
 import { DAY, HOUR } from '../../domain/time';

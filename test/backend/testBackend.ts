@@ -13,7 +13,7 @@ import { signInDriver } from '../support/wireDriver';
 export const today = (time: string) => new Date(`2027-06-14T${time}Z`).toISOString();
 
 /** The real backend for one test file, on its own database and a clock that tests move. */
-export function backendForTests(options: { requestsPerMinute?: number } = {}) {
+export function backendForTests(options: Parameters<typeof startScratchBackend>[0] = {}) {
   let time = toEpochMs(today('18:00'));
   const now = () => time;
   const log = keptLog();

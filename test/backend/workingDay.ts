@@ -82,7 +82,9 @@ export async function workingDay(backend: TestBackend) {
 
   // Routes that cut an operator off are tried on this one.
   const colleague = await company.signedInDriver();
+  const passwordChanger = await company.signedInDriver();
   const [signIn] = await office.list(`/operators/${colleague.id}/sign-ins`);
+  const key = await office.post('/keys', { name: 'Payroll', role: 'read_only' });
   const [flag] = await office.list('/flags');
 
   const operator = () => ({
@@ -104,6 +106,7 @@ export async function workingDay(backend: TestBackend) {
     company,
     driver,
     colleague,
+    passwordChanger,
     vehicle,
     changes,
     anotherPhone: () => signInDriver(backend, driver.login, backend.now),
@@ -115,6 +118,7 @@ export async function workingDay(backend: TestBackend) {
       sessions: sessionId,
       shifts: shiftId,
       flags: flag.id,
+      keys: key.id,
       tasks: data['task.create'].taskId,
       photos: data['photo.add'].photoId,
       weighbridges: bridge.id,
@@ -122,7 +126,14 @@ export async function workingDay(backend: TestBackend) {
       tickets: data['ticket.create'].ticketId,
       'worker-tags': tag.id,
     } as Record<string, string>,
+    /** For the routes that need one. */
+    queries: {} as Record<string, object>,
     bodies: {
+      'post /v1/office/keys': { name: 'Gatehouse', role: 'weighbridge' },
+      'post /v1/password': {
+        currentPassword: passwordChanger.login.password,
+        newPassword: passwordChanger.login.password,
+      },
       'post /v1/sign-in': { ...driver.login, device: 'Cab phone' },
       'post /v1/changes': { sentAt: today('18:00'), changes: changes.slice(0, 1) },
       'post /v1/fixes': fixes,

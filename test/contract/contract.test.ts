@@ -73,7 +73,8 @@ describe.each([
 
   test('signs in whatever the e-mail’s case, and only with the right password', async () => {
     const { api, driver } = await arrange();
-    const { password, ...operator } = driver;
+    const { password, id, companyId, name, email, active } = driver;
+    const operator = { id, companyId, name, email, active };
     const answer = await api.signIn({ email: driver.email.toUpperCase(), password });
     expect(answer).toEqual({ token: expect.any(String), operator, serverTime: instant() });
     const guess = api.signIn({ email: driver.email, password: 'not the password' });
@@ -216,7 +217,10 @@ describe.each([
     await office.changeAccount(driver.id, { active: false });
     expect(await answer).toBe('turned away');
     await expect(copy()).rejects.toMatchObject(UNAUTHORISED);
-    expect(await send(earlier, ticket())).toEqual(['applied', 'sign_in_again']);
+    expect(await send(earlier, { ...ticket(), at: '2027-01-13T08:00:00Z' })).toEqual([
+      'applied',
+      'sign_in_again',
+    ]);
     await office.revokeSignIns(driver.id);
     await expect(send(earlier)).rejects.toMatchObject(UNAUTHORISED);
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { linksOf } from '../../domain/changeLinks';
-import type { Change } from '../../domain/changes';
+import { WORK_AFTER_CUT_OFF } from '../../domain/access';
+import { linksOf, type Change } from '../../domain/changes';
 import { where } from '../../domain/collections';
 import { matching } from '../../domain/input/search';
 import { normaliseEmail } from '../../domain/input/text';
@@ -40,7 +40,8 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
     return Math.abs(error) > CLOCK_TOLERANCE ? error : 0;
   }
 
-  const isCutOff = ({ cutOffAt }: SignIn, at: Instant) => cutOffAt !== null && at > cutOffAt;
+  const isCutOff = ({ cutOffAt }: SignIn, at: Instant) =>
+    cutOffAt !== null && toEpochMs(at) - toEpochMs(cutOffAt) > WORK_AFTER_CUT_OFF;
 
   function refusalOf(change: Change, signIn: SignIn) {
     const [parentId] = linksOf(change).needs;

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { sortedBy, where } from '../../domain/collections';
-import { ticketStatusAfter } from '../../domain/newRecords';
+import { ticketStatusAfter } from '../../domain/tickets';
 import type { Task, Vehicle, YardWorkerTag } from '../../domain/records';
 import { newTask } from '../../domain/tasks';
 import { toInstant } from '../../domain/time';

@@ -28,12 +28,16 @@ const SERVER_TROUBLE = new HttpRefusal(500, 'server_error', 'The server had a pr
 export const answerErrors =
   (log: Log): ErrorRequestHandler =>
   (error, request, response, _next) => {
+    // The client gave up on a long answer.
+    if (error?.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
     const refusal = asRefusal(error) ?? SERVER_TROUBLE;
     // The route's pattern, never its address or body: those carry what people typed.
     const entry = { method: request.method, route: request.route?.path, code: refusal.code };
     if (refusal === SERVER_TROUBLE) log.error('A request failed', { ...entry, ...loggable(error) });
     else log.info('A request was refused', entry);
 
+    // Half an answer must not pass for a whole one.
+    if (response.headersSent) return void response.destroy();
     if (refusal.retryAfterSeconds) response.setHeader('Retry-After', refusal.retryAfterSeconds);
     if (refusal.status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
     response.status(refusal.status).json({ error: toWireError(refusal) });

@@ -1,20 +1,37 @@
 import type { RequestHandler } from 'express';
 
-import type { Driver } from '../context';
-import { unauthorised } from '../errors';
-import type { Access } from '../route';
+import type { Driver, Office } from '../context';
+import { HttpRefusal, unauthorised } from '../errors';
+import type { Access, Route } from '../route';
+import { appVersionOf } from './appVersion';
 
-export type Caller = Driver | { companyId: string };
-type Guarded = Exclude<Access, 'public'>;
+export type Caller = Driver | Office;
 
 /** Rejects with a 401 unless the token has this access. */
-export type Identify = (token: string, access: Guarded) => Promise<Caller>;
+export type Identify = (token: string, access: Access, appVersion?: string) => Promise<Caller>;
+
+/** What a caller's share of the server is counted by. Signing in again gets a driver no more. */
+export const holderOf = (caller: Caller) => ('keyId' in caller ? caller.keyId : caller.operatorId);
+
+const ROLE_ALLOWS: Record<Office['role'], (route: Route) => boolean | undefined> = {
+  full: () => true,
+  read_only: ({ method }) => method === 'get',
+  weighbridge: ({ forWeighbridges }) => forWeighbridges,
+};
 
 export const identifyCaller =
-  (identify: Identify, access: Guarded): RequestHandler =>
+  (identify: Identify, route: Route): RequestHandler =>
   async (request, response, next) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw unauthorised('Send a token in the header "Authorization: Bearer …".');
-    response.locals.caller = await identify(token, access);
+    const caller = await identify(token, route.access, appVersionOf(request));
+    if ('role' in caller && !ROLE_ALLOWS[caller.role](route)) {
+      throw new HttpRefusal(
+        403,
+        'not_allowed',
+        `A key with the role "${caller.role}" cannot do this.`,
+      );
+    }
+    response.locals.caller = caller;
     next();
   };

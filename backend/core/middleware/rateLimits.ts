@@ -27,7 +27,7 @@ export const limitCallers = (limit = REQUESTS_PER_MINUTE) =>
   perMinute(limit, 'token', {
     keyGenerator(_request, response) {
       const caller: Caller = response.locals.caller;
-      return 'signInId' in caller ? caller.signInId : caller.companyId;
+      return 'signInId' in caller ? caller.signInId : caller.keyId;
     },
   });
 

@@ -1,30 +1,40 @@
 import express, { type RequestHandler } from 'express';
 
 import { LIMITS } from '../../../domain/limits';
-import { invalid } from '../errors';
+import { HttpRefusal, invalid } from '../errors';
 
 /** No body of ours has more than four levels. */
 const DEEPEST_NESTING = 10;
 
-function refuseOddStructure(value: unknown, depth: number) {
-  if (typeof value !== 'object' || value === null) return;
-  if (depth > DEEPEST_NESTING) throw invalid(`The body is nested over ${DEEPEST_NESTING} deep.`);
-  // Copying an object would turn this key's value into fields that it only seems to have.
-  if (Object.hasOwn(value, '__proto__')) throw invalid('"__proto__" is not allowed.');
-  for (const inner of Object.values(value)) refuseOddStructure(inner, depth + 1);
+/** Runs before validation, which costs far more for each value than counting it does. */
+function refuseOddStructure(body: unknown) {
+  let values = 0;
+  function walk(value: unknown, depth: number) {
+    if (typeof value !== 'object' || value === null) return;
+    if (depth > DEEPEST_NESTING) throw invalid(`The body is nested over ${DEEPEST_NESTING} deep.`);
+    // Copying an object would turn this key's value into fields that it only seems to have.
+    if (Object.hasOwn(value, '__proto__')) throw invalid('"__proto__" is not allowed.');
+    const inside = Object.values(value);
+    values += inside.length;
+    if (values > LIMITS.jsonValues) {
+      throw new HttpRefusal(413, 'too_large', `The body holds over ${LIMITS.jsonValues} values.`);
+    }
+    for (const inner of inside) walk(inner, depth + 1);
+  }
+  walk(body, 1);
 }
 
 const wrongType = (mediaTypes: string[]) =>
   invalid(`Send a body of type ${mediaTypes.join(' or ')}.`);
 
 /** A request with no body counts as one with no fields. */
-export const readJson: RequestHandler[] = [
-  express.json({ limit: LIMITS.jsonBytes }),
+export const readJson = (limit: number = LIMITS.jsonBytes): RequestHandler[] => [
+  express.json({ limit }),
   (request, _response, next) => {
     const { 'content-length': length, 'transfer-encoding': chunked } = request.headers;
     if (!request.body && (chunked || Number(length) > 0)) throw wrongType(['application/json']);
     request.body ??= {};
-    refuseOddStructure(request.body, 1);
+    refuseOddStructure(request.body);
     next();
   },
 ];

@@ -2,7 +2,7 @@ import { searchKey, searchWords } from '../../../domain/input/search';
 import type { AddressSuggestion } from '../../../domain/wire';
 import type { Write } from '../../core/companyWrite';
 import type { Scope } from '../../core/context';
-import { sha256 } from '../auth/auth.secrets';
+import { sha256 } from '../../core/tokens';
 
 const SUGGESTIONS = 8;
 
@@ -22,7 +22,7 @@ export function findAddresses({ sql, companyId }: Scope, query: string) {
   // Search words hold only letters and digits, so none can act as a pattern.
   const patterns = searchWords(query).map((word) => `%${word}%`);
   const holdsEach = patterns.map((_, index) => `and search_key like $${index + 2}`).join(' ');
-  return sql.search<AddressSuggestion>(
+  return sql.rows<AddressSuggestion>(
     `select customer_name as "customerName", address, lat, lng from addresses
      where company_id = $1 ${holdsEach} order by used_at desc limit ${SUGGESTIONS}`,
     [companyId, ...patterns],

@@ -1,5 +1,4 @@
-import { linksOf } from '../../../domain/changeLinks';
-import type { Change, ChangeType } from '../../../domain/changes';
+import { linksOf, type Change, type ChangeType } from '../../../domain/changes';
 import { Refusal } from '../../../domain/refusal';
 import { shiftedChange } from '../../../domain/replay/shiftedChange';
 import { CLOCK_TOLERANCE, toEpochMs } from '../../../domain/time';
@@ -8,8 +7,9 @@ import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
 import { toWireError } from '../../core/errors';
 import type { Call } from '../../core/route';
-import { clockShiftFor, refuseIfAfterCutOff } from '../auth/auth.uploads';
 import { raiseFlag } from '../flags/flags.model';
+import { clockShiftFor } from '../uploads/uploads.clock';
+import { refuseIfAfterCutOff } from '../uploads/uploads.cutOff';
 import { CHANGE_TYPES } from './changes.types';
 import { checkedChange, type Batch } from './changes.validation';
 
@@ -26,8 +26,8 @@ async function claimChangeId(write: Write, operatorId: string, change: Change, s
   return claimed.length > 0;
 }
 
-const runHandler = <T extends ChangeType>(write: Write, change: Change<T>, operatorId: string) =>
-  CHANGE_TYPES[change.type].apply(write, change, operatorId);
+const runHandler = <T extends ChangeType>(write: Write, change: Change<T>, driver: Driver) =>
+  CHANGE_TYPES[change.type].apply(write, change, driver);
 
 async function applyChange(write: Write, driver: Driver, asSent: Change, shiftMs: number) {
   if (!(await claimChangeId(write, driver.operatorId, asSent, shiftMs))) return 'duplicate';
@@ -40,7 +40,7 @@ async function applyChange(write: Write, driver: Driver, asSent: Change, shiftMs
   if (shiftMs !== 0) await raiseFlag(write, kind, id, 'clock');
   if (inFuture) await raiseFlag(write, kind, id, 'future');
   if (driver.cutOffAt !== null) await raiseFlag(write, kind, id, 'after_cut_off');
-  await runHandler(write, change, driver.operatorId);
+  await runHandler(write, change, driver);
   return 'applied';
 }
 

@@ -1,14 +1,15 @@
+import { ODOMETER_UNITS } from '../../../domain/records';
 import { officeRoute } from '../../core/route';
-import { edits, id, name, shape, wholeNumber } from '../../core/schemas';
+import { edits, id, name, oneOf, shape, wholeNumber } from '../../core/schemas';
 import { editCompany, getCompany, type Company, type CompanySettings } from './companies.service';
 
+const days = wholeNumber(36_500).min(1).allow(null);
 const settings = {
   name,
   timeZone: name.description('An IANA zone, like Europe/London'),
-  positionRetentionDays: wholeNumber(36_500)
-    .min(1)
-    .allow(null)
-    .description('Older positions are deleted. Null keeps them.'),
+  odometerUnit: oneOf(ODOMETER_UNITS).description('For a vehicle that is added without one'),
+  positionRetentionDays: days.description('Older positions are deleted. Null keeps them.'),
+  photoRetentionDays: days.description('Older photos are deleted. Null keeps them.'),
 };
 const companyRecord = shape<Company>({ id, ...settings });
 

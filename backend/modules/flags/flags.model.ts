@@ -1,30 +1,9 @@
+import { FLAG_MEANINGS, type FlagName } from '../../../domain/flags';
 import type { RecordKind } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
-import { arrayOf } from '../../core/database';
+import { tellOffice } from '../../core/officeEvents';
 import { defineTable } from '../../core/table';
-
-export const FLAG_MEANINGS = {
-  manual: 'The vehicle was chosen from a list, not scanned.',
-  off_road: 'The vehicle was off the road when the scan reached the server.',
-  conflict: 'One driver took the vehicle while another still held it.',
-  mocked: 'Some of its positions came from an app that fakes them.',
-  odometer_lower: 'The odometer reading is lower than the one before.',
-  clock: "The phone's clock was wrong, so its times were shifted.",
-  future: "It is dated in the server's future.",
-  after_cut_off: 'It was uploaded after the account was deactivated or its password reset.',
-  ended_by_office: 'The office ended it.',
-  over_15h: 'The shift ran for more than 15 hours.',
-  corrected: 'The driver gave an earlier true end.',
-  overlap: 'The shift overlaps another of the same operator.',
-  reopened: 'A vehicle was scanned in this shift after it had been ended.',
-  done_but_cancelled: 'The task was done, though the office cancelled it.',
-  done_but_reassigned: 'The task was done from a vehicle that it is not assigned to.',
-  finished_twice: 'The task was finished twice. The later outcome stands.',
-  proof_missing: 'The task was completed without the photo or signature it needs.',
-} as const;
-
-export type FlagName = keyof typeof FLAG_MEANINGS;
 
 export interface Flag {
   id: string;
@@ -53,13 +32,15 @@ export const flagsOn = (kind: RecordKind) =>
     order by name)`;
 
 export async function raiseFlag(write: Write, kind: RecordKind, recordId: string, name: FlagName) {
-  await write.sql.rows(
+  const [raised] = await write.sql.rows<{ id: string }>(
     `insert into flags (company_id, record_kind, record_id, name, raised_at)
      values ($1, $2, $3, $4, $5)
      on conflict (record_id, record_kind, name)
-     do update set cleared = false, seen_at = null where flags.cleared`,
+     do update set cleared = false, seen_at = null where flags.cleared
+     returning id`,
     [write.companyId, kind, recordId, name, write.now],
   );
+  if (raised) tellOffice(write, 'flag', raised.id);
 }
 
 /** For flags that follow from other records, and so can stop being true. */
@@ -72,7 +53,7 @@ export async function setFlags(
   for (const { id, flagged } of records) if (flagged) await raiseFlag(write, kind, id, name);
   await write.sql.rows(
     `update flags set cleared = true
-     where record_kind = $1 and name = $2 and record_id = any(${arrayOf('uuid', '$3')})`,
+     where record_kind = $1 and name = $2 and record_id = any($3::uuid[])`,
     [kind, name, records.filter(({ flagged }) => !flagged).map(({ id }) => id)],
   );
 }

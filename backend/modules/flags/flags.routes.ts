@@ -1,10 +1,11 @@
 import Joi from 'joi';
 
+import { FLAG_MEANINGS } from '../../../domain/flags';
 import { RECORD_KINDS } from '../../../domain/replay/recordSet';
 import { listRoute, periodOf } from '../../core/readRoutes';
 import { officeRoute } from '../../core/route';
 import { id, instant, oneOf, shape } from '../../core/schemas';
-import { FLAG_MEANINGS, flags, type Flag } from './flags.model';
+import { flags, type Flag } from './flags.model';
 
 const flagName = oneOf(Object.keys(FLAG_MEANINGS));
 

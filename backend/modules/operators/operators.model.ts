@@ -1,7 +1,9 @@
 import type { Operator } from '../../../domain/records';
 import { defineTable } from '../../core/table';
 
-export const operators = defineTable<Operator>({
+type OperatorRow = Operator & { passwordHash: string; plannedVehicleId: string | null };
+
+export const operators = defineTable<Operator, OperatorRow>({
   name: 'operators',
   noun: 'operator',
   columns: ['id', 'companyId', 'name', 'email', 'active'],

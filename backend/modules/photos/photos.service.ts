@@ -6,9 +6,9 @@ import type { Photo } from '../../../domain/records';
 import type { Scope } from '../../core/context';
 import { HttpRefusal, invalid } from '../../core/errors';
 import { type Call, FileAnswer } from '../../core/route';
-import { ownedBy, type Filters } from '../../core/table';
-import type { ChangeHandler } from '../changes/changes.handler';
-import { publish } from '../sync/sync.model';
+import { ANY_OWNER, ownedBy, type Filters } from '../../core/table';
+import type { ChangeHandler } from '../../core/changeHandler';
+import { publish } from '../feed/feed.model';
 import { tasks } from '../tasks/tasks.model';
 import { tickets } from '../tickets/tickets.model';
 import { weighs } from '../weighing/weighing.model';
@@ -27,11 +27,12 @@ async function audienceOf(
 ) {
   const { parentType, parentId } = photo;
   if (parentType === 'task') return { rootId: (await tasks.get(scope, parentId)).id };
-  if (parentType === 'weigh') return { rootId: (await weighs.get(scope, parentId)).taskId };
+  if (parentType === 'weigh')
+    return { rootId: (await weighs.get(scope, parentId, ANY_OWNER)).taskId };
   return { rootId: (await tickets.get(scope, parentId, ownedBy(operatorId))).id, operatorId };
 }
 
-export const addPhoto: ChangeHandler<'photo.add'> = async (write, change, operatorId) => {
+export const addPhoto: ChangeHandler<'photo.add'> = async (write, change, { operatorId }) => {
   const photo = newPhoto(change);
   const audience = await audienceOf(write, photo, operatorId);
   // Each phone holds to the limit by itself, and a driver may have used two while offline.
@@ -59,7 +60,7 @@ export async function storePhotoFile({ scope, write, driver, id, body }: Call<'u
   if (!(await fileWriters.runExclusive(() => keepFile(scope.sql, id, mediaType, body))))
     throw new HttpRefusal(409, 'already_exists', 'This photo already has another file.');
   await write((tx) => publish(tx, 'photos', id, audience));
-  return photos.get(scope, id);
+  return photos.get(scope, id, ANY_OWNER);
 }
 
 export async function readPhotoFile(scope: Scope, id: string, filters?: Filters) {

@@ -11,10 +11,13 @@ export const PHOTO_MEDIA_TYPES = Object.values(MEDIA_TYPES);
 
 disableTypes(types.filter((type) => !(type in MEDIA_TYPES)));
 
+/** A file that never states its size is searched byte by byte, so only this much is looked at. */
+const HEADER_BYTES = 256 * 1024;
+
 /** Judged from the bytes, never from the header that came with them. */
 export function photoMediaType(file: Buffer): string {
   try {
-    return MEDIA_TYPES[imageSize(file).type!]!;
+    return MEDIA_TYPES[imageSize(file.subarray(0, HEADER_BYTES)).type!]!;
   } catch {
     throw new HttpRefusal(415, 'not_a_photo', 'The file is not a JPEG or PNG picture.');
   }

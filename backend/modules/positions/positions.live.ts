@@ -1,7 +1,7 @@
 import { LIVE_WINDOW, liveTrail } from '../../../domain/position/livePosition';
 import type { PositionFix } from '../../../domain/records';
 import { laterOf, toEpochMs, toInstant } from '../../../domain/time';
-import type { LiveState } from '../../core/context';
+import type { LiveState } from '../../core/trackedSession';
 import type { Sql } from '../../core/database';
 import { newestFixesOf } from './positions.model';
 import type { Upload } from './positions.store';

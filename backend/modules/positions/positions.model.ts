@@ -1,19 +1,10 @@
 import { LIVE_WINDOW } from '../../../domain/position/livePosition';
 import type { PositionFix, VehicleSession } from '../../../domain/records';
-import type { TrackedSession } from '../../core/context';
 import type { Sql } from '../../core/database';
+import { trackedSession, type TrackedSession } from '../../core/trackedSession';
 import type { StoredFix } from './positions.validation';
 
 type Span = Pick<VehicleSession, 'id' | 'startAt' | 'endAt'>;
-
-/** SQL for the `TrackedSession` whose row `s` meets a condition, or null. */
-export const trackedSession = (condition: string) => `(
-  select to_json(tracked) from (
-    select s.id, vehicle_id as "vehicleId", iso(start_at) as "startAt", iso(end_at) as "endAt",
-      iso(newest_at) as "newestAt", coalesce(trail, '[]') as trail, doubted is true as doubted
-    from vehicle_sessions s
-    left join lateral (select * from session_positions where session_id = s.id limit 1) p on true
-    where ${condition} limit 1) tracked)`;
 
 export async function findTrackedSession(sql: Sql, operatorId: string, id: string) {
   const [found] = await sql.rows<{ session: TrackedSession | null }>(

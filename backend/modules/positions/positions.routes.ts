@@ -1,6 +1,7 @@
 import { buildTrack } from '../../../domain/position/track';
 import type { Context } from '../../core/context';
 import { FileAnswer, officeRoute, type Route, uploadRoute } from '../../core/route';
+import { ANY_OWNER } from '../../core/table';
 import { sessions } from '../sessions/sessions.model';
 import { TRACK_FILES } from './positions.exports';
 import { fixesOf } from './positions.model';
@@ -27,7 +28,7 @@ export const positionRoutes = (context: Context): Route[] => [
     answer: trackRecord,
     produces: Object.values(TRACK_FILES).map(({ mediaType }) => mediaType),
     async handle({ scope, id, query: { format } }) {
-      const session = await sessions.get(scope, id);
+      const session = await sessions.get(scope, id, ANY_OWNER);
       const track = buildTrack(await fixesOf(scope.sql, session));
       if (format === 'json') return track;
       const { mediaType, write } = TRACK_FILES[format];

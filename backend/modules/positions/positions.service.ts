@@ -1,15 +1,18 @@
 import { Semaphore } from 'async-mutex';
 
+import type { FlagName } from '../../../domain/flags';
 import { Refusal } from '../../../domain/refusal';
 import { CLOCK_TOLERANCE, toInstant } from '../../../domain/time';
 import type { FixesAnswer } from '../../../domain/wire';
+import { batched } from '../../core/batched';
 import type { Context, Driver } from '../../core/context';
 import { notFound, toWireError } from '../../core/errors';
-import { grouped } from '../../core/grouped';
 import type { Call } from '../../core/route';
-import { clockShiftFor, refuseIfAfterCutOff } from '../auth/auth.uploads';
-import { type FlagName, raiseFlag } from '../flags/flags.model';
+import { ANY_OWNER } from '../../core/table';
+import { raiseFlag } from '../flags/flags.model';
 import { sessions } from '../sessions/sessions.model';
+import { clockShiftFor } from '../uploads/uploads.clock';
+import { refuseIfAfterCutOff } from '../uploads/uploads.cutOff';
 import { liveStateAfter } from './positions.live';
 import { findTrackedSession } from './positions.model';
 import { type JudgedUpload, storeUploads } from './positions.store';
@@ -39,13 +42,13 @@ function sortOut(items: unknown[], driver: Driver, shiftMs: number) {
 
 /** Looks first, so that only the first such upload waits for the company's write lock. */
 async function flagSession({ scope, write, body }: UploadCall, name: FlagName) {
-  const { id, flags } = await sessions.get(scope, body.vehicleSessionId);
+  const { id, flags } = await sessions.get(scope, body.vehicleSessionId, ANY_OWNER);
   if (!flags.includes(name)) await write((tx) => raiseFlag(tx, 'sessions', id, name));
 }
 
 export function createFixIntake(context: Context) {
-  const store = (uploads: JudgedUpload[]) => storeUploads(context.sql, uploads);
-  const storeLive = grouped(store);
+  const store = (uploads: readonly JudgedUpload[]) => storeUploads(context.sql, uploads);
+  const storeLive = batched(store);
   const backlogs = new Semaphore(BACKLOGS_AT_ONCE);
   const storeBacklog = (upload: JudgedUpload) => backlogs.runExclusive(() => store([upload]));
 

@@ -1,5 +1,5 @@
 import { toEpochMs } from '../../../domain/time';
-import type { LiveState, TrackedSession } from '../../core/context';
+import type { LiveState, TrackedSession } from '../../core/trackedSession';
 import { isUniqueViolation, type Sql } from '../../core/database';
 import type { SentFix } from './positions.validation';
 
@@ -38,7 +38,7 @@ const COLUMNS = Object.entries<(fix: SentFix, upload: Upload, place: number) => 
 const FLOAT8_OID = 701;
 
 /** PostgreSQL's binary form of a float8[column][fix]. Numbers as text cost both ends far more. */
-function packFixes(uploads: Upload[]): Buffer {
+function packFixes(uploads: readonly Upload[]): Buffer {
   const count = uploads.reduce((sum, { fixes }) => sum + fixes.length, 0);
   // Dimensions, "may hold nulls", the type, then each dimension's length and first index.
   const header = [2, 1, FLOAT8_OID, COLUMNS.length, 1, count, 1];
@@ -88,7 +88,7 @@ const summaryOf = ({ session: { id }, companyId, fixes, shiftMs, live }: JudgedU
 });
 
 /** One for each session, since a statement can change a row only once. */
-function summariesOf(uploads: JudgedUpload[]) {
+function summariesOf(uploads: readonly JudgedUpload[]) {
   const byId = new Map<string, ReturnType<typeof summaryOf>>();
   for (const summary of uploads.map(summaryOf)) {
     const other = byId.get(summary.id) ?? summary;
@@ -106,7 +106,7 @@ const seemsNew = ({ session: { newestAt }, fixes, shiftMs }: Upload) =>
  * One statement, and so one commit, for any number of uploads. It locks the sessions' rows in
  * order of id before any fix, so two servers cannot deadlock.
  */
-export async function storeUploads(sql: Sql, uploads: JudgedUpload[]): Promise<void[]> {
+export async function storeUploads(sql: Sql, uploads: readonly JudgedUpload[]): Promise<void[]> {
   const values = [
     uploads.map(({ session }) => session.id),
     packFixes(uploads),
@@ -119,5 +119,5 @@ export async function storeUploads(sql: Sql, uploads: JudgedUpload[]): Promise<v
     if (!isUniqueViolation(error)) throw error;
     await sql.rows(STORE_ANY, values);
   }
-  return [];
+  return uploads.map(() => undefined);
 }

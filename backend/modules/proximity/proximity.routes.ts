@@ -1,7 +1,7 @@
 import { listRoute, periodOf } from '../../core/readRoutes';
 import { officeRoute } from '../../core/route';
 import { id } from '../../core/schemas';
-import { publishToCompany } from '../sync/sync.model';
+import { publishToCompany } from '../feed/feed.model';
 import { proximityEvents, workerTags } from './proximity.model';
 import {
   newWorkerTag,

@@ -1,12 +1,12 @@
 import { ownedBy } from '../../core/table';
-import type { ChangeHandler } from '../changes/changes.handler';
+import type { ChangeHandler } from '../../core/changeHandler';
 import { sessions } from '../sessions/sessions.model';
 import { proximityEvents } from './proximity.model';
 
 export const recordProximity: ChangeHandler<'proximity.record'> = async (
   write,
   { id, at, data },
-  operatorId,
+  { operatorId },
 ) => {
   const { sessionId, ...heard } = data;
   await sessions.get(write, sessionId, ownedBy(operatorId));

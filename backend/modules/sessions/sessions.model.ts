@@ -1,14 +1,14 @@
 import type { VehicleSession } from '../../../domain/records';
 import type { Scan, SessionEnd } from '../../../domain/sessions';
 import type { Instant } from '../../../domain/time';
-import { arrayOf, type Sql } from '../../core/database';
+import type { Sql } from '../../core/database';
 import { defineTable } from '../../core/table';
 import { flagsOn } from '../flags/flags.model';
 import { latestOdometer } from '../vehicles/vehicles.model';
 
 export type SessionRecord = VehicleSession & { operatorName: string; registration: string };
 
-export const sessions = defineTable<SessionRecord>({
+export const sessions = defineTable<SessionRecord, VehicleSession & { officeEndAt: Instant }>({
   name: 'vehicle_sessions',
   noun: 'session',
   columns: [
@@ -79,7 +79,7 @@ export const conflictsAmong = (sql: Sql, sessionIds: string[]) =>
   sql.rows<{ id: string; flagged: boolean }>(
     `select id, taken_over_by is not null
        or (select count(*) > 0 from vehicle_sessions where taken_over_by = s.id) as flagged
-     from vehicle_sessions s where id = any(${arrayOf('uuid', '$1')})`,
+     from vehicle_sessions s where id = any($1::uuid[])`,
     [sessionIds],
   );
 

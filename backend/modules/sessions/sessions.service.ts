@@ -1,8 +1,8 @@
 import { laterOf, type Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import { invalid } from '../../core/errors';
-import { ownedBy } from '../../core/table';
-import type { ChangeHandler } from '../changes/changes.handler';
+import { ANY_OWNER, ownedBy } from '../../core/table';
+import type { ChangeHandler } from '../../core/changeHandler';
 import { raiseFlag, setFlags } from '../flags/flags.model';
 import { shifts } from '../shifts/shifts.model';
 import { settleShift } from '../shifts/shifts.settle';
@@ -13,7 +13,7 @@ import { settleSessions } from './sessions.settle';
 export const startSession: ChangeHandler<'session.start'> = async (
   write,
   { at, data },
-  operatorId,
+  { operatorId },
 ) => {
   const { sessionId, shiftId, vehicleId, method } = data;
   const vehicle = await vehicles.get(write, vehicleId);
@@ -50,21 +50,29 @@ export async function noteOdometer(
   value: number | null | undefined,
 ) {
   if (value == null) return;
-  await sessions.update(write, sessionId, { [reading]: value });
+  await sessions.update(
+    write,
+    sessionId,
+    reading === 'startOdometer' ? { startOdometer: value } : { endOdometer: value },
+  );
   await setFlags(write, 'sessions', 'odometer_lower', await odometerChecks(write.sql, sessionId));
 }
 
 export const noteStartOdometer: ChangeHandler<'session.odometer'> = async (
   write,
   { data },
-  operatorId,
+  { operatorId },
 ) => {
   const { id, shiftId } = await sessions.get(write, data.sessionId, ownedBy(operatorId));
   await noteOdometer(write, id, 'startOdometer', data.startOdometer);
   await settleSessions(write, shiftId, id);
 };
 
-export const endSession: ChangeHandler<'session.end'> = async (write, { at, data }, operatorId) => {
+export const endSession: ChangeHandler<'session.end'> = async (
+  write,
+  { at, data },
+  { operatorId },
+) => {
   const { id, shiftId } = await sessions.get(write, data.sessionId, ownedBy(operatorId));
   await noteDriverEnd(write.sql, id, at);
   await noteOdometer(write, id, 'endOdometer', data.endOdometer);
@@ -86,7 +94,7 @@ export async function officeEnd(write: Write, lastScan: SessionRecord, asked: In
 }
 
 export async function endSessionAsOffice(write: Write, id: string, at?: Instant) {
-  const session = await sessions.get(write, id);
+  const session = await sessions.get(write, id, ANY_OWNER);
   const { endAt } = session;
   if (endAt && endAt <= write.now && !at) return session;
   const officeEndAt = await officeEnd(write, session, at);
@@ -94,5 +102,5 @@ export async function endSessionAsOffice(write: Write, id: string, at?: Instant)
   if (!endAt || officeEndAt < endAt) await raiseFlag(write, 'sessions', id, 'ended_by_office');
   await settleSessions(write, session.shiftId, id);
   await settleShift(write, session.shiftId);
-  return sessions.get(write, id);
+  return sessions.get(write, id, ANY_OWNER);
 }

@@ -2,7 +2,7 @@ import { sessionEnd } from '../../../domain/sessions';
 import type { Write } from '../../core/companyWrite';
 import { rooms } from '../../core/live';
 import { setFlags } from '../flags/flags.model';
-import { publish } from '../sync/sync.model';
+import { publish } from '../feed/feed.model';
 import { conflictsAmong, factsAroundShift, sessions } from './sessions.model';
 
 /** Tells the drivers' phones and the office how these sessions and their vehicles now stand. */

@@ -24,7 +24,10 @@ interface Neighbours {
   nextClockIn?: Instant | null;
 }
 
-export const shifts = defineTable<ShiftRecord & Neighbours>({
+export const shifts = defineTable<
+  ShiftRecord & Neighbours,
+  Omit<ShiftRecord, 'breaks'> & { breaks: string }
+>({
   name: 'shifts',
   noun: 'shift',
   columns: [

@@ -1,8 +1,8 @@
 import { driverEnd, withBreakEnded, withBreakStarted } from '../../../domain/shifts';
 import { laterOf, type Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
-import { ownedBy } from '../../core/table';
-import type { ChangeHandler } from '../changes/changes.handler';
+import { ANY_OWNER, ownedBy } from '../../core/table';
+import type { ChangeHandler } from '../../core/changeHandler';
 import { raiseFlag } from '../flags/flags.model';
 import { sessions } from '../sessions/sessions.model';
 import { noteOdometer, officeEnd } from '../sessions/sessions.service';
@@ -13,7 +13,7 @@ import { settleShift } from './shifts.settle';
 export const noteBreak: ChangeHandler<'break.start' | 'break.end'> = async (
   write,
   { type, at, data },
-  operatorId,
+  { operatorId },
 ) => {
   const { id } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
   const rule = type === 'break.start' ? withBreakStarted : withBreakEnded;
@@ -25,14 +25,14 @@ export const noteBreak: ChangeHandler<'break.start' | 'break.end'> = async (
 export const confirmShift: ChangeHandler<'shift.confirm'> = async (
   write,
   { at, data },
-  operatorId,
+  { operatorId },
 ) => {
   const { id, confirmedAt } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
   await shifts.update(write, id, { confirmedAt: laterOf(at, confirmedAt ?? at) });
   await settleShift(write, id);
 };
 
-export const endShift: ChangeHandler<'shift.end'> = async (write, change, operatorId) => {
+export const endShift: ChangeHandler<'shift.end'> = async (write, change, { operatorId }) => {
   const { at, data } = change;
   const { id, clockIn } = await shifts.get(write, data.shiftId, ownedBy(operatorId));
   // The end and the reading belong to the vehicle driven last, whatever was scanned afterwards.
@@ -52,14 +52,14 @@ export const endShift: ChangeHandler<'shift.end'> = async (write, change, operat
 };
 
 export async function endShiftAsOffice(write: Write, id: string, at?: Instant) {
-  const shift = await shifts.get(write, id);
+  const shift = await shifts.get(write, id, ANY_OWNER);
   const { vehicleSessionId, clockOut } = shift;
   if (clockOut && !at) return shift;
-  const lastScan = await sessions.get(write, vehicleSessionId);
+  const lastScan = await sessions.get(write, vehicleSessionId, ANY_OWNER);
   const end = await officeEnd(write, lastScan, at);
   await setOfficeEnd(write.sql, id, end, lastScan.startAt);
   if (!clockOut || end < clockOut) await raiseFlag(write, 'shifts', id, 'ended_by_office');
   await settleSessions(write, id, vehicleSessionId);
   await settleShift(write, id);
-  return shifts.get(write, id);
+  return shifts.get(write, id, ANY_OWNER);
 }

@@ -3,7 +3,7 @@ import { toEpochMs } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import { rooms } from '../../core/live';
 import { raiseFlag, setFlags } from '../flags/flags.model';
-import { FINISHED_RECORD_LIFE, publish } from '../sync/sync.model';
+import { FINISHED_RECORD_LIFE, publish } from '../feed/feed.model';
 import { deriveShift, overlapsAround } from './shifts.model';
 
 /** Derives a shift's times and flags again, and tells its operator's phones. */

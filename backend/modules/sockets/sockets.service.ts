@@ -4,11 +4,14 @@ import { Refusal } from '../../../domain/refusal';
 import type { Context } from '../../core/context';
 import { unauthorised } from '../../core/errors';
 import { rooms } from '../../core/live';
-import type { Caller, Identify } from '../../core/middleware/identifyCaller';
-import { TOKEN_PREFIX } from '../auth/auth.secrets';
+import { holderOf, type Caller, type Identify } from '../../core/middleware/identifyCaller';
+import { TOKEN_PREFIX } from '../../core/tokens';
 
 /** Their tokens are checked in the same queries as those of requests, which wait meanwhile. */
 const REVIEWED_AT_ONCE = 20;
+
+/** On each server process. A phone needs one, but those that it lost linger for up to 45 s. */
+const MOST_SOCKETS = { driver: 10, key: 100 };
 
 const roomsOf = (caller: Caller) =>
   'operatorId' in caller
@@ -20,23 +23,28 @@ const roomsOf = (caller: Caller) =>
           ? rooms.vehicle(caller.openSession.vehicleId)
           : rooms.onFoot(caller.companyId),
       ]
-    : [rooms.office(caller.companyId)];
+    : [
+        rooms.officeKey(caller.keyId),
+        (caller.role === 'weighbridge' ? rooms.weighbridges : rooms.office)(caller.companyId),
+      ];
 
 /**
  * The server alone decides a socket's rooms, from its token and the vehicle its operator holds.
  * The result reviews every socket, which mends whatever a lost message between servers left wrong.
  */
 export function admitSockets(io: Server, { live }: Context, identify: Identify) {
-  async function roomsFor({ handshake }: Socket): Promise<string[]> {
+  const { sockets, adapter } = io.sockets;
+
+  async function callerOf({ handshake }: Socket) {
     const token: unknown = handshake.auth.token;
     if (typeof token !== 'string') throw unauthorised('Send a token as auth: { token }.');
     const access = token.startsWith(TOKEN_PREFIX.office) ? 'office' : 'driver';
-    return roomsOf(await identify(token, access));
+    return identify(token, access);
   }
 
   async function review(socket: Socket) {
     try {
-      const allowed = await roomsFor(socket);
+      const allowed = roomsOf(await callerOf(socket));
       if (!socket.connected) return;
       for (const room of socket.rooms)
         if (room !== socket.id && !allowed.includes(room)) void socket.leave(room);
@@ -47,12 +55,24 @@ export function admitSockets(io: Server, { live }: Context, identify: Identify) 
     }
   }
 
+  // Counted from the handshake, since a rush of them would all be checked before any had joined.
+  const socketsByHolder = new Map<string, number>();
+  async function takeSeat(socket: Socket) {
+    const caller = await callerOf(socket);
+    const [holder, kind] = [holderOf(caller), 'keyId' in caller ? 'key' : 'driver'] as const;
+    const held = socketsByHolder.get(holder) ?? 0;
+    if (held >= MOST_SOCKETS[kind]) {
+      throw new Refusal('too_many_sockets', `One ${kind} may hold ${MOST_SOCKETS[kind]} sockets.`);
+    }
+    if (socket.conn.readyState !== 'open') return;
+    socketsByHolder.set(holder, held + 1);
+    socket.conn.once('close', () => socketsByHolder.set(holder, socketsByHolder.get(holder)! - 1));
+    socket.data.firstRooms = roomsOf(caller);
+  }
+
   io.use((socket, admit) => {
-    roomsFor(socket).then(
-      (allowed) => {
-        socket.data.firstRooms = allowed;
-        admit();
-      },
+    takeSeat(socket).then(
+      () => admit(),
       (error: unknown) => admit(new Error(error instanceof Refusal ? error.message : 'Try again.')),
     );
   });
@@ -63,7 +83,6 @@ export function admitSockets(io: Server, { live }: Context, identify: Identify) 
     void review(socket);
   });
 
-  const { sockets, adapter } = io.sockets;
   live.onOperatorMoved(async (operatorId) => {
     const socketIds = [...(adapter.rooms.get(rooms.operator(operatorId)) ?? [])];
     for (const socket of socketIds.flatMap((id) => sockets.get(id) ?? [])) {

@@ -6,7 +6,7 @@ import type { Write } from '../../core/companyWrite';
 import { rooms } from '../../core/live';
 import { rememberAddress } from '../addresses/addresses.model';
 import { raiseFlag } from '../flags/flags.model';
-import { FINISHED_RECORD_LIFE, publish } from '../sync/sync.model';
+import { FINISHED_RECORD_LIFE, publish } from '../feed/feed.model';
 import { vehicles } from '../vehicles/vehicles.model';
 import { tasks } from './tasks.model';
 import type { OfficeTaskFields } from './tasks.validation';

@@ -1,6 +1,7 @@
 import { getRoute, listRoute, periodOf } from '../../core/readRoutes';
 import { officeRoute } from '../../core/route';
 import { cursorOnly, id, pageOf } from '../../core/schemas';
+import { ANY_OWNER } from '../../core/table';
 import { messages, tickets } from './tickets.model';
 import { replyAsOffice, setTicketStatus } from './tickets.service';
 import {
@@ -34,7 +35,7 @@ export const ticketRoutes = [
     query: cursorOnly,
     answer: pageOf(messageRecord),
     async handle({ scope, id, query }) {
-      await tickets.get(scope, id);
+      await tickets.get(scope, id, ANY_OWNER);
       return messages.page(scope, query.cursor, { 'r.ticket_id = ?': id });
     },
   }),

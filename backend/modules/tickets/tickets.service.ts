@@ -1,12 +1,12 @@
-import { newReply, newTicket, ticketStatusAfter } from '../../../domain/newRecords';
+import { newReply, newTicket, ticketStatusAfter } from '../../../domain/tickets';
 import type { Ticket, TicketMessage } from '../../../domain/records';
 import { DAY } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import { rooms } from '../../core/live';
-import { ownedBy } from '../../core/table';
-import type { ChangeHandler } from '../changes/changes.handler';
+import { ANY_OWNER, ownedBy } from '../../core/table';
+import type { ChangeHandler } from '../../core/changeHandler';
 import { photos } from '../photos/photos.model';
-import { isPublished, publish } from '../sync/sync.model';
+import { isPublished, publish } from '../feed/feed.model';
 import { tasks } from '../tasks/tasks.model';
 import { messages, tickets } from './tickets.model';
 
@@ -48,17 +48,25 @@ async function addMessage(write: Write, fields: Partial<TicketMessage>) {
   return message;
 }
 
-export const raiseTicket: ChangeHandler<'ticket.create'> = async (write, change, operatorId) => {
+export const raiseTicket: ChangeHandler<'ticket.create'> = async (
+  write,
+  change,
+  { operatorId },
+) => {
   if (change.data.taskId) await tasks.get(write, change.data.taskId);
   await publishTicket(write, await tickets.insert(write, newTicket(change, operatorId)));
 };
 
-export const replyAsDriver: ChangeHandler<'ticket.reply'> = async (write, change, operatorId) => {
+export const replyAsDriver: ChangeHandler<'ticket.reply'> = async (
+  write,
+  change,
+  { operatorId },
+) => {
   await tickets.get(write, change.data.ticketId, ownedBy(operatorId));
   await addMessage(write, newReply(change));
 };
 
 export async function replyAsOffice(write: Write, ticketId: string, body: string) {
-  await tickets.get(write, ticketId);
+  await tickets.get(write, ticketId, ANY_OWNER);
   return addMessage(write, { ticketId, author: 'office', body, sentAt: write.now });
 }

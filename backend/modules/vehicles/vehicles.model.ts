@@ -8,7 +8,9 @@ export const latestOdometer = (vehicleId: string, condition = 'true') =>
      and coalesce(end_odometer, start_odometer) is not null
    order by start_at desc, id desc limit 1`;
 
-export const vehicles = defineTable<Vehicle>({
+type VehicleRow = Omit<Vehicle, 'status' | 'lastOdometer' | 'holder'> & { offRoad: boolean };
+
+export const vehicles = defineTable<Vehicle, VehicleRow>({
   name: 'vehicles',
   noun: 'vehicle',
   columns: ['id', 'companyId', 'registration', 'nfcTagUid', 'type', 'odometerUnit'],

@@ -1,5 +1,5 @@
 import type { Write } from '../../core/companyWrite';
-import { publishToCompany } from '../sync/sync.model';
+import { publishToCompany } from '../feed/feed.model';
 import { vehicles } from './vehicles.model';
 import type { VehicleFields } from './vehicles.validation';
 

@@ -1,7 +1,7 @@
 import { listRoute, periodOf } from '../../core/readRoutes';
 import { officeRoute } from '../../core/route';
 import { id, pageOf, pageQuery, shape } from '../../core/schemas';
-import { publishToCompany } from '../sync/sync.model';
+import { publishToCompany } from '../feed/feed.model';
 import { weighbridges, weighs } from './weighing.model';
 import { noteBridgeResult, pendingWeighs, weightsOfTask } from './weighing.service';
 import {
@@ -16,6 +16,7 @@ import {
 export const weighingRoutes = [
   listRoute('/v1/office/weighbridges', weighbridges, {
     summary: 'List weighbridges',
+    forWeighbridges: true,
     record: weighbridgeRecord,
   }),
   officeRoute('POST /v1/office/weighbridges', {
@@ -48,6 +49,7 @@ export const weighingRoutes = [
   }),
   officeRoute('GET /v1/office/weigh-requests/pending', {
     summary: 'List the requests that a bridge should answer now',
+    forWeighbridges: true,
     query: shape<{ weighbridgeId?: string; cursor?: string }>({
       weighbridgeId: id.empty('').optional(),
       ...pageQuery,
@@ -57,6 +59,7 @@ export const weighingRoutes = [
   }),
   officeRoute('POST /v1/office/weigh-requests/:id/result', {
     summary: "Give the bridge's weight and ticket number",
+    forWeighbridges: true,
     body: bridgeResult,
     answer: weighRecord,
     handle: ({ write, id, body }) => write((tx) => noteBridgeResult(tx, id, body)),

@@ -8,11 +8,11 @@ import {
   WEIGH_TIME_OUT,
 } from '../../../domain/weighing';
 import type { Write } from '../../core/companyWrite';
-import type { Scope } from '../../core/context';
+import type { Driver, Scope } from '../../core/context';
 import { rooms } from '../../core/live';
-import { ownedBy } from '../../core/table';
-import type { ChangeHandler } from '../changes/changes.handler';
-import { publish } from '../sync/sync.model';
+import { ANY_OWNER, ifGiven, ownedBy } from '../../core/table';
+import type { ChangeHandler } from '../../core/changeHandler';
+import { publish } from '../feed/feed.model';
 import { tasks } from '../tasks/tasks.model';
 import { vehicles } from '../vehicles/vehicles.model';
 import { weighbridges, weighs } from './weighing.model';
@@ -21,7 +21,7 @@ import type { BridgeResult } from './weighing.validation';
 export async function requestWeigh(
   write: Write,
   change: Change<'weigh.request' | 'weigh.manual'>,
-  operatorId: string,
+  { operatorId }: Pick<Driver, 'operatorId'>,
 ) {
   const weigh = requestedWeigh(change, operatorId);
   await tasks.get(write, weigh.taskId);
@@ -34,21 +34,21 @@ export async function requestWeigh(
 export const noteManualWeight: ChangeHandler<'weigh.manual'> = async (
   write,
   change,
-  operatorId,
+  { operatorId },
 ) => {
   const { weighId } = change.data;
   if (!(await weighs.find(write, weighId, ownedBy(operatorId))))
-    await requestWeigh(write, change, operatorId);
+    await requestWeigh(write, change, { operatorId });
   const { taskId } = await weighs.update(
     write,
     weighId,
-    manualWeighEffect(await weighs.get(write, weighId), change),
+    manualWeighEffect(await weighs.get(write, weighId, ownedBy(operatorId)), change),
   );
   await publish(write, 'weighs', weighId, { rootId: taskId });
 };
 
 export async function noteBridgeResult(write: Write, id: string, result: BridgeResult) {
-  const effect = bridgeResultEffect(await weighs.get(write, id), result, write.now);
+  const effect = bridgeResultEffect(await weighs.get(write, id, ANY_OWNER), result, write.now);
   const weigh = await weighs.update(write, id, effect);
   await publish(write, 'weighs', id, { rootId: weigh.taskId });
   write.announce((live) => live.toDrivers(rooms.vehicle(weigh.vehicleId), 'weigh:result', weigh));
@@ -60,7 +60,7 @@ export const pendingWeighs = (scope: Scope, query: { weighbridgeId?: string; cur
   weighs.page(scope, query.cursor, {
     'r.status = ?': 'requested',
     'r.requested_at > ?': toInstant(toEpochMs(scope.now) - WEIGH_TIME_OUT),
-    'r.weighbridge_id = ?': query.weighbridgeId,
+    ...ifGiven({ 'r.weighbridge_id = ?': query.weighbridgeId }),
   });
 
 export async function weightsOfTask(scope: Scope, taskId: string) {

@@ -1,17 +1,6 @@
-import { hash, randomBytes } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { Semaphore } from 'async-mutex';
 import bcrypt from 'bcrypt';
-
-export const TOKEN_PREFIX = { driver: 'bnd_', office: 'bno_' };
-
-export const sha256 = (text: string) => hash('sha256', text, 'buffer');
-
-/** Only the hash is stored. */
-export function newToken(holder: keyof typeof TOKEN_PREFIX) {
-  const token = TOKEN_PREFIX[holder] + randomBytes(32).toString('base64url');
-  return { token, tokenHash: sha256(token) };
-}
 
 const BCRYPT_COST = 11;
 /** Matches no password, yet takes as long to check as a real hash. */

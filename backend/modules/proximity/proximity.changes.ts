@@ -1,0 +1,6 @@
+import { recordProximity } from './proximity.service';
+import { proximityHeard } from './proximity.validation';
+
+export const proximityChanges = {
+  'proximity.record': { data: proximityHeard, apply: recordProximity },
+};

@@ -1,0 +1,12 @@
+import { TASK_FLAGS } from './tasks';
+import { UPLOAD_FLAGS } from './upload';
+import { WORKDAY_FLAGS } from './workday';
+
+/** What each flag tells the office. */
+export const FLAG_MEANINGS = {
+  ...UPLOAD_FLAGS,
+  ...WORKDAY_FLAGS,
+  ...TASK_FLAGS,
+};
+
+export type FlagName = keyof typeof FLAG_MEANINGS;
