@@ -24,6 +24,10 @@ export interface Switches {
   camera: Exclude<CameraState, 'starting'>;
   storageFull: boolean;
   noMapKey: boolean;
+  noPlayServices: boolean;
+  notificationsRefused: boolean;
+  /** The app is behind the lock screen, where notifications show. */
+  locked: boolean;
   /** How far the phone's clock is ahead of the true time. */
   clockErrorMs: number;
 }
@@ -44,6 +48,9 @@ export const HEALTHY_PHONE: Switches = {
   camera: 'ready',
   storageFull: false,
   noMapKey: false,
+  noPlayServices: false,
+  notificationsRefused: false,
+  locked: false,
   clockErrorMs: 0,
 };
 

@@ -8,6 +8,7 @@ import { createLastingStore, HEALTHY_PHONE, type Switches } from './hardware';
 import { createJourney } from './journey';
 import { createLocation } from './location';
 import { createNfc } from './nfc';
+import { createNotifications } from './notifications';
 import type { SharedClock } from './sharedClock';
 import { createSystem } from './system';
 
@@ -36,11 +37,13 @@ export function createStandInPhone(
   const { bluetooth, readChip } = createBluetooth(hardware, system, clock);
   const { location, ...gps } = createLocation(hardware, system, clock, journey);
   const { nfc, endRead } = createNfc(hardware, system, clock);
+  const { notifications, tray } = createNotifications(hardware, system, clock);
 
   const device: Device = {
     description: 'Stand-in phone in a browser',
     newId: () => crypto.randomUUID(),
     locale: browserLocale,
+    canShowMap: async () => !hardware.getState().noPlayServices,
     alerts,
     battery: {
       async state() {
@@ -55,6 +58,7 @@ export function createStandInPhone(
     location,
     network: createNetwork(hardware),
     nfc,
+    notifications,
     photoFiles: openPhotoFiles(named('photos'), hardware),
     secrets: openDisk<string>(named('secrets'), hardware),
     storage: openDisk<string>(named('storage'), hardware),
@@ -68,6 +72,7 @@ export function createStandInPhone(
     journey,
     gps,
     alertTally: tally,
+    notificationTray: tray,
     endNfcRead: endRead,
     readChip,
   };

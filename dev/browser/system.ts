@@ -44,7 +44,11 @@ export function createSystem(hardware: Hardware) {
       withdrawn?.addEventListener('abort', () => prompt.answer({}));
     });
 
-  const lifecycle: Lifecycle = { onForeground: foreground.add, onBackgroundRun: backgroundRun.add };
+  const lifecycle: Lifecycle = {
+    isHeadless: () => false,
+    onForeground: foreground.add,
+    onBackgroundRun: backgroundRun.add,
+  };
 
   return {
     prompts,

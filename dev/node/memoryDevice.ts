@@ -9,6 +9,7 @@ import type { Device } from '../../services/device/device';
 import type { LocationAccess } from '../../services/device/location/location';
 import type { NfcRead, NfcState } from '../../services/device/nfc/nfc';
 import type { Storage } from '../../services/device/storage/storage';
+import { createNotificationCentre } from '../notificationCentre';
 
 interface Switches {
   online: boolean;
@@ -16,6 +17,10 @@ interface Switches {
   clockErrorMs: number;
   /** As on Android in the background: timers that fall due wait until this is off. */
   timersStalled: boolean;
+  /** The app is behind the lock screen, where notifications show. */
+  locked: boolean;
+  /** The system has started the app with no screen. */
+  headless: boolean;
   storageFull: boolean;
   location: LocationAccess;
   nfc: NfcState;
@@ -46,12 +51,15 @@ export function createMemoryDevice(clock: Clock) {
     online: true,
     clockErrorMs: 0,
     timersStalled: false,
+    locked: false,
+    headless: false,
     storageFull: false,
     location: 'granted',
     nfc: 'on',
     bluetooth: 'on',
     battery: { percent: 80, restricted: false },
   }));
+  const isInFront = () => !switches.getState().locked && !switches.getState().headless;
   const hardware = {
     set: switches.setState,
     get: switches.getState,
@@ -59,6 +67,7 @@ export function createMemoryDevice(clock: Clock) {
     secrets: new Map<string, string>(),
     photos: new Map<string, Uint8Array>(),
     alerts: [] as string[],
+    notifications: createNotificationCentre(clock, isInFront),
     screenKeptOn: false,
     streaming: false,
     lastReading: null as Reading | null,
@@ -95,12 +104,21 @@ export function createMemoryDevice(clock: Clock) {
     description: 'Phone under Node',
     newId: randomUUID,
     locale: () => ({ languageTag: 'en-GB', usesMiles: true, uses24HourClock: true }),
+    canShowMap: async () => true,
     clock: { now: () => clock.now() + hardware.get().clockErrorMs, after },
     storage: memoryStorage(hardware.stored, needRoom),
     secrets: memoryStorage(hardware.secrets, needRoom),
     network: { watch: (listener) => watch('online', listener) },
     battery: { state: async () => hardware.get().battery, openSettings: noSettingsHere },
+    notifications: {
+      areAllowed: async () => true,
+      requestAccess: noSettingsHere,
+      openSettings: noSettingsHere,
+      schedule: hardware.notifications.schedule,
+      cancel: hardware.notifications.cancel,
+    },
     lifecycle: {
+      isHeadless: () => hardware.get().headless,
       onForeground: (listener) => register(hardware.foregroundListeners, listener),
       onBackgroundRun: (handler) => register(hardware.backgroundHandlers, handler),
     },

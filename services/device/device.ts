@@ -7,6 +7,7 @@ import type { Locale } from './locale/locale';
 import type { Location } from './location/location';
 import type { Network } from './network/network';
 import type { Nfc } from './nfc/nfc';
+import type { Notifications } from './notifications/notifications';
 import type { PhotoFiles } from './photoFiles/photoFiles';
 import type { Secrets } from './secrets/secrets';
 import type { Storage } from './storage/storage';
@@ -17,6 +18,8 @@ export interface Device {
   description: string;
   newId(): string;
   locale(): Locale;
+  /** False on an Android phone without Google Play services. */
+  canShowMap(): Promise<boolean>;
   alerts: Alerts;
   battery: Battery;
   bluetooth: Bluetooth;
@@ -25,6 +28,7 @@ export interface Device {
   location: Location;
   network: Network;
   nfc: Nfc;
+  notifications: Notifications;
   photoFiles: PhotoFiles;
   secrets: Secrets;
   storage: Storage;

@@ -6,11 +6,13 @@ import { phoneBattery } from './battery/phoneBattery';
 import { phoneBluetooth } from './bluetooth/phoneBluetooth';
 import { systemClock } from './clock/systemClock';
 import type { Device } from './device';
-import { phoneLifecycle } from './lifecycle/phoneLifecycle';
+import { createPhoneLifecycle } from './lifecycle/phoneLifecycle';
 import { phoneLocale } from './locale/phoneLocale';
 import { phoneLocation } from './location/phoneLocation';
+import { lacksPlayServices } from './location/playServices';
 import { createPhoneNetwork } from './network/phoneNetwork';
 import { phoneNfc } from './nfc/phoneNfc';
+import { phoneNotifications } from './notifications/phoneNotifications';
 import { phonePhotoFiles } from './photoFiles/phonePhotoFiles';
 import { phoneSecrets } from './secrets/phoneSecrets';
 import { phoneStorage } from './storage/phoneStorage';
@@ -21,19 +23,22 @@ function describePhone(): string {
   return `${Manufacturer} ${Model}, Android ${Release}`;
 }
 
+/** Call it as the bundle loads: an event for a background task that is not defined unregisters it. */
 export function createPhoneDevice(apiUrl: string): Device {
   return {
     description: describePhone(),
     newId: randomUUID,
     locale: phoneLocale,
+    canShowMap: async () => !(await lacksPlayServices()),
     alerts: phoneAlerts,
     battery: phoneBattery,
     bluetooth: phoneBluetooth,
     clock: systemClock,
-    lifecycle: phoneLifecycle,
+    lifecycle: createPhoneLifecycle(),
     location: phoneLocation,
     network: createPhoneNetwork(apiUrl),
     nfc: phoneNfc,
+    notifications: phoneNotifications,
     photoFiles: phonePhotoFiles,
     secrets: phoneSecrets,
     storage: phoneStorage,

@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
 
 import { createListeners } from '../listeners';
 import type { Lifecycle } from './lifecycle';
@@ -8,22 +9,26 @@ import { onForeground } from './onForeground';
 const TASK_NAME = 'binnacle.sync';
 const SHORTEST_INTERVAL_MINUTES = 15;
 
-const handlers = createListeners();
+export function createPhoneLifecycle(): Lifecycle {
+  const handlers = createListeners();
+  defineTask(TASK_NAME, () =>
+    handlers.notify().then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
+  );
 
-// Defined as the bundle loads: an event for a task that is not defined unregisters it.
-defineTask(TASK_NAME, () =>
-  handlers.notify().then(
-    () => BackgroundTaskResult.Success,
-    () => BackgroundTaskResult.Failed,
-  ),
-);
+  let headless = AppState.currentState === 'background';
+  onForeground(() => (headless = false));
 
-export const phoneLifecycle: Lifecycle = {
-  onForeground,
-  onBackgroundRun(handler) {
-    registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES }).catch(
-      (error: unknown) => console.warn('Background sync could not be scheduled.', error),
-    );
-    return handlers.add(handler);
-  },
-};
+  return {
+    isHeadless: () => headless,
+    onForeground,
+    onBackgroundRun(handler) {
+      registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES }).catch(
+        (error: unknown) => console.warn('Background sync could not be scheduled.', error),
+      );
+      return handlers.add(handler);
+    },
+  };
+}

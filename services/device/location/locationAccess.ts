@@ -9,7 +9,7 @@ import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { openSystemSettings } from '../openSystemSettings';
 import type { LocationAccess } from './location';
-import { hasPlayServices } from './playServices';
+import { lacksPlayServices } from './playServices';
 
 const ANDROID_13 = 33;
 
@@ -21,7 +21,7 @@ export async function locationAccess(): Promise<LocationAccess> {
   if (status === PermissionStatus.UNDETERMINED) return 'not_asked';
   if (status === PermissionStatus.DENIED) return 'permission_refused';
   if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced') return 'approximate_only';
-  if (Platform.OS === 'android' && !(await hasPlayServices())) return 'no_play_services';
+  if (await lacksPlayServices()) return 'no_play_services';
   return 'granted';
 }
 

@@ -1,34 +1,31 @@
 import { Accuracy, getCurrentPositionAsync } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { DAY, SECOND } from '../../../domain/time';
 import { waitAtMost } from '../waitAtMost';
 
 const REFUSAL_COMES_WITHIN = 2 * SECOND;
-const API_UNAVAILABLE = /LocationServices\.API is not available/;
 
-let found: boolean | undefined;
+export const isPlayServicesRefusal = (error: unknown) =>
+  /LocationServices\.API is not available/.test(String(error));
 
-async function probe(): Promise<void> {
+let found = false;
+
+/** expo-location passes on Google's refusal only when it is asked for one position. */
+export async function lacksPlayServices(): Promise<boolean> {
+  if (Platform.OS !== 'android' || found) return false;
   try {
     // Here `timeInterval` is the age allowed, so any cached position answers at once.
-    await getCurrentPositionAsync({
+    const position = getCurrentPositionAsync({
       accuracy: Accuracy.Lowest,
       timeInterval: DAY,
       mayShowUserSettingsDialog: false,
     });
+    // Silence means that the provider is there, and searching.
+    await waitAtMost(REFUSAL_COMES_WITHIN, position);
     found = true;
+    return false;
   } catch (error) {
-    found = !API_UNAVAILABLE.test(String(error));
+    return isPlayServicesRefusal(error);
   }
-}
-
-/**
- * Without Google Play services, expo-location starts tracking without complaint and delivers
- * nothing. Only a request for one position passes on Google's refusal. Needs location permission.
- */
-export async function hasPlayServices(): Promise<boolean> {
-  if (!found) await waitAtMost(REFUSAL_COMES_WITHIN, probe());
-  // Silence means that the provider is there, and searching.
-  found ??= true;
-  return found;
 }

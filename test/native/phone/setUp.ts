@@ -18,6 +18,7 @@ jest.mock('expo-constants', () => {
 });
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-location');
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 jest.mock('expo-task-manager', () => jest.requireActual('./tasks'));
 jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task'),
