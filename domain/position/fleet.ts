@@ -22,6 +22,13 @@ export interface FleetPosition extends PositionFix {
   vehicleSessionId: string;
 }
 
+/** The `fleet:tracking` event. There is no cause for `live`, or for a vehicle with no driver. */
+export interface FleetTracking {
+  vehicleId: string;
+  tracking: FleetEntry['tracking'];
+  cause: TrackingReport['problem'] | 'unknown';
+}
+
 /** `off` when no position is to be expected, and `stale` when one is overdue. */
 export function trackingState(
   { session, position, report }: Pick<FleetEntry, 'session' | 'position' | 'report'>,
