@@ -1,5 +1,6 @@
 import { MINUTE } from '../../domain/time';
 import type { Clock } from '../../services/device/clock/clock';
+import { createListeners } from '../../services/device/listeners';
 import type { Nfc, NfcRead } from '../../services/device/nfc/nfc';
 import type { Hardware } from './hardware';
 import type { System } from './system';
@@ -7,6 +8,7 @@ import type { System } from './system';
 const SHEET_LIFE_MS = MINUTE;
 
 export function createNfc(hardware: Hardware, system: System, clock: Clock) {
+  const taps = createListeners<string>();
   let finishRead: ((read: NfcRead) => void) | null = null;
 
   const read = (signal: AbortSignal) =>
@@ -42,6 +44,7 @@ export function createNfc(hardware: Hardware, system: System, clock: Clock) {
     state: async () => hardware.getState().nfc,
     onStateChange: (listener) => hardware.subscribe((switches) => switches.nfc, listener),
     read,
+    onTap: taps.add,
     openSettings: () => system.openSettings('Turn NFC on', { nfc: 'on' }),
   };
 
@@ -52,5 +55,14 @@ export function createNfc(hardware: Hardware, system: System, clock: Clock) {
     return true;
   }
 
-  return { nfc, endRead };
+  /** Holds the phone to a tag. False if the phone cannot notice it. */
+  function touchTag(uid: string): boolean {
+    if (endRead({ outcome: 'tag', uid })) return true;
+    const { nfc: state, nfcSheet } = hardware.getState();
+    if (state !== 'on' || nfcSheet) return false;
+    void taps.notify(uid);
+    return true;
+  }
+
+  return { nfc, endRead, touchTag };
 }

@@ -12,5 +12,10 @@ export interface Nfc {
   onStateChange(listener: () => void): Unsubscribe;
   /** Waits for one tag and never rejects. Reads run one at a time; aborting gives `cancelled`. */
   read(signal: AbortSignal): Promise<NfcRead>;
+  /**
+   * Tags that touch the phone while no read is waiting, starting with the one that opened the app.
+   * Takes one listener. A phone that reads in a sheet reports none.
+   */
+  onTap(listener: (uid: string) => void): Unsubscribe;
   openSettings(): Promise<void>;
 }

@@ -6,6 +6,7 @@ import { createListeners } from '../listeners';
 import { openSystemSettings } from '../openSystemSettings';
 import type { Nfc } from './nfc';
 import { readTag } from './readTag';
+import { onTap } from './taps';
 
 const stateListeners = createListeners();
 NfcManager.setEventListener(NfcEvents.StateChanged, () => void stateListeners.notify());
@@ -13,6 +14,7 @@ NfcManager.setEventListener(NfcEvents.StateChanged, () => void stateListeners.no
 export const phoneNfc: Nfc = {
   readsInSheet: Platform.OS === 'ios',
   read: readTag,
+  onTap,
   onStateChange: stateListeners.add,
   openSettings: () => openSystemSettings(ActivityAction.NFC_SETTINGS),
 

@@ -1,10 +1,10 @@
-import { Mutex } from 'async-mutex';
 import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
 
 import { MINUTE, SECOND } from '../../../domain/time';
 import { systemClock } from '../clock/systemClock';
 import { waitAtMost } from '../waitAtMost';
 import type { NfcRead } from './nfc';
+import { withRadio } from './taps';
 
 const READ_TIME_OUT = MINUTE;
 const CLEAN_UP_TIME_OUT = 5 * SECOND;
@@ -46,8 +46,6 @@ async function cancelUntil(isAnswered: () => boolean, delayMsAndroid: number): P
   }
 }
 
-const radio = new Mutex();
-
 /** Answers as soon as the outcome is known. Only the next read waits for the clean-up. */
 export function readTag(signal: AbortSignal): Promise<NfcRead> {
   const result = new Promise<NfcRead>((finish) => {
@@ -55,7 +53,7 @@ export function readTag(signal: AbortSignal): Promise<NfcRead> {
     if (signal.aborted) return cancel();
     signal.addEventListener('abort', cancel);
 
-    void radio.runExclusive(async () => {
+    void withRadio(async () => {
       if (signal.aborted) return;
       const stopTimer = systemClock.after(READ_TIME_OUT, () => finish({ outcome: 'timed_out' }));
       let answered = false;
