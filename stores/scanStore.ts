@@ -8,7 +8,7 @@ export interface Claim {
   method: VehicleSession['method'];
 }
 
-export type LocationProblem = Exclude<TrackingReport['problem'], 'no_readings' | null>;
+export type LocationProblem = NonNullable<TrackingReport['problem']>;
 
 /** Why the last scan did not start a session. */
 export type ScanSetback =

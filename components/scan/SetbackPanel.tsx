@@ -43,9 +43,7 @@ function LocationNeeded({ problem, claim }: { problem: LocationProblem; claim: C
       {isFixed && (
         <Button label={`Continue with ${claim.vehicle.registration}`} onPress={scanner.proceed} />
       )}
-      {!isFixed && problem !== 'no_play_services' && (
-        <Button label="Open settings" onPress={fixLocation} />
-      )}
+      {!isFixed && <Button label="Open settings" onPress={fixLocation} />}
       <Button kind="plain" label="Cancel" onPress={scanner.scanAgain} />
     </EmptyState>
   );

@@ -14,10 +14,21 @@ export interface Vehicle {
   id: string;
   companyId: string;
   registration: string;
-  nfcTagUid: string;
+  nfcTagUid: string | null;
   type: (typeof VEHICLE_TYPES)[number];
   status: 'available' | 'in_use' | 'off_road';
   odometerUnit: (typeof ODOMETER_UNITS)[number];
   lastOdometer: number | null;
   holder: VehicleHolder | null;
+  /** A retired vehicle is off the road for good. A copy pulled by release 1.0.0 lacks this. */
+  retiredAt?: Instant | null;
+}
+
+/** The latest sighting of a tag that no vehicle has. */
+export interface UnknownTag {
+  id: string;
+  nfcTagUid: string;
+  at: Instant;
+  operatorId: string;
+  likelyVehicleId: string | null;
 }

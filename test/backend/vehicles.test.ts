@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Vehicle } from '../../domain/records';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
 import { apiClient, refusal } from '../support/apiClient';
@@ -15,7 +17,7 @@ beforeEach(async () => {
 const sessions = (query?: object) => company.office.list('/sessions', query);
 const lorryNow = () => company.office.get(`/vehicles/${lorry.id}`);
 const register = (nfcTagUid: string, owner = company) =>
-  owner.http.post('/v1/office/vehicles', { registration: 'YX24 ABC', type: 'roro', nfcTagUid });
+  owner.http.post('/v1/office/vehicles', { registration: randomUUID(), type: 'roro', nfcTagUid });
 
 describe('cab tags', () => {
   test.each([

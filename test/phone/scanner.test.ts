@@ -89,22 +89,20 @@ describe('the tag', () => {
     expect([phone.workday().shift, phone.hardware.streaming]).toEqual([null, false]);
   });
 
-  test.each([
-    'permission_refused',
-    'approximate_only',
-    'location_off',
-    'no_play_services',
-  ] as const)('with %s no shift starts until it is fixed', async (problem) => {
-    const { phone, vehicle, openScreen, read, scan, sessions } = await atTheCab();
-    await phone.set({ location: problem });
-    await openScreen();
-    await read({ outcome: 'tag', uid: vehicle.nfcTagUid });
-    expect(scan().setback).toMatchObject({ kind: 'location', problem });
-    expect([phone.workday().shift, sessions()]).toEqual([null, []]);
-    await phone.set({ location: 'granted' });
-    await phone.scanner.proceed();
-    expect(phone.workday().vehicle?.id).toBe(vehicle.id);
-  });
+  test.each(['permission_refused', 'approximate_only', 'location_off'] as const)(
+    'with %s no shift starts until it is fixed',
+    async (problem) => {
+      const { phone, vehicle, openScreen, read, scan, sessions } = await atTheCab();
+      await phone.set({ location: problem });
+      await openScreen();
+      await read({ outcome: 'tag', uid: vehicle.nfcTagUid });
+      expect(scan().setback).toMatchObject({ kind: 'location', problem });
+      expect([phone.workday().shift, sessions()]).toEqual([null, []]);
+      await phone.set({ location: 'granted' });
+      await phone.scanner.proceed();
+      expect(phone.workday().vehicle?.id).toBe(vehicle.id);
+    },
+  );
 });
 
 describe('the reader', () => {

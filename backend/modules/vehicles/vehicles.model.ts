@@ -8,14 +8,17 @@ export const latestOdometer = (vehicleId: string, condition = 'true') =>
      and coalesce(end_odometer, start_odometer) is not null
    order by start_at desc, id desc limit 1`;
 
-type VehicleRow = Omit<Vehicle, 'status' | 'lastOdometer' | 'holder'> & { offRoad: boolean };
+type VehicleRow = Omit<Vehicle, 'status' | 'lastOdometer' | 'holder'> & {
+  offRoad: boolean;
+  registrationKey: string | null;
+};
 
 export const vehicles = defineTable<Vehicle, VehicleRow>({
   name: 'vehicles',
   noun: 'vehicle',
-  columns: ['id', 'companyId', 'registration', 'nfcTagUid', 'type', 'odometerUnit'],
+  columns: ['id', 'companyId', 'registration', 'nfcTagUid', 'type', 'odometerUnit', 'retiredAt'],
   computed: {
-    status: `case when r.off_road then 'off_road'
+    status: `case when r.off_road or r.retired_at is not null then 'off_road'
       when (select true from vehicle_sessions where vehicle_id = r.id and end_at is null limit 1) then 'in_use'
       else 'available' end`,
     lastOdometer: latestOdometer('r.id'),

@@ -1,16 +1,75 @@
+import { bareCode } from '../../../domain/input/text';
+import type { Vehicle } from '../../../domain/records';
 import type { Write } from '../../core/companyWrite';
+import { HttpRefusal } from '../../core/errors';
+import { getCompany } from '../companies/companies.service';
 import { publishToCompany } from '../feed/feed.model';
+import { forgetUnknownTag } from './unknownTags.model';
 import { vehicles } from './vehicles.model';
-import type { VehicleFields } from './vehicles.validation';
+import type { NewVehicle, VehicleEdits } from './vehicles.validation';
 
-// `in_use` follows from sessions, so only "off road" is stored.
-const toColumns = ({ status, ...fields }: Partial<VehicleFields>) => ({
-  ...fields,
-  offRoad: status && status === 'off_road',
-});
+/** The key to store with a registration that no vehicle in service has. */
+async function freeRegistrationKey({ sql, companyId }: Write, registration: string) {
+  const key = bareCode(registration);
+  const candidates = await sql.rows<{ registration: string }>(
+    `select registration from vehicles
+     where company_id = $1 and retired_at is null
+       and (registration_key = $2 or registration_key is null)`,
+    [companyId, key],
+  );
+  const twin = candidates.find((other) => bareCode(other.registration) === key);
+  if (!twin) return key;
+  throw new HttpRefusal(
+    409,
+    'already_exists',
+    `Another vehicle already has the registration ${twin.registration}. Edit or retire that one.`,
+  );
+}
 
-export const addVehicle = async (write: Write, fields: VehicleFields) =>
-  publishToCompany(write, 'vehicles', await vehicles.insert(write, toColumns(fields)));
+function checkRetired({ registration, holder, retiredAt }: Vehicle, edits: VehicleEdits) {
+  if (holder && !retiredAt) {
+    const message = `${holder.operatorName} holds ${registration}. First call POST /v1/office/sessions/${holder.sessionId}/end.`;
+    throw new HttpRefusal(409, 'in_use', message);
+  }
+  if (edits.nfcTagUid || edits.status === 'available') {
+    const message = 'A retired vehicle has no tag and is off the road. Send "retired": false too.';
+    throw new HttpRefusal(409, 'retired', message);
+  }
+}
 
-export const editVehicle = async (write: Write, id: string, fields: Partial<VehicleFields>) =>
-  publishToCompany(write, 'vehicles', await vehicles.update(write, id, toColumns(fields)));
+async function announce(write: Write, vehicle: Vehicle) {
+  if (vehicle.nfcTagUid) await forgetUnknownTag(write, vehicle.nfcTagUid);
+  return publishToCompany(write, 'vehicles', vehicle);
+}
+
+export async function addVehicle(write: Write, { status, ...fields }: NewVehicle) {
+  const company = await getCompany(write.sql, write.companyId);
+  const vehicle = await vehicles.insert(write, {
+    ...fields,
+    odometerUnit: fields.odometerUnit ?? company.odometerUnit,
+    registrationKey: await freeRegistrationKey(write, fields.registration),
+    // `in_use` follows from sessions, so only "off road" is stored.
+    offRoad: status === 'off_road',
+  });
+  return announce(write, vehicle);
+}
+
+export async function editVehicle(write: Write, id: string, edits: VehicleEdits) {
+  const before = await vehicles.get(write, id);
+  const { status, retired = Boolean(before.retiredAt), ...fields } = edits;
+  const { registration = before.registration } = fields;
+  if (retired) checkRetired(before, edits);
+  // Two vehicles that shared a registration before it had to be unique can both still be edited.
+  const keepsRegistration =
+    !before.retiredAt && bareCode(registration) === bareCode(before.registration);
+
+  const vehicle = await vehicles.update(write, id, {
+    ...fields,
+    offRoad: status && status === 'off_road',
+    nfcTagUid: retired ? null : fields.nfcTagUid,
+    retiredAt: retired ? (before.retiredAt ?? write.now) : null,
+    registrationKey:
+      retired || keepsRegistration ? undefined : await freeRegistrationKey(write, registration),
+  });
+  return announce(write, vehicle);
+}

@@ -18,7 +18,7 @@ export function TagStep({ onDone }: { onDone(): void }) {
     <Panel mark={2} title="Tap a cab tag" hint="Holds the phone to that NFC tag.">
       <div className="pairs">
         {fleet.map(({ vehicle }) => (
-          <Action key={vehicle.id} className="tile" run={() => tap(vehicle.nfcTagUid)}>
+          <Action key={vehicle.id} className="tile" run={() => tap(vehicle.nfcTagUid!)}>
             {vehicle.registration}
             <small>
               {vehicle.status === 'off_road' ? 'Off road' : VEHICLE_TYPE_LABELS[vehicle.type]}
