@@ -1,4 +1,5 @@
 import { createAccountStore } from './accountStore';
+import { createActivityStore } from './activityStore';
 import { createProximityStore } from './proximityStore';
 import { createReaderStore } from './readerStore';
 import { createRecordStore } from './recordStore';
@@ -13,6 +14,7 @@ export const createStores = () => ({
   records: createRecordStore(),
   sync: createSyncStore(),
   scan: createScanStore(),
+  activity: createActivityStore(),
   tracking: createTrackingStore(),
   proximity: createProximityStore(),
   reader: createReaderStore(),

@@ -3,18 +3,26 @@ import type { ChangeTable } from './links';
 import { TASK_CHANGES, type TaskChanges } from './tasks';
 import { TELEMETRY_CHANGES, type TelemetryChanges } from './telemetry';
 import { TICKET_CHANGES, type TicketChanges } from './tickets';
+import { VEHICLE_CHANGES, type VehicleChanges } from './vehicles';
 import { WEIGHING_CHANGES, type WeighingChanges } from './weighing';
 import { WORKDAY_CHANGES, type WorkdayChanges } from './workday';
 
 export * from './tasks';
 export * from './telemetry';
 export * from './tickets';
+export * from './vehicles';
 export * from './weighing';
 export * from './workday';
 
 /** Everything a driver can do, by change type. Changes are actions, not rows. */
 export interface ChangeData
-  extends WorkdayChanges, TaskChanges, WeighingChanges, TicketChanges, TelemetryChanges {}
+  extends
+    VehicleChanges,
+    WorkdayChanges,
+    TaskChanges,
+    WeighingChanges,
+    TicketChanges,
+    TelemetryChanges {}
 
 export type ChangeType = keyof ChangeData;
 
@@ -31,6 +39,7 @@ export type TelemetryType = keyof TelemetryChanges;
 export type RecordChangeType = Exclude<ChangeType, TelemetryType>;
 
 const CHANGES: ChangeTable<ChangeData> = {
+  ...VEHICLE_CHANGES,
   ...WORKDAY_CHANGES,
   ...TASK_CHANGES,
   ...WEIGHING_CHANGES,

@@ -4,11 +4,13 @@ import { Draft, type RecordSet } from './recordSet';
 import type { Replays } from './replays';
 import { TASK_REPLAYS } from './replayTasks';
 import { TICKET_REPLAYS } from './replayTickets';
+import { VEHICLE_REPLAYS } from './replayVehicles';
 import { WEIGHING_REPLAYS } from './replayWeighing';
 import { WORKDAY_REPLAYS } from './replayWorkday';
 
 /** Telemetry changes no record that a phone keeps. */
 const REPLAYS: Partial<Replays<ChangeType>> = {
+  ...VEHICLE_REPLAYS,
   ...WORKDAY_REPLAYS,
   ...TASK_REPLAYS,
   ...WEIGHING_REPLAYS,

@@ -132,7 +132,8 @@ describe('every documented route', () => {
 test("no change touches another company's records, and only task work a colleague's", async () => {
   const acceptedFrom = async ({ upload }: WorkingDay['driver']) => {
     // New ids for whatever is added, so that only its parent can be the cause of a refusal.
-    const changes = day.changes.map(({ data, ...change }) => {
+    const onRecords = day.changes.filter(({ type }) => type !== 'tag.sighting');
+    const changes = onRecords.map(({ data, ...change }) => {
       const added = ['photoId', 'signatureId', 'messageId'].find((key) => key in data);
       return {
         ...change,

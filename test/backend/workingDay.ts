@@ -54,6 +54,7 @@ function oneOfEachChange(vehicleId: string, weighbridgeId: string): Record<Chang
     'shift.confirm': { shiftId },
     'session.end': { sessionId, endOdometer: 1100 },
     'shift.end': { shiftId, endOdometer: 1100, trueEnd: today('06:31') },
+    'tag.sighting': { sightingId: randomUUID(), nfcTagUid: '04000000000003' },
   };
 }
 
@@ -127,7 +128,7 @@ export async function workingDay(backend: TestBackend) {
       'worker-tags': tag.id,
     } as Record<string, string>,
     /** For the routes that need one. */
-    queries: {} as Record<string, object>,
+    queries: { 'get /v1/vehicles': { id: vehicle.id } } as Record<string, object>,
     bodies: {
       'post /v1/office/keys': { name: 'Gatehouse', role: 'weighbridge' },
       'post /v1/password': {
@@ -146,7 +147,12 @@ export async function workingDay(backend: TestBackend) {
       'post /v1/office/operators': operator(),
       'patch /v1/office/operators/{id}': operator(),
       'post /v1/office/vehicles': { ...lorry, nfcTagUid: '04000000000001' },
-      'patch /v1/office/vehicles/{id}': { ...lorry, nfcTagUid: '04000000000002' },
+      'patch /v1/office/vehicles/{id}': {
+        ...lorry,
+        registration: 'YX24 DEF',
+        nfcTagUid: '04000000000002',
+        retired: false,
+      },
       'post /v1/office/sessions/{id}/end': { at: today('18:00') },
       'post /v1/office/shifts/{id}/end': { at: today('18:00') },
       'patch /v1/office/flags/{id}': { seen: true },
