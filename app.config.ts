@@ -92,6 +92,7 @@ const config: ExpoConfig = {
     // The first listed has the last word on a native file, so the corrections come first.
     './plugins/withBackgroundModes.ts',
     './plugins/withBeaconScanning.ts',
+    './plugins/withCabTags.ts',
     './plugins/withStorageCap.ts',
     // Android crops the splash picture to a circle 192 across, which this tile just fits.
     [

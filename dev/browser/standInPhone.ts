@@ -36,7 +36,7 @@ export function createStandInPhone(
   const { alerts, tally } = createAlerts();
   const { bluetooth, readChip } = createBluetooth(hardware, system, clock);
   const { location, ...gps } = createLocation(hardware, system, clock, journey);
-  const { nfc, endRead } = createNfc(hardware, system, clock);
+  const { nfc, endRead, touchTag } = createNfc(hardware, system, clock);
   const { notifications, tray } = createNotifications(hardware, system, clock);
 
   const device: Device = {
@@ -74,6 +74,7 @@ export function createStandInPhone(
     alertTally: tally,
     notificationTray: tray,
     endNfcRead: endRead,
+    touchTag,
     readChip,
   };
 }

@@ -73,6 +73,7 @@ export function createMemoryDevice(clock: Clock) {
     lastReading: null as Reading | null,
     readingHandlers: new Set<(readings: Reading[]) => Promise<void>>(),
     tagReaders: new Set<(read: NfcRead) => void>(),
+    tapListeners: new Set<(uid: string) => void>(),
     foregroundListeners: new Set<() => void>(),
     backgroundHandlers: new Set<() => Promise<void>>(),
     scans: new Set<Parameters<Bluetooth['scan']>[1]>(),
@@ -143,6 +144,7 @@ export function createMemoryDevice(clock: Clock) {
       readsInSheet: false,
       state: async () => hardware.get().nfc,
       onStateChange: (listener) => switches.subscribe(listener),
+      onTap: (listener) => register(hardware.tapListeners, listener),
       openSettings: noSettingsHere,
       read: (signal) =>
         new Promise((resolve) => {
