@@ -121,12 +121,29 @@ export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T
     ]);
   }
 
-  return { noun, all, withIds, find, get, page, insert, update };
+  /** Adds or replaces one or more rows by their ids, in one statement. All give the same fields. */
+  async function saveAll<F>(write: Write, rows: Columns<Row, F>[]): Promise<T[]> {
+    const records = rows.map((row) => {
+      const entries = given({ ...row, companyId: write.companyId });
+      return Object.fromEntries(entries.map(([field, value]) => [columnOf(field), value]));
+    });
+    const columns = Object.keys(records[0]!);
+    const saved = await write.sql.rows<T>(
+      `insert into ${name} as r (${columns})
+       select ${columns} from json_populate_recordset(null::${name}, $1)
+       on conflict (id) do update set ${columns.map((column) => `${column} = excluded.${column}`)}
+       where r.company_id = excluded.company_id returning ${selection}`,
+      [JSON.stringify(records)],
+    );
+    return finish ? saved.map((row) => finish(row, write.now)) : saved;
+  }
+
+  return { noun, all, withIds, find, get, page, insert, update, saveAll };
 }
 
 export type Table<T extends { id: string }> = Omit<
   ReturnType<typeof defineTable<T>>,
-  'insert' | 'update'
+  'insert' | 'update' | 'saveAll'
 >;
 
 export const ownedBy = (operatorId: string) => ({ 'r.operator_id = ?': operatorId });
