@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ProximityAlerts } from '../components/proximity/ProximityAlerts';
 import { Button } from '../components/ui/Button';
 import { CrashGuard } from '../components/ui/CrashGuard';
+import { DoubleTapGuard } from '../components/ui/DoubleTapGuard';
 import { EmptyState } from '../components/ui/EmptyState';
 import { OverlayHost } from '../components/ui/OverlayHost';
 import { Page } from '../components/ui/Page';
@@ -75,7 +76,9 @@ export function App({ services, views }: { services: Services; views: Views }) {
         {/* Edge to edge, Android no longer resizes the window for the keyboard either. */}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ServicesContext value={handedIn}>
-            <Screens />
+            <DoubleTapGuard>
+              <Screens />
+            </DoubleTapGuard>
           </ServicesContext>
         </KeyboardAvoidingView>
       </SafeAreaProvider>

@@ -1,0 +1,94 @@
+import type { Locator } from '@playwright/test';
+
+import { expect, test } from '../steps/test';
+
+/** Two taps by the same thumb, on whatever is there each time. */
+async function bounceOn(control: Locator) {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  // In the page, so that a busy machine cannot stretch the time between them.
+  await page.evaluate(
+    async ([left, top]) => {
+      const tap = (clientX: number, clientY: number) =>
+        document
+          .elementFromPoint(clientX, clientY)!
+          .dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+      const later = new Promise((resolve) => setTimeout(resolve, 250));
+      tap(left, top);
+      await later;
+      tap(left + 9, top - 6);
+    },
+    [x + width / 2, y + height / 2] as const,
+  );
+}
+
+test('a second tap takes no further step in a task', async ({ app, company, office }) => {
+  const task = await company.addTask(company.vehicle);
+  await app.startShift();
+  await app.openTask(task);
+
+  await bounceOn(app.button('Start'));
+  await bounceOn(app.button('Arrive'));
+  await expect(app.button('Complete')).toBeVisible();
+  await expect(app.notice(/at least one photo/)).toBeHidden();
+
+  // With all its proof, the task would be completed by any stray tap on the footer.
+  await app.photograph();
+  await app.card(/^Signature/).click();
+  await app.field('Signer’s name').fill('Pat Lee');
+  await app.drawSignature();
+  await bounceOn(app.button('Save signature'));
+  await app.card(/^Photo/).click();
+  await bounceOn(app.button('Take photo'));
+  await app.card(/^Scan bin/).click();
+  await bounceOn(app.button('Done'));
+  await app.placeWorker(company.workerTags[0], 1);
+  await bounceOn(app.button('Dismiss'));
+
+  await app.synced();
+  await expect(app.button('Complete')).toBeVisible();
+  expect(await office.get(`/tasks/${task.id}`)).toMatchObject({ status: 'on_site' });
+});
+
+test('a second tap on Send shows no error, and a quick tap elsewhere works', async ({
+  app,
+  dispatcher,
+}) => {
+  await app.startShift();
+  await app.openTab('Map');
+  const { x, y, width, height } = (await app.screen
+    .getByRole('tab', { name: 'Tickets' })
+    .boundingBox())!;
+  await app.page.mouse.click(x - width / 2, y + height / 2);
+  await app.page.mouse.click(x + width / 2, y + height / 2);
+  await expect(app.heading('Tickets')).toBeVisible();
+
+  await app.draftTicket('The gate is locked.');
+  await bounceOn(app.button('Send ticket'));
+  await app.card(/^Incident/).click();
+  await app.field('Reply').fill('Still locked.');
+  await bounceOn(app.button('Send'));
+
+  await expect(app.text('Still locked.')).toBeVisible();
+  await expect(app.notice(/message/)).toBeHidden();
+  await dispatcher.sees('/tickets').toHaveLength(1);
+});
+
+test.describe('in the vehicle list', () => {
+  test.use({ switches: { nfc: 'unsupported' } });
+
+  test('a second tap neither takes a vehicle over nor clocks in', async ({
+    app,
+    company,
+    office,
+  }) => {
+    await company.otherDriverTakes();
+    await app.signIn();
+    await bounceOn(app.card(new RegExp(`^${company.vehicle.registration}.*In use`)));
+    await bounceOn(app.button('Cancel'));
+
+    await expect(app.heading('Choose your vehicle')).toBeVisible();
+    expect(await office.list('/sessions', { operatorId: company.driver.id })).toEqual([]);
+  });
+});
