@@ -10,6 +10,7 @@ import { SyncBadge } from '../sync/SyncBadge';
 import { TrackingMark } from '../tracking/TrackingMark';
 import { Button } from '../ui/Button';
 import { Header, type HeaderProps } from '../ui/Header';
+import { Pinned } from '../ui/Pinned';
 import { useBottomMargin, useDockClearance } from '../ui/TabDock';
 import { colours, column, gradients, sizes, space } from '../ui/theme/tokens';
 import { Toast } from '../ui/Toast';
@@ -35,7 +36,7 @@ interface Props extends Pick<HeaderProps, 'title' | 'subtitle' | 'action'> {
   back?: boolean;
   /** The content does its own scrolling and padding. */
   bare?: boolean;
-  /** The phone is in a customer's hands, so the driver's warnings give up their room. */
+  /** The phone is in a customer's hands, so it shows none of the driver's warnings and news. */
   forCustomer?: boolean;
   /** Stays at the bottom, within reach of the thumb. */
   footer?: ReactNode;
@@ -53,14 +54,22 @@ export function Screen({ children, back, bare, forCustomer, footer, add, ...head
 
   return (
     <LinearGradient {...gradients.ground} style={styles.fill}>
-      <Header
-        action={isTab && <SyncBadge />}
-        {...header}
-        compact={isTyping}
-        status={<TrackingMark />}
-        onBack={back ? navigation.goBack : undefined}
-      />
-      {!isTyping && !forCustomer && <StatusStrips />}
+      <Pinned style={styles.header}>
+        <Header
+          action={isTab && <SyncBadge />}
+          {...header}
+          compact={isTyping}
+          status={<TrackingMark />}
+          onBack={back ? navigation.goBack : undefined}
+        />
+      </Pinned>
+      {!isTyping && !forCustomer && (
+        <ScrollView style={styles.strips}>
+          <Pinned>
+            <StatusStrips />
+          </Pinned>
+        </ScrollView>
+      )}
       <View style={styles.fill}>
         {bare ? (
           children
@@ -74,14 +83,16 @@ export function Screen({ children, back, bare, forCustomer, footer, add, ...head
           </ScrollView>
         )}
         {add && <Button round icon="add" {...add} style={[styles.add, { bottom }]} />}
-        <ToastIfInFront
-          style={{ bottom: footer ? space.sm : bottom, marginRight: add ? ADD_BUTTON_ROOM : 0 }}
-        />
+        {!forCustomer && (
+          <ToastIfInFront
+            style={{ bottom: footer ? space.sm : bottom, marginRight: add ? ADD_BUTTON_ROOM : 0 }}
+          />
+        )}
       </View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: isTyping ? space.sm : bottom }]}>
+        <Pinned style={[styles.footer, { paddingBottom: isTyping ? space.sm : bottom }]}>
           {footer}
-        </View>
+        </Pinned>
       )}
     </LinearGradient>
   );
@@ -89,6 +100,9 @@ export function Screen({ children, back, bare, forCustomer, footer, add, ...head
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  header: { zIndex: 1 },
+  // However many warnings there are, they leave room to work.
+  strips: { zIndex: 1, flexGrow: 0, maxHeight: '28%' },
   footer: {
     ...column,
     gap: space.sm,

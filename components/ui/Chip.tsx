@@ -8,7 +8,8 @@ export interface ChipProps {
   tone: Tone;
 }
 
-export function Chip({ label, tone }: ChipProps) {
+/** The defaults are for a status from a newer server, which is in none of this app's tables. */
+export function Chip({ label = 'Unknown', tone = 'neutral' }: ChipProps) {
   return (
     <View style={[styles.chip, { backgroundColor: tones[tone].wash }]}>
       <Text variant="caption" colour={tones[tone].ink}>

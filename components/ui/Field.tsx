@@ -58,6 +58,8 @@ export function Field({
     if (error) input.current?.focus();
   }, [error]);
 
+  // A labelled field is in a form, which scrolls. The reply box has no label, and is not.
+  const growsWithText = props.multiline && label !== undefined;
   const borderColor = shownError ? tones.danger.ink : focused ? colours.accent : colours.high;
   return (
     <Labelled label={label} hint={hint} error={shownError}>
@@ -69,7 +71,9 @@ export function Field({
           keyboardAppearance="dark"
           placeholderTextColor={colours.muted}
           selectionColor={colours.accent}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={typeStyles.body.maxScale}
+          // iOS brings the caret above the keyboard only in a field that does not itself scroll.
+          scrollEnabled={!growsWithText}
           {...props}
           onChangeText={(text) => {
             setCorrected(error);
@@ -79,8 +83,7 @@ export function Field({
           onBlur={() => setFocused(false)}
           style={[
             styles.input,
-            props.multiline && styles.lines,
-            props.multiline && label !== undefined && styles.tall,
+            props.multiline && [styles.lines, growsWithText ? styles.tall : styles.capped],
           ]}
         />
         {trailing}
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  lines: { maxHeight: 160, paddingVertical: 14, textAlignVertical: 'top' },
+  capped: { maxHeight: 160 },
+  lines: { paddingVertical: 14, textAlignVertical: 'top' },
   tall: { minHeight: 104 },
 });

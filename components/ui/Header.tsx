@@ -23,7 +23,7 @@ export function Header({ title, subtitle, status, action, onBack, compact }: Hea
   return (
     <LinearGradient {...gradients.header} style={[styles.header, { paddingTop: top + space.snug }]}>
       <View style={[styles.top, compact && { display: 'none' }]}>
-        <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.brand}>
+        <Text variant="caption" style={styles.brand}>
           BINNACLE
         </Text>
         {status}
@@ -35,7 +35,7 @@ export function Header({ title, subtitle, status, action, onBack, compact }: Hea
             {title}
           </Text>
           {subtitle && !compact ? (
-            <Text variant="small" maxFontSizeMultiplier={1.4} numberOfLines={2}>
+            <Text variant="small" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
@@ -48,7 +48,6 @@ export function Header({ title, subtitle, status, action, onBack, compact }: Hea
 
 const styles = StyleSheet.create({
   header: {
-    zIndex: 1,
     gap: space.xs,
     paddingHorizontal: space.md,
     paddingBottom: space.md,

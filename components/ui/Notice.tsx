@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { colours, corners, inRow, sizes, tones, type Tone } from './theme/tokens';
+import { colours, corners, rowWords, sizes, tones, wrappingRow, type Tone } from './theme/tokens';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   success: 'checkmark-circle',
@@ -47,12 +47,12 @@ export function Notice({
 const styles = StyleSheet.create({
   backing: { borderRadius: corners.button, backgroundColor: colours.surface },
   notice: {
-    ...inRow,
-    gap: 10,
+    ...wrappingRow,
+    columnGap: 8,
     minHeight: sizes.touch,
     paddingLeft: 14,
     paddingRight: 10,
     borderRadius: corners.button,
   },
-  words: { flex: 1, paddingVertical: 10 },
+  words: { ...rowWords, paddingVertical: 10 },
 });

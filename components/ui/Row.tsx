@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { inRow, sizes, space, tones, type Tone } from './theme/tokens';
+import { rowWords, sizes, space, tones, wrappingRow, type Tone } from './theme/tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked'> {
@@ -48,6 +48,6 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { ...inRow, gap: space.snug, minHeight: sizes.touch },
-  words: { flex: 1, paddingVertical: space.xs },
+  row: { ...wrappingRow, columnGap: space.snug, minHeight: sizes.touch },
+  words: { ...rowWords, paddingVertical: space.xs },
 });

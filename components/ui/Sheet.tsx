@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { Appear } from './Appear';
 import { Button } from './Button';
+import { Pinned } from './Pinned';
 import { useBottomMargin } from './TabDock';
 import { Text } from './Text';
 import { colours, column, corners, hairline, inRow, space } from './theme/tokens';
@@ -27,12 +28,12 @@ export function Sheet({ title, children, actions }: Props) {
       style={[styles.scrim, { paddingTop: useSafeAreaInsets().top + space.md }]}
     >
       <Appear from={48} style={[styles.sheet, { paddingBottom: useBottomMargin() }]}>
-        <View style={styles.top}>
+        <Pinned style={styles.top}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
           <Button kind="glass" round icon="close" label="Close" onPress={close} />
-        </View>
+        </Pinned>
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -40,7 +41,7 @@ export function Sheet({ title, children, actions }: Props) {
         >
           {children}
         </ScrollView>
-        {actions && <View style={styles.part}>{actions}</View>}
+        {actions && <Pinned style={styles.part}>{actions}</Pinned>}
       </Appear>
     </View>
   );

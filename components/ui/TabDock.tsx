@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { Icon, type IconName } from './Icon';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 import {
   centred,
@@ -35,7 +36,7 @@ export function TabDock({
     <>
       <LinearGradient {...gradients.fade} style={[styles.fade, { height: bottom + sizes.dock }]} />
       <BlurView tint="dark" intensity={40} style={[styles.dock, { bottom }]}>
-        <View role="tablist" style={styles.tabs}>
+        <Pinned role="tablist" style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
             const active = index === state.index;
             return (
@@ -54,18 +55,13 @@ export function TabDock({
                   size={24}
                   colour={active ? colours.accent : colours.muted}
                 />
-                <Text
-                  variant="caption"
-                  muted={!active}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
-                >
+                <Text variant="caption" muted={!active} numberOfLines={1}>
                   {name}
                 </Text>
               </Touchable>
             );
           })}
-        </View>
+        </Pinned>
       </BlurView>
     </>
   );

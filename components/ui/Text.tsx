@@ -1,9 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { colours, typeStyles } from './theme/tokens';
-
-/** Large type needs less help from the system's text size than small type does. */
-const LARGEST_SCALED_SIZE = 32;
+import { useIsPinned } from './Pinned';
+import { colours, PINNED_MAX_SCALE, typeStyles } from './theme/tokens';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeStyles;
@@ -13,11 +11,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', colour, muted, centre, style, ...props }: Props) {
-  const face = typeStyles[variant];
+  const { maxScale, ...face } = typeStyles[variant];
   const color = colour ?? (muted ? colours.muted : colours.text);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1.1, LARGEST_SCALED_SIZE / face.fontSize)}
+      maxFontSizeMultiplier={useIsPinned() ? Math.min(maxScale, PINNED_MAX_SCALE) : maxScale}
       {...props}
       style={[
         face,

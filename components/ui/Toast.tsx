@@ -12,6 +12,7 @@ import { SECOND } from '../../domain/time';
 import { useAppStore } from '../../hooks/useAppStore';
 import { Appear } from './Appear';
 import { Notice } from './Notice';
+import { Pinned } from './Pinned';
 import { corners, shadows, space } from './theme/tokens';
 
 const useToast = () => useAppStore('toast', ({ toast }) => toast);
@@ -46,7 +47,9 @@ export function Toast({ style }: { style: StyleProp<ViewStyle> }) {
   if (!toast) return null;
   return (
     <Appear key={toast.text} from={space.md} style={[styles.toast, style]}>
-      <Notice tone={toast.tone} title={toast.text} />
+      <Pinned>
+        <Notice tone={toast.tone} title={toast.text} />
+      </Pinned>
     </Appear>
   );
 }

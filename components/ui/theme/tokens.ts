@@ -49,27 +49,40 @@ export const space = { xs: 4, sm: 8, snug: 12, md: 16 } as const;
 export const corners = { input: 12, button: 18, card: 24, header: 28, round: 999 } as const;
 export const sizes = { touch: 48, main: 60, dock: 72, widest: 560 } as const;
 
-const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({
+const face = (fontFamily: string, fontSize: number, lineHeight: number, maxScale: number) => ({
   fontFamily,
   fontSize,
   lineHeight,
+  /** How far the system's text size may enlarge it. Type that is large already needs less. */
+  maxScale,
 });
 
 export const typeStyles = {
-  display: face('Poppins_700Bold', 36, 48),
-  title: face('Poppins_700Bold', 24, 32),
-  heading: face('Poppins_700Bold', 20, 28),
-  action: face('Poppins_700Bold', 18, 26),
-  strong: face('Poppins_600SemiBold', 16, 24),
-  body: face('Poppins_400Regular', 16, 24),
-  label: face('Poppins_600SemiBold', 14, 20),
-  small: face('Poppins_400Regular', 14, 21),
-  caption: face('Poppins_600SemiBold', 12, 18),
+  display: face('Poppins_700Bold', 36, 48, 1.1),
+  title: face('Poppins_700Bold', 24, 32, 1.1),
+  heading: face('Poppins_700Bold', 20, 28, 1.4),
+  action: face('Poppins_700Bold', 18, 26, 1.3),
+  strong: face('Poppins_600SemiBold', 16, 24, 1.5),
+  body: face('Poppins_400Regular', 16, 24, 1.75),
+  label: face('Poppins_600SemiBold', 14, 20, 1.6),
+  small: face('Poppins_400Regular', 14, 21, 1.6),
+  caption: face('Poppins_600SemiBold', 12, 18, 1.6),
 } as const;
+
+/** For text that never scrolls away, since whatever room it takes is lost to the content. */
+export const PINNED_MAX_SCALE = 1.2;
 
 export const hairline = { borderWidth: 1, borderColor: colours.hairline } as const;
 export const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 export const inRow = { flexDirection: 'row', alignItems: 'center' } as const;
+/** A row of words and a control, which drops below them when it would leave them too little room. */
+export const wrappingRow = {
+  ...inRow,
+  flexWrap: 'wrap',
+  alignContent: 'center',
+  justifyContent: 'flex-end',
+} as const;
+export const rowWords = { flexGrow: 1, flexBasis: '46%' } as const;
 export const covering = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;
 /** Keeps lines readable on a tablet. */
 export const column = { width: '100%', maxWidth: sizes.widest, alignSelf: 'center' } as const;
