@@ -5,6 +5,7 @@ import { createAccounts } from './account/accounts';
 import { createChipReader, NORDIC_UART } from './bluetooth/chipReader';
 import { createRadio } from './bluetooth/radio';
 import type { Core, Platform } from './core';
+import { createErrorLog } from './diagnostics/errorLog';
 import { oneAtATime } from './oneAtATime';
 import { createProximity } from './proximity/proximity';
 import { checkFormat, countDamaged } from './store/format';
@@ -30,8 +31,10 @@ const UPLOAD_WINDOW = 10 * SECOND;
 export function createServices(platform: Platform) {
   const { device, readerProfile = NORDIC_UART } = platform;
   const stores = createStores();
+  const errors = createErrorLog(device.storage, (): number => time.now());
+  platform.onError?.(({ where, error }) => errors.note(where, error));
   const time = createStampClock(device, platform.api);
-  const core: Core = { ...platform, stores, time };
+  const core: Core = { ...platform, stores, time, errors };
 
   const accounts = createAccounts(core);
   const sync = createSyncControl(accounts);
@@ -52,7 +55,7 @@ export function createServices(platform: Platform) {
       stores.toast.setState({ toast: { tone: 'danger', text } });
     }
     // Stray files only take up room, and the next start sweeps again.
-    await photos.sweep(accounts.queuedPhotoIds()).catch(() => {});
+    await photos.sweep(accounts.queuedPhotoIds()).catch(errors.noting('photos.sweep'));
     stores.account.setState({ storage: 'open' });
     void tracker.refresh();
     void sync.hurry();
@@ -64,6 +67,7 @@ export function createServices(platform: Platform) {
   const open = () =>
     (opening ??= readStorage().catch((error: unknown) => {
       opening = null;
+      void errors.note('open', error);
       stores.account.setState({ storage: { problem: messageOf(error) } });
       return false;
     }));
@@ -87,6 +91,7 @@ export function createServices(platform: Platform) {
   return {
     device,
     stores,
+    errors,
     open,
     now: time.now,
     signIn: accounts.signIn,

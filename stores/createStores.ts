@@ -5,6 +5,7 @@ import { createReaderStore } from './readerStore';
 import { createRecordStore } from './recordStore';
 import { createScanStore } from './scanStore';
 import { createSyncStore } from './syncStore';
+import { createTicketDraftStore } from './ticketDraftStore';
 import { createToastStore } from './toastStore';
 import { createTrackingStore } from './trackingStore';
 
@@ -18,6 +19,7 @@ export const createStores = () => ({
   tracking: createTrackingStore(),
   proximity: createProximityStore(),
   reader: createReaderStore(),
+  ticketDraft: createTicketDraftStore(),
   toast: createToastStore(),
 });
 

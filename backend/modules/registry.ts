@@ -6,6 +6,7 @@ import { forgetOldAttempts } from './auth/auth.throttle';
 import { authRoutes } from './auth/auth.routes';
 import { changeRoutes } from './changes/changes.routes';
 import { companyRoutes } from './companies/companies.routes';
+import { diagnosticRoutes } from './diagnostics/diagnostics.routes';
 import { flagRoutes } from './flags/flags.routes';
 import { fleetRoutes } from './fleet/fleet.routes';
 import { healthRoutes } from './health/health.routes';
@@ -31,6 +32,7 @@ export const routes = (context: Context): Route[] => [
   ...changeRoutes,
   ...healthRoutes,
   ...authRoutes,
+  ...diagnosticRoutes,
   ...addressRoutes,
   ...companyRoutes,
   ...officeKeyRoutes,

@@ -138,6 +138,18 @@ export async function workingDay(backend: TestBackend) {
       'post /v1/sign-in': { ...driver.login, device: 'Cab phone' },
       'post /v1/changes': { sentAt: today('18:00'), changes: changes.slice(0, 1) },
       'post /v1/fixes': fixes,
+      'put /v1/errors': {
+        errors: [
+          {
+            where: 'crash',
+            name: 'Error',
+            code: 'E1',
+            stack: ['f@a.js:1:2'],
+            count: 1,
+            lastAt: today('17:00'),
+          },
+        ],
+      },
       'put /v1/photos/{id}/file': JPEG,
       'patch /v1/office/company': {
         name: 'Aire Skips',

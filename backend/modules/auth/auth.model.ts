@@ -1,4 +1,5 @@
 import type { Operator } from '../../../domain/records';
+import type { PhoneError } from '../../../domain/records/diagnostics';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
@@ -16,6 +17,7 @@ export interface SignIn {
   lastUsedAt: Instant;
   revokedAt: Instant | null;
   cutOffAt: Instant | null;
+  recentErrors: PhoneError[];
 }
 
 export const signIns = defineTable<SignIn, SignIn & { tokenHash: Buffer; deviceHash: Buffer }>({
@@ -30,6 +32,7 @@ export const signIns = defineTable<SignIn, SignIn & { tokenHash: Buffer; deviceH
     'lastUsedAt',
     'revokedAt',
     'cutOffAt',
+    'recentErrors',
   ],
   orderBy: 'created_at',
 });

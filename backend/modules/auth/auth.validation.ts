@@ -4,6 +4,7 @@ import { normaliseEmail } from '../../../domain/input/text';
 import { LIMITS } from '../../../domain/limits';
 import type { PasswordChange, SignInRequest } from '../../../domain/wire';
 import { id, instant, name, shape, text } from '../../core/schemas';
+import { phoneErrors } from '../diagnostics/diagnostics.validation';
 import type { SignIn } from './auth.model';
 import { normalisePassword } from './auth.passwords';
 
@@ -38,4 +39,5 @@ export const signInRecord = shape<SignIn>({
   lastUsedAt: instant.description('The last contact, to within 5 minutes'),
   revokedAt: instant.allow(null),
   cutOffAt: instant.allow(null).description('When deactivation or a new password ended it'),
+  recentErrors: phoneErrors,
 });
