@@ -14,9 +14,7 @@ export function TrackingMark() {
   return (
     <View style={{ ...inRow, gap: space.xs }}>
       <Icon name={isOn ? 'navigate' : 'navigate-outline'} size={13} />
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
-        {isOn ? 'Tracking on' : 'Tracking off'}
-      </Text>
+      <Text variant="caption">{isOn ? 'Tracking on' : 'Tracking off'}</Text>
     </View>
   );
 }
