@@ -6,6 +6,7 @@ import { createHttpApi } from './services/api/httpApi';
 import { createSocketRealtime } from './services/api/socketRealtime';
 import { createServices } from './services/createServices';
 import { readBuildSettings } from './services/device/buildSettings/buildSettings';
+import { onPhoneError } from './services/device/errors/phoneErrors';
 import { createPhoneDevice } from './services/device/phoneDevice';
 import { createPhoneViews } from './services/device/phoneViews';
 
@@ -17,6 +18,7 @@ const services = createServices({
   api: createHttpApi(apiUrl),
   realtime: createSocketRealtime(apiUrl),
   readerProfile,
+  onError: onPhoneError,
 });
 const views = createPhoneViews(hasMapKey);
 
