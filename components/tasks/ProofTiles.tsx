@@ -110,6 +110,6 @@ export function ProofTiles({ task, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.snug },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: 0, paddingVertical: space.snug },
+  tile: { flexGrow: 1, minWidth: '40%', gap: 0, paddingVertical: space.snug },
   top: { ...inRow, justifyContent: 'space-between', marginBottom: space.xs },
 });
