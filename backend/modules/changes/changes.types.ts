@@ -8,6 +8,7 @@ import { sessionChanges } from '../sessions/sessions.changes';
 import { shiftChanges } from '../shifts/shifts.changes';
 import { taskChanges } from '../tasks/tasks.changes';
 import { ticketChanges } from '../tickets/tickets.changes';
+import { vehicleChanges } from '../vehicles/vehicles.changes';
 import { weighingChanges } from '../weighing/weighing.changes';
 
 export const CHANGE_TYPES: ChangeHandlers<ChangeType> = {
@@ -18,6 +19,7 @@ export const CHANGE_TYPES: ChangeHandlers<ChangeType> = {
   ...photoChanges,
   ...weighingChanges,
   ...ticketChanges,
+  ...vehicleChanges,
   ...proximityChanges,
   ...fleetChanges,
 };
