@@ -1,4 +1,5 @@
 import type { Change } from './changes';
+import type { Holdings } from './holdings';
 import type {
   Operator,
   Place,
@@ -43,6 +44,8 @@ interface Upload {
 
 export interface ChangesRequest extends Upload {
   changes: Change[];
+  /** The clock that stamped these was never compared with the server's. */
+  clockUnchecked?: boolean;
 }
 
 export interface ChangeResult {
@@ -66,11 +69,23 @@ export interface FixesAnswer {
 
 export type RecordLists = { [K in RecordKind]?: RecordTypes[K][] };
 
+export type RecordIds = { [K in RecordKind]?: string[] };
+
 export interface SyncPage {
-  /** A removal arrives as the record itself: cancelled, reassigned or no longer active. */
+  /** Most removals arrive here, as the record itself: cancelled, reassigned or no longer active. */
   changed: RecordLists;
+  /** Records that no longer exist, or are now another driver's. */
+  removed: RecordIds;
+  /** What the phone holds whole once it has this page. Anything left out is as it was. */
+  holdings: Partial<Holdings>;
+  /** The driver, at the start of a full copy and after the office has changed their details. */
+  operator?: Operator;
   /** This page starts a full copy, which replaces everything pulled before. */
   reset: boolean;
+  /** Changes when the database is restored or fails over, but not when it restarts. */
+  databaseId: string;
+  /** The database no longer has all that it had when it gave out the cursor. */
+  restored: boolean;
   cursor: string;
   more: boolean;
   serverTime: Instant;

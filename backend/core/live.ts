@@ -1,10 +1,10 @@
 import type { Server } from 'socket.io';
 
-import type { FleetPosition } from '../../domain/position/fleet';
+import type { FleetPosition, FleetTracking } from '../../domain/position/fleet';
 import type { VehicleSession } from '../../domain/records';
 import { SECOND } from '../../domain/time';
 import type { DriverEvents } from '../../domain/wire';
-import { spacedOut } from './spacedOut';
+import { throttleByKey } from './throttleByKey';
 
 /** Each event passes through PostgreSQL to the other servers, so all companies share them. */
 const BETWEEN_POSITION_EVENTS_MS = 40;
@@ -25,6 +25,16 @@ export const rooms = {
 
 export type OfficeChangeKind = 'task' | 'ticket' | 'message' | 'weigh_request' | 'flag';
 
+interface RoomEvent<Name = string, Payload = unknown> {
+  room: string | string[];
+  event: Name;
+  payload: Payload;
+}
+
+export type DriverEvent = {
+  [Name in keyof DriverEvents]: RoomEvent<Name, DriverEvents[Name]>;
+}[keyof DriverEvents];
+
 type CompanyPosition = [companyId: string, position: FleetPosition];
 type MoveListener = (operatorId: string) => Promise<void>;
 
@@ -32,43 +42,51 @@ type MoveListener = (operatorId: string) => Promise<void>;
 export function createLive(io: Server) {
   const moveListeners: MoveListener[] = [];
 
-  function showOwnOffices(lot: CompanyPosition[]) {
-    const byCompany: Record<string, FleetPosition[]> = {};
-    for (const [companyId, position] of lot) (byCompany[companyId] ??= []).push(position);
-    for (const [companyId, positions] of Object.entries(byCompany)) {
-      io.local.to(rooms.office(companyId)).emit('fleet:positions', positions);
-    }
+  function emitHere(events: RoomEvent[]) {
+    // To Socket.IO, no room at all means every socket.
+    for (const { room, event, payload } of events)
+      if (room.length > 0) io.local.to(room).emit(event, payload);
   }
-  io.on('positions', (lot: string) => showOwnOffices(JSON.parse(lot)));
-  const spread = spacedOut<CompanyPosition>(BETWEEN_POSITION_EVENTS_MS, (event, lot) => {
-    showOwnOffices(lot);
-    // As text, which the adapter need not search for binary parts and pack field by field.
-    io.serverSideEmit(event, JSON.stringify(lot));
-  });
+  io.on('events', (events: string) => emitHere(JSON.parse(events)));
 
-  function tellOwnOffices(companyId: string, kind: OfficeChangeKind, ids: string[]) {
-    const audience = [rooms.office(companyId)];
-    if (kind === 'weigh_request') audience.push(rooms.weighbridges(companyId));
-    for (const id of ids) io.local.to(audience).emit('office:changed', { kind, id });
+  /** This server's sockets hear at once, and the other servers in one message. */
+  function emit(...events: RoomEvent[]) {
+    emitHere(events);
+    // As text, which the adapter need not search for binary parts and pack field by field.
+    if (events.length > 0) io.serverSideEmit('events', JSON.stringify(events));
   }
-  io.on('office:changed', tellOwnOffices);
+
+  const sendPosition = throttleByKey<CompanyPosition>(
+    BETWEEN_POSITION_EVENTS_MS,
+    (event, batch) => {
+      const byRoom: Record<string, FleetPosition[]> = {};
+      for (const [companyId, position] of batch)
+        (byRoom[rooms.office(companyId)] ??= []).push(position);
+      emit(...Object.entries(byRoom).map(([room, payload]) => ({ room, event, payload })));
+    },
+  );
+
+  const hint = (room: string | string[]) => emit({ room, event: 'sync:hint', payload: {} });
 
   return {
-    changesToOffice(...change: Parameters<typeof tellOwnOffices>) {
-      tellOwnOffices(...change);
-      io.serverSideEmit('office:changed', ...change);
+    changesToOffice(companyId: string, kind: OfficeChangeKind, ids: string[]) {
+      const room = [rooms.office(companyId)];
+      if (kind === 'weigh_request') room.push(rooms.weighbridges(companyId));
+      emit(...ids.map((id) => ({ room, event: 'office:changed', payload: { kind, id } })));
     },
     toDrivers<E extends keyof DriverEvents>(room: string, event: E, payload: DriverEvents[E]) {
-      io.to(room).emit<string>(event, payload);
+      emit({ room, event, payload });
     },
-    hint(room: string) {
-      this.toDrivers(room, 'sync:hint', {});
-    },
-    hintCrowd: spacedOut<void>(BETWEEN_CROWD_HINTS, (room) => io.to(room).emit('sync:hint', {})),
+    toDriversInBulk: (events: DriverEvent[]) => emit(...events),
+    hint,
+    hintCrowd: throttleByKey<void>(BETWEEN_CROWD_HINTS, hint),
     sessionToOffice(companyId: string, session: VehicleSession) {
-      io.to(rooms.office(companyId)).emit('fleet:session', session);
+      emit({ room: rooms.office(companyId), event: 'fleet:session', payload: session });
     },
-    positionToOffice: (...sighting: CompanyPosition) => spread('positions', sighting),
+    trackingToOffice(companyId: string, tracking: FleetTracking) {
+      emit({ room: rooms.office(companyId), event: 'fleet:tracking', payload: tracking });
+    },
+    positionToOffice: (...sighting: CompanyPosition) => sendPosition('fleet:positions', sighting),
     disconnect(room: string) {
       // This server's sockets go at once, without waiting for the others to be told.
       io.local.in(room).disconnectSockets(true);

@@ -1,5 +1,5 @@
 import type { RecordKind, RecordTypes } from '../records';
-import type { RecordLists } from '../wire';
+import type { RecordIds, RecordLists } from '../wire';
 
 export type RecordSet = { readonly [K in RecordKind]: ReadonlyMap<string, RecordTypes[K]> };
 
@@ -28,11 +28,19 @@ export class Draft {
     this.records = original;
   }
 
-  put<K extends RecordKind>(kind: K, record: RecordTypes[K]) {
+  private editable<K extends RecordKind>(kind: K) {
     if (this.records[kind] === this.original[kind]) {
       this.records = { ...this.records, [kind]: new Map(this.original[kind]) };
     }
-    (this.records[kind] as Map<string, RecordTypes[K]>).set(record.id, record);
+    return this.records[kind] as Map<string, RecordTypes[K]>;
+  }
+
+  put<K extends RecordKind>(kind: K, record: RecordTypes[K]) {
+    this.editable(kind).set(record.id, record);
+  }
+
+  remove(kind: RecordKind, id: string) {
+    if (this.records[kind].has(id)) this.editable(kind).delete(id);
   }
 
   /** False if the record is there already, as when a pull has overtaken the queued change. */
@@ -52,10 +60,16 @@ export class Draft {
   }
 }
 
-export function withRecords(records: RecordSet, lists: RecordLists[]): RecordSet {
+/** Records to add or replace, and the ids of others to remove. */
+export type RecordUpdate = RecordLists & { removed?: RecordIds };
+
+export function withRecords(records: RecordSet, updates: RecordUpdate[]): RecordSet {
   const draft = new Draft(records);
-  for (const list of lists) {
-    for (const kind of RECORD_KINDS) list[kind]?.forEach((record) => draft.put(kind, record));
+  for (const update of updates) {
+    for (const kind of RECORD_KINDS) {
+      update[kind]?.forEach((record) => draft.put(kind, record));
+      update.removed?.[kind]?.forEach((id) => draft.remove(kind, id));
+    }
   }
   return draft.records;
 }

@@ -2,120 +2,90 @@ import type { Action, RecordChangeType, TelemetryType } from '../../domain/chang
 import type { Operator } from '../../domain/records';
 import { replayChanges } from '../../domain/replay/replayChanges';
 import { shiftedChange } from '../../domain/replay/shiftedChange';
-import { MINUTE, toInstant } from '../../domain/time';
-import type { SyncPage } from '../../domain/wire';
+import { toInstant } from '../../domain/time';
+import type { RecordLists } from '../../domain/wire';
 import { workdayOf } from '../../domain/workday';
 import type { SyncTrouble } from '../../stores/syncStore';
 import type { Core } from '../core';
+import { createReceiver } from '../pull/receiver';
+import { openSnapshot } from '../pull/snapshot';
 import { KEYS } from '../store/format';
 import { readOrNull, writeJson } from '../store/json';
-import { openSnapshot } from '../store/snapshot';
-import { every } from '../time/timers';
-import { createLiveLink } from './liveLink';
-import { announceNews } from './news';
 import type { Outbox } from './outbox';
 import type { QueuedChange } from './recordQueue';
-import { RetryLoop } from './retryLoop';
 
-/** Catches what a dead socket would have said, such as a takeover while the screen is locked. */
-const PULL_AT_LEAST_EVERY = 2 * MINUTE;
 const WORST_TROUBLE_FIRST: SyncTrouble[] = ['needs_password', 'phone_storage', 'offline', 'server'];
 const SCANS_REMEMBERED = 20;
 
 /** The signed-in operator's records: pulled, overlaid with their queue, and shown in the stores. */
-export async function openWorkspace(core: Core, operator: Operator, outbox: Outbox) {
-  const { api, device, stores, time } = core;
+export async function openWorkspace(
+  core: Core,
+  operator: Operator,
+  outbox: Outbox,
+  onOperator: (operator: Operator) => void = () => {},
+) {
+  const { device, stores, time } = core;
   const keys = KEYS.of(operator.id);
   const snapshot = await openSnapshot(device.storage, keys.snapshot);
   let scannedHere = (await readOrNull<string[]>(device.storage, keys.scannedHere)) ?? [];
-  let records = snapshot.records;
-  let lastPullStartedAt = -Infinity;
+  let { records } = snapshot.read();
   let networkIsUp = true;
   let closed = false;
-  let storing: Promise<unknown> = Promise.resolve();
 
   function showRecords(base: typeof records, items: QueuedChange[]) {
     const changes = items.map(({ change, era }) => shiftedChange(change, time.errorOf(era)));
     records = replayChanges(base, changes, operator);
-    const day = snapshot.lastPull?.day ?? null;
+    const { lastPull, holdings } = snapshot.read();
+    const workday = workdayOf(records, scannedHere);
     if (!closed)
-      stores.records.setState({ ...records, day, workday: workdayOf(records, scannedHere) });
+      stores.records.setState({ ...records, day: lastPull?.day ?? null, holdings, workday });
   }
 
   function showStatus() {
     const troubles = [...loops.map((loop) => loop.trouble), networkIsUp ? null : 'offline'];
     const trouble = WORST_TROUBLE_FIRST.find((each) => troubles.includes(each)) ?? null;
-    const lastPullAt = snapshot.lastPull?.serverTime ?? null;
+    const lastPullAt = snapshot.read().lastPull?.serverTime ?? null;
     if (!closed) stores.sync.setState({ ...outbox.status(), trouble, lastPullAt });
   }
 
-  async function fetchPages(token: string) {
-    let pages: SyncPage[] = [];
-    do {
-      const cursor = (pages.at(-1) ?? snapshot.lastPull)?.cursor ?? null;
-      const page = await time.measuring(() => api.pull(token, cursor));
-      pages = page.reset ? [page] : [...pages, page];
-    } while (pages.at(-1)!.more);
-    return pages;
-  }
-
-  async function pull() {
-    lastPullStartedAt = device.clock.now();
-    // Only what the server had before this pull began is sure to be in it.
-    const covered = outbox.delivered();
-    const token = await outbox.credential.token();
-    // A server in trouble turns sockets away, and each of those would cut the backoff short.
-    if (!closed && !pullLoop.trouble) liveLink.connectAs(token);
-    const pages = await fetchPages(token);
-    if (closed) return;
-    liveLink.connectAs(token);
-    networkIsUp = true;
-
-    const before = stores.records.getState();
-    const stored = snapshot.absorb(pages);
-    storing = stored.catch(() => {});
-    const pulled = new Set(covered);
-    showRecords(
-      snapshot.records,
-      outbox.queued().filter((item) => !pulled.has(item)),
-    );
-    announceNews(core, before, stores.records.getState());
-    await stored;
-    await outbox.retire(covered);
-  }
-
-  const pullLoop: RetryLoop = new RetryLoop(device.clock, pull, showStatus);
-  const loops = [...outbox.loops, pullLoop];
-  const liveLink = createLiveLink(core.realtime, device.clock, () => {
-    for (const loop of loops)
-      if (loop === pullLoop || loop.trouble === 'offline') void loop.hurry();
+  const receiver = createReceiver(core, outbox, snapshot, {
+    onPage(queued) {
+      networkIsUp = true;
+      showRecords(snapshot.read().records, queued);
+    },
+    onOperator: (latest) => onOperator((operator = latest)),
+    onPullEnded: showStatus,
   });
+  const { pullLoop, pullIfDue } = receiver;
+  const loops = [...outbox.loops, pullLoop];
 
-  function pullIfDue() {
-    if (Math.abs(device.clock.now() - lastPullStartedAt) >= PULL_AT_LEAST_EVERY)
-      void pullLoop.nudge();
+  function show() {
+    showRecords(snapshot.read().records, outbox.queued());
+    showStatus();
   }
 
   outbox.listen({ onChange: showStatus, onRecordsAnswered: () => void pullLoop.hurry() });
-  const subscriptions = [
-    every(device.clock, PULL_AT_LEAST_EVERY / 4, pullIfDue),
-    device.lifecycle.onForeground(liveLink.reconnect),
-    device.network.watch((connected) => {
-      networkIsUp = connected;
-      if (connected) liveLink.reconnect();
-      showStatus();
-    }),
-  ];
+  const stopWatchingNetwork = device.network.watch((connected) => {
+    networkIsUp = connected;
+    showStatus();
+  });
 
   return {
-    operator,
+    get operator() {
+      return operator;
+    },
     outbox,
     pullLoop,
     pullIfDue,
+    show,
 
-    show() {
-      showRecords(snapshot.records, outbox.queued());
-      showStatus();
+    /** Shows records that the server gave outside a pull, until a pull replaces them. */
+    async keep(lists: RecordLists) {
+      if (closed) return;
+      const stored = snapshot.add(lists);
+      show();
+      // If this fails, the next pull stores them or reports the phone as full.
+      await stored.catch(() => {});
     },
 
     /** Resolves once the actions are stored, all or none, by one key write. */
@@ -143,10 +113,9 @@ export async function openWorkspace(core: Core, operator: Operator, outbox: Outb
     /** Resolves once nothing more will be written. */
     async close() {
       closed = true;
-      pullLoop.stop();
-      liveLink.close();
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      await storing;
+      receiver.close();
+      stopWatchingNetwork();
+      await snapshot.written();
     },
   };
 }

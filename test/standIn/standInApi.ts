@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { WORK_AFTER_CUT_OFF } from '../../domain/access';
+import { TOKEN_PROBLEMS, WORK_AFTER_CUT_OFF, type TokenProblem } from '../../domain/access';
 import { linksOf, type Change } from '../../domain/changes';
 import { where } from '../../domain/collections';
 import { matching } from '../../domain/input/search';
@@ -9,15 +9,19 @@ import { LIMITS } from '../../domain/limits';
 import { isRealPlace } from '../../domain/position/reading';
 import { replayChanges } from '../../domain/replay/replayChanges';
 import { shiftedChange } from '../../domain/replay/shiftedChange';
-import { CLOCK_TOLERANCE, DAY, toEpochMs, toInstant, type Instant } from '../../domain/time';
+import { CLOCK_TOLERANCE, toEpochMs, toInstant, type Instant } from '../../domain/time';
 import { SIGN_IN_AGAIN, type ChangeResult } from '../../domain/wire';
 import { ApiFailure, type Api } from '../../services/api/api';
 import type { Emitter } from './emitter';
+import { createStandInPull } from './standInPull';
 import type { SignIn, Tables } from './tables';
 
 const NOT_FOUND = { code: 'not_found', message: 'There is no such record.' };
 const NOT_A_PLACE = { code: 'invalid_input', message: 'That is not a place on Earth.' };
 const CUT_OFF = { code: SIGN_IN_AGAIN, message: 'Sign in again to send this.' };
+
+const tokenFailure = (code: TokenProblem) =>
+  new ApiFailure('unauthorised', { code, message: TOKEN_PROBLEMS[code] });
 
 interface Surroundings {
   tables: Tables;
@@ -29,10 +33,15 @@ interface Surroundings {
 
 /** The driver's API in memory. Its rules are those of domain/, and its company keeps UTC. */
 export function createStandInApi({ tables, emitter, now, objectionTo }: Surroundings): Api {
+  const pull = createStandInPull(tables, now);
+
   function identify(token: string, access: 'reader' | 'uploader') {
     const signIn = tables.signIns.get(token);
-    if (!signIn || (signIn.cutOffAt && access === 'reader')) throw new ApiFailure('unauthorised');
-    return signIn;
+    if (!signIn) throw tokenFailure(tables.endedTokens.get(token) ?? 'token_unknown');
+    const driver = tables.drivers.get(signIn.driver.id) ?? signIn.driver;
+    if (signIn.cutOffAt && access === 'reader')
+      throw tokenFailure(driver.active ? 'password_changed' : 'account_deactivated');
+    return { ...signIn, driver };
   }
 
   function clockShiftFor(sentAt?: Instant) {
@@ -76,7 +85,7 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
 
     async signOut(token) {
       identify(token, 'uploader');
-      tables.signIns.delete(token);
+      tables.endSignIn(token, 'token_revoked');
       emitter.turnAwayStrangers();
     },
 
@@ -116,17 +125,8 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
     },
 
     async pull(token, cursor) {
-      const { driver } = identify(token, 'reader');
-      const version = Number(cursor ?? NaN);
-      const midnight = now() - (now() % DAY);
-      return {
-        changed: tables.changedSince(version || 0, driver.id),
-        reset: Number.isNaN(version),
-        cursor: String(tables.version),
-        more: false,
-        serverTime: toInstant(now()),
-        day: { start: toInstant(midnight), end: toInstant(midnight + DAY) },
-      };
+      const { password: _password, ...operator } = identify(token, 'reader').driver;
+      return pull(operator, cursor);
     },
 
     async findAddresses(token, text) {

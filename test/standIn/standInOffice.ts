@@ -40,17 +40,21 @@ export function createStandInOffice(tables: Tables, emitter: Emitter, now: () =>
       return tables.drivers.get(id)!;
     },
 
-    /** Either change cuts off the driver's tokens. */
-    async changeAccount(id: string, change: { active: false } | { password: string }) {
-      tables.drivers.set(id, { ...tables.drivers.get(id)!, ...change });
-      for (const signIn of tables.signIns.values())
-        if (signIn.driver.id === id) signIn.cutOffAt ??= at();
+    /** Deactivation and a new password cut off the driver's tokens. */
+    async changeAccount(id: string, change: Partial<TestDriver> & { plannedVehicleId?: string }) {
+      const { plannedVehicleId, ...fields } = change;
+      if (plannedVehicleId) tables.plannedVehicleIds.set(id, plannedVehicleId);
+      tables.drivers.set(id, { ...tables.drivers.get(id)!, ...fields });
+      for (const [token, { driver, cutOffAt }] of tables.signIns) {
+        if (driver.id === id && (fields.password || fields.active === false))
+          tables.signIns.set(token, { driver, cutOffAt: cutOffAt ?? at() });
+      }
       emitter.turnAwayStrangers();
+      emitter.fire('sync:hint', {}, id);
     },
 
     async revokeSignIns(operatorId: string) {
-      for (const [token, { driver }] of tables.signIns)
-        if (driver.id === operatorId) tables.signIns.delete(token);
+      tables.endSignInsOf(operatorId, 'token_revoked');
       emitter.turnAwayStrangers();
     },
 

@@ -32,6 +32,13 @@ export function createStandInServer(clock: VirtualClock) {
     requests: [] as RequestName[],
     office: createStandInOffice(tables, emitter, clock.now),
     realtime: emitter.realtime,
+    /** The result restores the server to this moment, and tells no socket. */
+    backUp: tables.backUp,
+    /** As if 30 days had passed with no request. */
+    expireSignIns(operatorId: string) {
+      tables.endSignInsOf(operatorId, 'token_expired');
+      emitter.turnAwayStrangers();
+    },
     api: intercept(api, async (name, args, proceed): Promise<unknown> => {
       server.requests.push(name);
       const failure = server.trouble.fail?.(name, args);

@@ -1,43 +1,77 @@
-import { DAY, toEpochMs } from '../../../domain/time';
+import { HOUR, toEpochMs } from '../../../domain/time';
 import type { SyncPage } from '../../../domain/wire';
-import type { Scope } from '../../core/context';
-import { readFeed, readFeedHead } from './sync.model';
-import { recordsAsJson } from './sync.records';
+import type { Driver, Scope } from '../../core/context';
+import { readCursor, writeCursor, type Cursor } from './sync.cursor';
+import { beginPull, readFeed, type Head } from './sync.model';
+import { readRecords } from './sync.records';
+import { everydayStreams, standbyStream, type Stream } from './sync.streams';
 
-const PAGE_SIZE = 1000;
-/** A full copy each day is what clears finished work off the phone. */
-const CURSOR_LIFE = DAY;
+const PAGE_SIZE = 500;
+/** Shorter than a finished record stays in the feed. */
+const CURSOR_LIFE = 36 * HOUR;
 
-/** A cursor is the feed's epoch, the time of the phone's last full copy, and a position. */
-function readCursor(cursor = '') {
-  const [, epoch, copiedAt, position] = /^(\w+)\.(\d{1,15})\.(\d{1,15})$/.exec(cursor) ?? [];
-  return { epoch, copiedAt: Number(copiedAt), position: Number(position) };
+/** A full copy each day clears finished work off the phone. It waits until no vehicle is held. */
+const isCopyDue = ({ copiedAt }: Cursor, scope: Scope, driver: Driver, head: Head) =>
+  copiedAt < (driver.openSession ? toEpochMs(scope.now) - CURSOR_LIFE : toEpochMs(head.dayStart));
+
+const startOfCopy = ({ now }: Scope, { databaseId, pulls, position }: Head): Cursor => ({
+  databaseId,
+  pulls,
+  copiedAt: toEpochMs(now),
+  copyPosition: position,
+  standbyUnfinished: true,
+  streams: [],
+});
+
+/** Reads the streams in turn until the page is full, and says how far each has then been read. */
+async function readPage(scope: Scope, head: Head, from: Cursor, wanted: Stream[]) {
+  const streams = wanted.map((stream, index) => {
+    const progress = from.streams[index];
+    return { ...stream, after: progress?.key === stream.key ? progress.position : 0 };
+  });
+  const { copyPosition } = from;
+  const entries = await readFeed(scope, head, { streams, copyPosition, limit: PAGE_SIZE });
+
+  const lastToFit = entries[PAGE_SIZE - 1];
+  const finishedCount = lastToFit
+    ? streams.findIndex(({ audienceIds }) => audienceIds.includes(lastToFit.audienceId))
+    : streams.length;
+  const progress = streams.map(({ key, after }, index) => {
+    if (index < finishedCount) return { key, position: head.position };
+    return { key, position: index === finishedCount ? lastToFit!.position : after };
+  });
+  return { entries, progress, finished: streams.slice(0, finishedCount), more: !!lastToFit };
 }
 
-/** A `SyncPage` as JSON. A cursor that cannot be followed is never an error: it gets a full copy. */
-export async function pull(scope: Scope, operatorId: string, cursor?: string): Promise<string> {
-  const now = toEpochMs(scope.now);
-  const head = await readFeedHead(scope);
-  const last = readCursor(cursor);
-  const reset = last.epoch !== head.epoch || now - last.copiedAt > CURSOR_LIFE;
-  const after = reset ? 0 : last.position;
+/** A cursor that cannot be followed is never an error: it gets a full copy. */
+export async function pull(scope: Scope, driver: Driver, cursor?: string): Promise<SyncPage> {
+  const sent = readCursor(cursor);
+  const head = await beginPull(scope, driver, sent?.pulls ?? 0);
+  const restored = !!sent && (head.databaseId !== sent.databaseId || head.pulls <= sent.pulls);
+  const reset = !sent || restored || isCopyDue(sent, scope, driver, head);
+  const from = reset ? startOfCopy(scope, head) : sent;
 
-  const range = { after, upTo: head.position, limit: PAGE_SIZE };
-  const lots = after < head.position ? await readFeed(scope, operatorId, range) : [];
-  const lists: string[] = [];
-  for (const lot of lots) {
-    lists.push(`"${lot.kind}":${await recordsAsJson(scope, operatorId, head.epoch, lot)}`);
-  }
+  const streams = everydayStreams(scope, head);
+  const withStandby = from.standbyUnfinished || !driver.openSession;
+  if (withStandby) streams.push(await standbyStream(scope, head));
+  const { entries, progress, finished, more } = await readPage(scope, head, from, streams);
+  const knowsOperator = from.streams[0]?.key === progress[0]!.key;
 
-  const positions = lots.flatMap((lot) => lot.positions);
-  const more = positions.length === PAGE_SIZE;
-  const position = more ? Math.max(...positions) : Math.max(after, head.position);
-  const rest: Omit<SyncPage, 'changed'> = {
+  return {
+    ...(await readRecords(scope, driver.operatorId, entries)),
+    holdings: Object.assign({}, ...finished.map((stream) => stream.holdings)),
+    operator: knowsOperator ? undefined : head.operator,
     reset,
+    databaseId: head.databaseId,
+    restored,
+    cursor: writeCursor({
+      ...from,
+      pulls: head.pulls,
+      standbyUnfinished: withStandby && more,
+      streams: [...progress, ...from.streams.slice(progress.length)],
+    }),
     more,
-    cursor: [head.epoch, reset ? now : last.copiedAt, position].join('.'),
     serverTime: scope.now,
     day: { start: head.dayStart, end: head.dayEnd },
   };
-  return `{"changed":{${lists.join()}},${JSON.stringify(rest).slice(1)}`;
 }

@@ -1,10 +1,10 @@
-import { spacedOut } from '../../backend/core/spacedOut';
+import { throttleByKey } from '../../backend/core/throttleByKey';
 
 jest.useFakeTimers();
 
 test('the first item goes at once, the rest together after the gap, and each key by itself', () => {
   const sent: string[] = [];
-  const send = spacedOut<number>(40, (key, items) => sent.push(`${key} ${items}`));
+  const send = throttleByKey<number>(40, (key, items) => sent.push(`${key} ${items}`));
   for (const item of [1, 2, 3]) send('ours', item);
   send('theirs', 4);
   jest.advanceTimersByTime(39);

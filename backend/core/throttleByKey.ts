@@ -1,5 +1,5 @@
-/** Sends an item at once after a quiet spell for its key, and otherwise with the next lot. */
-export function spacedOut<Item>(gapMs: number, send: (key: string, items: Item[]) => void) {
+/** Sends an item at once after a quiet spell for its key, and otherwise with the next batch. */
+export function throttleByKey<Item>(gapMs: number, send: (key: string, items: Item[]) => void) {
   const held = new Map<string, Item[]>();
 
   function release(key: string, items = held.get(key)) {
