@@ -47,6 +47,8 @@ const CHANGES: ChangeTable<ChangeData> = {
   ...TELEMETRY_CHANGES,
 };
 
+export const isChangeType = (type: string) => Object.hasOwn(CHANGES, type);
+
 export const labelOf = (type: ChangeType) => CHANGES[type].label;
 
 export const linksOf = <T extends ChangeType>({ type, data }: Action<T>) =>
