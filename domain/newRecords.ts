@@ -1,20 +1,41 @@
 import type { Change } from './changes';
 import type { BinScan, Photo, Signature, Task } from './records';
-import { chipMatches } from './tasks';
+import { attemptFor, chipMatches } from './tasks';
 
 // The record that each creating change stands for, on the phone and on the server alike.
 
-export function newBinScan({ at, data }: Change<'bin.scan'>, task: Task): BinScan {
-  const { scanId, ...fields } = data;
-  return { ...fields, id: scanId, scannedAt: at, matched: chipMatches(task, data.chipCode) };
+export function newBinScan(change: Change<'bin.scan'>, operatorId: string, task: Task): BinScan {
+  const { scanId, ...fields } = change.data;
+  return {
+    ...fields,
+    id: scanId,
+    operatorId,
+    attempt: attemptFor(task, change),
+    scannedAt: change.at,
+    matched: chipMatches(task, fields.chipCode),
+    removedAt: null,
+  };
 }
 
-export function newPhoto({ at, data }: Change<'photo.add'>) {
-  const { photoId, ...fields } = data;
-  return { ...fields, id: photoId, takenAt: at } satisfies Partial<Photo>;
+/** Only a task's own photo is given its task. */
+export function newPhoto(change: Change<'photo.add'>, operatorId: string, task?: Task) {
+  const { photoId, ...fields } = change.data;
+  return {
+    ...fields,
+    id: photoId,
+    operatorId,
+    attempt: task ? attemptFor(task, change) : 1,
+    takenAt: change.at,
+    removedAt: null,
+  } satisfies Partial<Photo>;
 }
 
-export function newSignature({ at, data }: Change<'signature.add'>): Signature {
-  const { signatureId, ...fields } = data;
-  return { ...fields, id: signatureId, signedAt: at };
+export function newSignature(
+  change: Change<'signature.add'>,
+  operatorId: string,
+  task: Task,
+): Signature {
+  const { signatureId, ...fields } = change.data;
+  const attempt = attemptFor(task, change);
+  return { ...fields, id: signatureId, operatorId, attempt, signedAt: change.at };
 }

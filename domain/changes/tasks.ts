@@ -1,4 +1,4 @@
-import type { Photo, Place, Task } from '../records';
+import type { OfAttempt, Photo, Place, Task } from '../records';
 import { adds, edits, type ChangeTable } from './links';
 
 export type DriverTaskFields = Pick<
@@ -13,16 +13,23 @@ export type DriverTaskFields = Pick<
   | 'orderRef'
 >;
 
+/** Work names the attempt that the phone had in hand, as the office may have begun another. */
+type OfTask = OfAttempt & { taskId: string };
+export type StepData = OfTask & Partial<Place>;
+
 export interface TaskChanges {
-  'task.create': DriverTaskFields & { taskId: string; vehicleId: string };
-  'task.start': { taskId: string };
-  'task.arrive': { taskId: string };
-  'task.noOneOnSite': { taskId: string; noOneOnSite: boolean };
-  'task.complete': { taskId: string };
-  'task.fail': { taskId: string; reason: string };
-  'bin.scan': Place & { scanId: string; taskId: string; chipCode: string };
-  'photo.add': Place & { photoId: string; parentType: Photo['parentType']; parentId: string };
-  'signature.add': { signatureId: string; taskId: string; signerName: string; svgPath: string };
+  'task.create': DriverTaskFields &
+    Pick<Task, 'pinnedByDriver'> & { taskId: string; vehicleId: string };
+  'task.start': StepData;
+  'task.arrive': StepData;
+  'task.noOneOnSite': OfTask & { noOneOnSite: boolean };
+  'task.complete': StepData;
+  'task.fail': StepData & { reason: string };
+  'bin.scan': OfTask & Place & { scanId: string; chipCode: string };
+  'bin.remove': { scanId: string; taskId: string };
+  'photo.add': OfAttempt & Place & Pick<Photo, 'parentType' | 'parentId'> & { photoId: string };
+  'photo.remove': { photoId: string; taskId: string };
+  'signature.add': OfTask & { signatureId: string; signerName: string; svgPath: string };
 }
 
 const editsTask = ({ taskId }: { taskId: string }) => edits('tasks', taskId);
@@ -38,10 +45,12 @@ export const TASK_CHANGES: ChangeTable<TaskChanges> = {
     label: 'Bin scan',
     links: ({ scanId, taskId }) => adds('binScans', scanId, taskId),
   },
+  'bin.remove': { label: 'Bin scan removed', links: ({ scanId }) => edits('binScans', scanId) },
   'photo.add': {
     label: 'Photo',
     links: ({ photoId, parentId }) => adds('photos', photoId, parentId),
   },
+  'photo.remove': { label: 'Photo removed', links: ({ photoId }) => edits('photos', photoId) },
   'signature.add': {
     label: 'Signature',
     links: ({ signatureId, taskId }) => adds('signatures', signatureId, taskId),

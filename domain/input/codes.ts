@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { bareCode, typedText } from './text';
+import { bareCode, typedText, withPlainDigits } from './text';
 
 const bareHex = (text: string) => bareCode(text.replace(/\b0x/gi, ''));
 
@@ -33,8 +33,20 @@ export function registrableTagUid(typed: string): string {
   return uid;
 }
 
-export const typedChipCode = (typed: string) =>
-  typedText(bareCode(typed), { field: 'chipCode', name: 'the chip code', max: LIMITS.chipCode });
+/** What the keys for digits and hex letters give on layouts such as the French or Russian. */
+const OTHER_LAYOUT = /[&"'§]|(?![A-Za-z])\p{L}/u;
+
+export function typedChipCode(typed: string): string {
+  if (OTHER_LAYOUT.test(withPlainDigits(typed))) {
+    throw new Refusal(
+      'invalid_input',
+      'A chip code has only digits and A to Z. If a reader typed this, set its keyboard layout to the one that this device uses.',
+      'chipCode',
+    );
+  }
+  const rule = { field: 'chipCode', name: 'the chip code', max: LIMITS.chipCode };
+  return typedText(bareCode(typed), rule);
+}
 
 export function registrableWorkerTagId(typed: string): string {
   const tagId = bareHex(typed);

@@ -36,3 +36,6 @@ export function matching<T>(items: T[], query: string, textOf: (item: T) => stri
     return words.every((word) => key.includes(word));
   });
 }
+
+/** House numbers and the like, which a good match holds whole: the 1 of "LS10" is no number 1. */
+export const numbersIn = (text: string) => searchWords(text).filter((word) => /\d/.test(word));

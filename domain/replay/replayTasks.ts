@@ -1,7 +1,7 @@
 import type { TaskChanges } from '../changes';
 import { newBinScan, newPhoto, newSignature } from '../newRecords';
 import type { Operator } from '../records';
-import { driverTask, newTask, stepEffect, type TaskStep } from '../tasks';
+import { driverTask, newTask, signatureEffect, stepEffect, type TaskStep } from '../tasks';
 import type { Draft } from './recordSet';
 import type { Replays } from './replays';
 
@@ -16,11 +16,23 @@ export const TASK_REPLAYS: Replays<keyof TaskChanges> = {
   'task.noOneOnSite': takeStep,
   'task.complete': takeStep,
   'task.fail': takeStep,
-  'bin.scan'(draft, change) {
+  'bin.scan'(draft, change, by) {
     const task = draft.records.tasks.get(change.data.taskId);
-    if (task) draft.add('binScans', newBinScan(change, task));
+    if (task) draft.add('binScans', newBinScan(change, by.id, task));
   },
-  'photo.add': (draft, change) =>
-    draft.add('photos', { ...newPhoto(change), remoteUrl: null, uploadState: 'pending' }),
-  'signature.add': (draft, change) => draft.add('signatures', newSignature(change)),
+  'bin.remove': (draft, { at, data }) =>
+    draft.edit('binScans', data.scanId, () => ({ removedAt: at })),
+  'photo.add'(draft, change, by) {
+    const photo = newPhoto(change, by.id, draft.records.tasks.get(change.data.parentId));
+    draft.add('photos', { ...photo, remoteUrl: null, uploadState: 'pending' });
+  },
+  'photo.remove': (draft, { at, data }) =>
+    draft.edit('photos', data.photoId, () => ({ removedAt: at })),
+  'signature.add'(draft, change, by) {
+    const task = draft.records.tasks.get(change.data.taskId);
+    if (!task) return;
+    const signature = newSignature(change, by.id, task);
+    draft.add('signatures', signature);
+    draft.put('tasks', { ...task, ...signatureEffect(task, signature) });
+  },
 };

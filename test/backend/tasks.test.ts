@@ -78,12 +78,17 @@ describe('a task', () => {
     expect(await task()).toMatchObject({ finishedBy: driver.id, flags: ['done_but_reassigned'] });
   });
 
-  test('finished twice keeps the later outcome', async () => {
-    await complete(today('10:00'));
-    await driver.does('task.fail', { taskId, reason: 'Blocked' }, today('09:00'));
-    expect(await task()).toMatchObject({ status: 'completed', flags: ['finished_twice'] });
-    await driver.does('task.fail', { taskId, reason: 'Overloaded' }, today('11:00'));
-    expect(await task()).toMatchObject({ failReason: 'Overloaded', completedAt: null });
+  test.each(['08:00', '10:00'])('completed at 09:00 outranks a failure at %s', async (time) => {
+    const fail = () => driver.does('task.fail', { taskId, reason: 'Blocked' }, today(time));
+    await fail();
+    await complete();
+    await fail();
+    expect(await task()).toMatchObject({
+      status: 'completed',
+      failReason: null,
+      finishedAt: today('09:00'),
+      flags: ['finished_twice'],
+    });
   });
 
   test.each([

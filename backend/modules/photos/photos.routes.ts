@@ -3,8 +3,9 @@ import Joi from 'joi';
 import { listRoute, periodOf } from '../../core/readRoutes';
 import { driverRoute, officeRoute, uploadRoute } from '../../core/route';
 import { id } from '../../core/schemas';
+import { removedFilter } from '../proof/proof.validation';
 import { officePhotos } from './photos.model';
-import { readPhotoFile, storePhotoFile, visibleTo } from './photos.service';
+import { readPhotoFile, readPhotoFileAsDriver, storePhotoFile } from './photos.service';
 import { PHOTO_MEDIA_TYPES, photoRecord } from './photos.validation';
 
 export const photoRoutes = [
@@ -16,15 +17,16 @@ export const photoRoutes = [
     handle: storePhotoFile,
   }),
   driverRoute('GET /v1/photos/:id/file', {
-    summary: "Fetch a task's photo, or one from your own ticket",
+    summary: 'Fetch your own photo, or one of a task on a vehicle that you held in the last 24 h',
     produces: PHOTO_MEDIA_TYPES,
-    handle: ({ scope, driver, id }) => readPhotoFile(scope, id, visibleTo(driver.operatorId)),
+    handle: readPhotoFileAsDriver,
   }),
   listRoute('/v1/office/photos', officePhotos, {
     summary: 'List photos',
     record: photoRecord,
     parameters: {
       parentId: [id.description('A task, ticket or weigh request'), 'r.parent_id = ?'],
+      removed: removedFilter,
       ...periodOf('taken_at'),
     },
   }),

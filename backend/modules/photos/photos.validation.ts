@@ -3,8 +3,9 @@ import { disableTypes, imageSize, types } from 'image-size';
 import type { ChangeData } from '../../../domain/changes';
 import { PHOTO_PARENTS, type Photo } from '../../../domain/records';
 import { HttpRefusal } from '../../core/errors';
-import { id, instant, name, oneOf, place, shape, withWholePlace } from '../../core/schemas';
-import type { Authored } from '../../core/table';
+import { id, instant, name, oneOf, place, shape } from '../../core/schemas';
+import { proofFields } from '../proof/proof.validation';
+import { ofAttempt, withRealPlace } from '../tasks/tasks.validation';
 
 const MEDIA_TYPES: Record<string, string> = { jpg: 'image/jpeg', png: 'image/png' };
 export const PHOTO_MEDIA_TYPES = Object.values(MEDIA_TYPES);
@@ -25,15 +26,17 @@ export function photoMediaType(file: Buffer): string {
 
 const fields = { parentType: oneOf(PHOTO_PARENTS), parentId: id, ...place };
 
-export const photoTaken = withWholePlace(
-  shape<ChangeData['photo.add']>({ ...fields, photoId: id }),
+export const photoTaken = withRealPlace(
+  shape<ChangeData['photo.add']>({ ...fields, ...ofAttempt, photoId: id }),
 );
 
-export const photoRecord = shape<Authored<Photo>>({
+export const photoRemoved = shape<ChangeData['photo.remove']>({ photoId: id, taskId: id });
+
+export const photoRecord = shape<Photo>({
   ...fields,
-  id,
-  operatorId: id,
+  ...proofFields,
+  removedAt: instant.allow(null),
   takenAt: instant,
   remoteUrl: name.allow(null).description('The path of the file on this API, once it has arrived'),
-  uploadState: oneOf(['pending', 'uploaded']),
+  uploadState: oneOf(['pending', 'uploaded', 'deleted']),
 });

@@ -2,9 +2,8 @@ import Joi from 'joi';
 
 import { listRoute, periodOf } from '../../core/readRoutes';
 import { id } from '../../core/schemas';
-import { chipCode } from '../tasks/tasks.validation';
 import { binScans, signatures } from './proof.model';
-import { binScanRecord, signatureRecord } from './proof.validation';
+import { binScanRecord, chipCode, removedFilter, signatureRecord } from './proof.validation';
 
 export const proofRoutes = [
   listRoute('/v1/office/bin-scans', binScans, {
@@ -14,6 +13,7 @@ export const proofRoutes = [
       taskId: [id, 'r.task_id = ?'],
       chipCode: [chipCode, 'r.chip_code = ?'],
       matched: [Joi.boolean(), 'r.matched = ?'],
+      removed: removedFilter,
       ...periodOf('scanned_at'),
     },
   }),

@@ -1,27 +1,45 @@
 import { newBinScan, newSignature } from '../../../domain/newRecords';
+import { attemptOf, signatureEffect } from '../../../domain/tasks';
 import type { ChangeHandler } from '../../core/changeHandler';
 import { publish } from '../feed/feed.model';
-import { tasks } from '../tasks/tasks.model';
+import { taskOfDriver, workOnTask } from '../tasks/tasks.access';
+import { refuseIfProofStands } from '../tasks/tasks.proof';
+import { updateTask } from '../tasks/tasks.save';
+import { noteProof } from '../tasks/tasks.service';
 import { binScans, signatures } from './proof.model';
 
-export const addBinScan: ChangeHandler<'bin.scan'> = async (write, change, { operatorId }) => {
-  const scan = newBinScan(change, await tasks.get(write, change.data.taskId));
+export const addBinScan: ChangeHandler<'bin.scan'> = async (write, sent, { operatorId }) => {
+  const { task, change } = await workOnTask(write, operatorId, sent.data.taskId, sent);
+  const scan = newBinScan(change, operatorId, task);
   const earlier = await binScans.all(write, {
-    'r.task_id = ?': scan.taskId,
-    'r.chip_code = ?': scan.chipCode,
+    'r.task_id = ?': task.id,
+    'r.attempt = ?': attemptOf(scan),
+    'r.chip_code = ? and r.removed_at is null': scan.chipCode,
   });
   if (earlier.length > 0) return;
-  await binScans.insert(write, { ...scan, operatorId });
-  await publish(write, 'binScans', scan.id, { rootId: scan.taskId });
+  await binScans.insert(write, scan);
+  await publish(write, 'binScans', scan.id, { rootId: task.id });
+  await noteProof(write, task);
 };
 
-export const addSignature: ChangeHandler<'signature.add'> = async (
+export const removeBinScan: ChangeHandler<'bin.remove'> = async (
   write,
-  change,
+  { at, data },
   { operatorId },
 ) => {
-  const task = await tasks.get(write, change.data.taskId);
-  const { id } = await signatures.insert(write, { ...newSignature(change), operatorId });
-  // A customer's signature goes back only to the phones of the driver who took it.
-  await publish(write, 'signatures', id, { rootId: task.id, operatorId });
+  const task = await taskOfDriver(write, operatorId, data.taskId, at);
+  const scan = await binScans.find(write, data.scanId, { 'r.task_id = ?': task.id });
+  // A repeat of another phone's scan was never stored.
+  if (!scan) return;
+  refuseIfProofStands(task, scan, operatorId);
+  await binScans.update(write, scan.id, { removedAt: at });
+  await publish(write, 'binScans', scan.id, { rootId: task.id });
+  await noteProof(write, task);
+};
+
+export const addSignature: ChangeHandler<'signature.add'> = async (write, sent, { operatorId }) => {
+  const { task, change } = await workOnTask(write, operatorId, sent.data.taskId, sent);
+  const signature = await signatures.insert(write, newSignature(change, operatorId, task));
+  await publish(write, 'signatures', signature.id, { rootId: task.id });
+  await noteProof(write, await updateTask(write, task, signatureEffect(task, signature)));
 };

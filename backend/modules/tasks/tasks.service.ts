@@ -1,65 +1,93 @@
-import { searchKey } from '../../../domain/input/search';
+import { TASK_FLAGS } from '../../../domain/flags/tasks';
 import type { Task } from '../../../domain/records';
-import { isFinished, isOpen, newTask, type NewTask } from '../../../domain/tasks';
-import type { Instant } from '../../../domain/time';
+import {
+  anotherAttempt,
+  editedTask,
+  isFinished,
+  isOpen,
+  newTask,
+  type NewTask,
+} from '../../../domain/tasks';
 import type { Write } from '../../core/companyWrite';
-import { rooms } from '../../core/live';
-import { rememberAddress } from '../addresses/addresses.model';
-import { raiseFlag } from '../flags/flags.model';
-import { FINISHED_RECORD_LIFE, publish } from '../feed/feed.model';
+import type { Scope } from '../../core/context';
+import { HttpRefusal, notFound } from '../../core/errors';
+import { tellOffice } from '../../core/officeEvents';
+import { raiseFlag, setFlags } from '../flags/flags.model';
 import { vehicles } from '../vehicles/vehicles.model';
-import { tasks } from './tasks.model';
-import type { OfficeTaskFields } from './tasks.validation';
+import { companyDate, tasks } from './tasks.model';
+import { flagMissingProof } from './tasks.proof';
+import { insertTask, updateTask } from './tasks.save';
+import type { OfficeTaskFields, TaskPlan } from './tasks.validation';
 
-/** `wasOn` is the vehicle that had the task before this change. */
-export async function publishTask(write: Write, task: Task, wasOn = task.assignedVehicleId) {
-  const { id, assignedVehicleId } = task;
-  await publish(write, 'tasks', id, { keepFor: isOpen(task) ? undefined : FINISHED_RECORD_LIFE });
-  write.announce((live) => {
-    if (wasOn && wasOn !== assignedVehicleId) {
-      live.toDrivers(rooms.vehicle(wasOn), 'task:cancel', { id, reason: 'reassigned' });
+/** Looks up the vehicles of many plans at once, and gives the check for each plan. */
+export async function vehicleCheck(scope: Scope, plans: Partial<TaskPlan>[]) {
+  const ids = plans.flatMap(({ assignedVehicleId }) => assignedVehicleId ?? []);
+  const known = ids.length > 0 ? await vehicles.withIds(scope, ids) : [];
+  return ({ assignedVehicleId: id }: Partial<TaskPlan>, task?: Task) => {
+    if (!id || id === task?.assignedVehicleId) return;
+    const vehicle = known.find((each) => each.id === id);
+    if (!vehicle) throw notFound('vehicle');
+    if (vehicle.retiredAt) {
+      throw new HttpRefusal(409, 'vehicle_retired', `${vehicle.registration} has been retired.`);
     }
-    if (!assignedVehicleId) return;
-    const room = rooms.vehicle(assignedVehicleId);
-    if (task.cancelledAt) live.toDrivers(room, 'task:cancel', { id, reason: 'cancelled' });
-    else live.toDrivers(room, 'task:upsert', task);
-  });
-  return task;
+  };
 }
 
-export async function addTask(write: Write, fields: NewTask, at: Instant) {
-  if (fields.assignedVehicleId) await vehicles.get(write, fields.assignedVehicleId);
-  const derived = { dueFrom: undefined, flags: undefined };
-  const task = await tasks.insert(write, {
-    ...newTask(fields, at),
-    ...derived,
-    updatedAt: write.now,
-  });
-  await rememberAddress(write, task);
-  return publishTask(write, task);
+const checkVehicle = async (scope: Scope, plan: Partial<TaskPlan>, task?: Task) =>
+  (await vehicleCheck(scope, [plan]))(plan, task);
+
+/** Moving a closed task would put it on nobody's list, while looking as if it had. */
+export function refuseIfClosedAndMoved(task: Task, plan: Partial<TaskPlan>) {
+  const { assignedVehicleId, scheduledDate } = { ...task, ...plan };
+  if (isOpen(task)) return;
+  if (assignedVehicleId === task.assignedVehicleId && scheduledDate === task.scheduledDate) return;
+  const state = isFinished(task) ? task.status : 'cancelled';
+  throw new HttpRefusal(
+    409,
+    'task_closed',
+    `This task is ${state}. To have it done on another vehicle or day, call POST /v1/office/tasks/${task.id}/reopen.`,
+  );
+}
+
+export async function addTask(write: Write, fields: NewTask) {
+  await checkVehicle(write, fields);
+  return insertTask(write, newTask(fields, write.now));
 }
 
 export async function editTask(write: Write, id: string, fields: Partial<OfficeTaskFields>) {
-  const before = await tasks.get(write, id);
-  const { assignedVehicleId = before.assignedVehicleId } = fields;
-  if (assignedVehicleId !== before.assignedVehicleId) {
-    if (assignedVehicleId) await vehicles.get(write, assignedVehicleId);
-    if (isFinished(before)) await raiseFlag(write, 'tasks', id, 'done_but_reassigned');
-  }
-  // The old pin would send the driver to the old address.
-  const moved = searchKey(fields.address ?? before.address) !== searchKey(before.address);
-  const unplaced = moved ? { lat: null, lng: null } : {};
-  const task = await tasks.update(write, id, { ...unplaced, ...fields, updatedAt: write.now });
-  await rememberAddress(write, task);
-  return publishTask(write, task, before.assignedVehicleId);
+  const task = await tasks.get(write, id);
+  await checkVehicle(write, fields, task);
+  refuseIfClosedAndMoved(task, fields);
+  return updateTask(write, task, editedTask(task, fields, write.now, await companyDate(write)));
 }
 
 export async function cancelTask(write: Write, id: string) {
   const task = await tasks.get(write, id);
   if (task.cancelledAt) return task;
   if (isFinished(task)) await raiseFlag(write, 'tasks', id, 'done_but_cancelled');
-  return publishTask(
-    write,
-    await tasks.update(write, id, { cancelledAt: write.now, updatedAt: write.now }),
-  );
+  return updateTask(write, task, { cancelledAt: write.now });
+}
+
+export async function reopenTask(write: Write, id: string, plan: Partial<TaskPlan>) {
+  const task = await tasks.get(write, id);
+  if (isOpen(task)) {
+    throw new HttpRefusal(409, 'task_open', 'This task is still open. Move it with PATCH.');
+  }
+  await checkVehicle(write, { ...task, ...plan });
+  // They were about the last outcome, and would hide the same trouble with the next.
+  for (const name of Object.keys(TASK_FLAGS) as (keyof typeof TASK_FLAGS)[]) {
+    await setFlags(write, 'tasks', name, [{ id, flagged: false }]);
+  }
+  return updateTask(write, task, {
+    ...anotherAttempt(task, write.now),
+    ...plan,
+    cancelledAt: null,
+  });
+}
+
+/** Called when a task has gained or lost a scan, photo or signature. */
+export async function noteProof(write: Write, task: Task) {
+  if (!task.flags.includes('proof_missing')) return tellOffice(write, 'task', task.id);
+  await flagMissingProof(write, task);
+  await updateTask(write, task, {});
 }

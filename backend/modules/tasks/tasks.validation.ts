@@ -1,9 +1,16 @@
 import Joi from 'joi';
 
-import type { ChangeData, DriverTaskFields } from '../../../domain/changes';
+import type { ChangeData, DriverTaskFields, StepData } from '../../../domain/changes';
 import { typedChipCode } from '../../../domain/input/codes';
 import { LIMITS } from '../../../domain/limits';
-import { TASK_STATUSES, TASK_TYPES, type Task } from '../../../domain/records';
+import {
+  TASK_STATUSES,
+  TASK_TYPES,
+  type EarlierAttempt,
+  type Place,
+  type Task,
+} from '../../../domain/records';
+import type { WireError } from '../../../domain/wire';
 import {
   calendarDate,
   edits,
@@ -16,15 +23,40 @@ import {
   place,
   shape,
   text,
+  wholeNumber,
+  wireError,
   withWholePlace,
 } from '../../core/schemas';
+import type { TaskWithSteps } from './tasks.model';
+import { STEP_TYPES, type Step } from './tasks.steps';
 
+const TASKS_PER_IMPORT = 500;
+
+export type TaskPlan = Pick<Task, 'assignedVehicleId' | 'scheduledDate'>;
 export type OfficeTaskFields = DriverTaskFields &
-  Pick<Task, 'assignedVehicleId' | 'expectedBinChips' | 'scheduledDate' | 'sortOrder'>;
+  TaskPlan &
+  Pick<Task, 'externalId' | 'expectedBinChips' | 'sortOrder'>;
 
-export const chipCode = Joi.string()
-  .max(4 * LIMITS.chipCode)
-  .custom(typedChipCode);
+export interface ImportResult {
+  externalId: string;
+  status: 'added' | 'updated' | 'unchanged' | 'refused';
+  id?: string;
+  error?: WireError;
+}
+
+/** 0,0 is what a program sends when it has no position. */
+export const withRealPlace = <T extends Partial<Place>>(schema: Joi.ObjectSchema<T>) =>
+  withWholePlace(schema).custom((value: T) =>
+    value.lat === 0 && value.lng === 0 ? { ...value, lat: null, lng: null } : value,
+  );
+
+export const chipText = Joi.string().max(4 * LIMITS.chipCode);
+export const attempt = wholeNumber(1_000_000).min(1);
+export const ofAttempt = {
+  attempt: attempt
+    .optional()
+    .description("The task's attempt that this is part of. Left out, it goes by vehicle and time."),
+};
 
 const driverFields = {
   type: oneOf(TASK_TYPES),
@@ -36,15 +68,20 @@ const driverFields = {
   orderRef: name.allow(null, '').default(null),
 };
 
+const planFields = {
+  assignedVehicleId: id.allow(null).default(null),
+  scheduledDate: calendarDate.allow(null).default(null),
+};
+
 const officeFields = {
   ...driverFields,
-  assignedVehicleId: id.allow(null).default(null),
+  ...planFields,
+  externalId: name.allow(null).default(null).description('Your own id, unique in the company'),
   expectedBinChips: Joi.array()
     .max(LIMITS.chipsPerTask)
-    .items(chipCode)
+    .items(chipText.custom(typedChipCode))
     .custom((chips: string[]) => [...new Set(chips)])
     .default([]),
-  scheduledDate: calendarDate.allow(null).default(null),
   sortOrder: Joi.number()
     .integer()
     .allow(null)
@@ -54,7 +91,7 @@ const officeFields = {
 
 export const newOfficeTask = ignoring(
   ['companyId', 'updatedAt', 'completedAt', 'failReason'],
-  withWholePlace(
+  withRealPlace(
     shape<OfficeTaskFields & { id?: string; source: 'office'; status: 'assigned' }>({
       ...officeFields,
       source: Joi.valid('office').default('office'),
@@ -65,35 +102,89 @@ export const newOfficeTask = ignoring(
     }),
   ),
 );
-export const taskEdits = withWholePlace(edits<OfficeTaskFields>(officeFields));
+export const taskEdits = withRealPlace(edits<OfficeTaskFields>(officeFields));
+export const newPlan = edits<TaskPlan>(planFields).min(0);
 
-export const taskCreated = withWholePlace(
-  shape<ChangeData['task.create']>({ ...driverFields, taskId: id, vehicleId: id }),
-);
-export const taskStep = shape<{ taskId: string }>({ taskId: id });
-export const taskFailed = shape<ChangeData['task.fail']>({
-  taskId: id,
-  reason: text(LIMITS.notes),
+export const importedTask = taskEdits
+  .keys({ externalId: name.required() })
+  .required() as Joi.ObjectSchema<Partial<OfficeTaskFields> & { externalId: string }>;
+export const neededByNewTask = shape<Pick<Task, 'type' | 'customerName' | 'address'>>({
+  type: Joi.any(),
+  customerName: Joi.any(),
+  address: Joi.any(),
+}).unknown();
+export const importOf = (task: Joi.Schema) =>
+  shape<{ tasks: unknown[] }>({ tasks: Joi.array().max(TASKS_PER_IMPORT).items(task.optional()) });
+export const importAnswer = shape({
+  results: Joi.array().items(
+    shape<ImportResult>({
+      externalId: Joi.string().allow(''),
+      status: oneOf(['added', 'updated', 'unchanged', 'refused']),
+      id: id.optional(),
+      error: wireError.optional(),
+    }),
+  ),
 });
+
+export const taskCreated = withRealPlace(
+  shape<ChangeData['task.create']>({
+    ...driverFields,
+    taskId: id,
+    vehicleId: id,
+    pinnedByDriver: Joi.boolean().optional().description('False if the pin came with a suggestion'),
+  }),
+);
+const stepFields = { taskId: id, ...ofAttempt, ...place };
+export const taskStep = withRealPlace(shape<StepData>(stepFields));
+export const taskFailed = withRealPlace(
+  shape<ChangeData['task.fail']>({ ...stepFields, reason: text(LIMITS.notes) }),
+);
 export const noOneOnSite = shape<ChangeData['task.noOneOnSite']>({
   taskId: id,
+  ...ofAttempt,
   noOneOnSite: Joi.boolean(),
 });
 
-export const taskRecord = shape<Task>({
-  ...officeFields,
-  id,
-  companyId: id,
-  source: oneOf(['office', 'driver']),
-  dueFrom: instant.allow(null).description("When scheduledDate begins in the company's time zone"),
+const progressFields = {
   status: oneOf(TASK_STATUSES),
   failReason: Joi.string().allow(null),
   noOneOnSite: Joi.boolean(),
-  createdAt: instant,
-  updatedAt: instant,
   completedAt: instant.allow(null),
   finishedAt: instant.allow(null).description('When it was completed or failed'),
   finishedBy: id.allow(null),
+};
+
+const recordFields = {
+  ...officeFields,
+  ...progressFields,
+  id,
+  companyId: id,
+  source: oneOf(['office', 'driver']),
+  pinnedByDriver: Joi.boolean().description('Such a pin stays when the address is reworded'),
+  dueFrom: instant.allow(null).description("When scheduledDate begins in the company's time zone"),
+  attempt: attempt.description('The attempt that the status is of, and whose proof counts'),
+  earlierAttempts: Joi.array().items(
+    shape<EarlierAttempt>({ ...planFields, ...progressFields, endedAt: instant }),
+  ),
+  createdAt: instant,
+  updatedAt: instant,
   cancelledAt: instant.allow(null),
   flags: flagNames,
+};
+
+export const taskRecord = shape<Task>(recordFields);
+
+export const taskWithStepsRecord = shape<TaskWithSteps>({
+  ...recordFields,
+  steps: Joi.array().items(
+    shape<Step>({
+      type: oneOf(STEP_TYPES),
+      at: instant,
+      operatorId: id,
+      attempt,
+      ...place,
+      distanceM: Joi.number().allow(null).description("From the task's pin"),
+      failReason: progressFields.failReason,
+    }),
+  ),
 });

@@ -1,0 +1,45 @@
+import type { OfAttempt, Task, TaskProgress } from '../records';
+import type { Instant } from '../time';
+import { isOpen, NOT_STARTED } from './task';
+
+export const attemptOf = ({ attempt = 1 }: OfAttempt) => attempt;
+
+/** When the office called for the attempt that the task now shows. Null for the first. */
+export const attemptBeganAt = (task: Task) =>
+  task.earlierAttempts?.[attemptOf(task) - 2]?.endedAt ?? null;
+
+export const progressOf = (task: Task, attempt: number): TaskProgress =>
+  task.earlierAttempts?.[attempt - 1] ?? task;
+
+/** The attempt that a change names, or else the one that its vehicle had at the time. */
+export function attemptFor(
+  { earlierAttempts = [], assignedVehicleId }: Task,
+  { at, data }: { at: Instant; data: OfAttempt },
+  vehicleId = assignedVehicleId,
+): number {
+  const attempts = [...earlierAttempts, { assignedVehicleId, endedAt: null }];
+  if (data.attempt) return Math.min(data.attempt, attempts.length);
+  const own = attempts.filter((each) => each.assignedVehicleId === vehicleId);
+  const meant = own.find(({ endedAt }) => endedAt === null || endedAt > at) ?? own.at(-1);
+  return meant ? attempts.indexOf(meant) + 1 : attempts.length;
+}
+
+/** The fields that put the present attempt away and begin another. */
+export function anotherAttempt(task: Task, endedAt: Instant): Partial<Task> {
+  const { status, failReason, noOneOnSite, completedAt, finishedAt, finishedBy } = task;
+  const progress = { status, failReason, noOneOnSite, completedAt, finishedAt, finishedBy };
+  const { assignedVehicleId, scheduledDate, earlierAttempts: earlier = [] } = task;
+  const earlierAttempts = [...earlier, { ...progress, assignedVehicleId, scheduledDate, endedAt }];
+  return { ...NOT_STARTED, earlierAttempts, attempt: earlierAttempts.length + 1 };
+}
+
+/** A driver who was on site when the task went to another vehicle keeps their own attempt at it. */
+export function asSeenFrom(task: Task, vehicleId: string | undefined): Task {
+  const { earlierAttempts = [], assignedVehicleId } = task;
+  const last = earlierAttempts.at(-1);
+  if (!last || last.assignedVehicleId !== vehicleId || assignedVehicleId === vehicleId) return task;
+  const { status, noOneOnSite } = last;
+  return isOpen(task) && status === 'on_site'
+    ? { ...task, status, noOneOnSite, attempt: earlierAttempts.length }
+    : task;
+}
