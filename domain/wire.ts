@@ -43,6 +43,8 @@ interface Upload {
 }
 
 export interface ChangesRequest extends Upload {
+  /** The database that acknowledged the phone's earlier changes. Any other turns these back. */
+  databaseId?: string;
   changes: Change[];
   /** The clock that stamped these was never compared with the server's. */
   clockUnchecked?: boolean;
@@ -52,6 +54,8 @@ export interface ChangeResult {
   id: string;
   status: 'applied' | 'duplicate' | 'refused';
   error?: WireError;
+  /** On a repeated `photo.add`: the file is there too, and need not be sent again. */
+  hasFile?: boolean;
 }
 
 export interface ChangesAnswer {
