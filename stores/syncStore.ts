@@ -1,9 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { TokenProblem } from '../domain/access';
 import type { Change } from '../domain/changes';
 import type { Instant } from '../domain/time';
 
-export type SyncTrouble = 'needs_password' | 'offline' | 'server' | 'phone_storage';
+/** Of several at once, the driver is told the first. */
+export const SYNC_TROUBLES = [
+  'needs_password',
+  'update_required',
+  'phone_storage',
+  'app_fault',
+  'offline',
+  'no_answer',
+  'server',
+] as const;
+
+export type SyncTrouble = (typeof SYNC_TROUBLES)[number];
 
 export interface UnsyncedRecord {
   id: string;
@@ -20,6 +32,8 @@ export interface SyncState {
   /** The time of the newest position that the server has confirmed. */
   lastFixSentAt: Instant | null;
   trouble: SyncTrouble | null;
+  /** Why the password is needed, where the server has said. */
+  tokenProblem: TokenProblem | null;
 }
 
 export const createSyncStore = () =>
@@ -30,4 +44,5 @@ export const createSyncStore = () =>
     lastPullAt: null,
     lastFixSentAt: null,
     trouble: null,
+    tokenProblem: null,
   }));

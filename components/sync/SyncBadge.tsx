@@ -5,33 +5,28 @@ import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { colours } from '../ui/theme/tokens';
 import { SyncSheet } from './SyncSheet';
+import { countsOf, TROUBLE_WORDS } from './syncWords';
 
-function badgeOf({ unsynced, trouble, telemetryRefusal }: SyncState): {
-  label: string;
-  icon: IconName;
-  failed?: true;
-} {
-  const failed = unsynced.filter(({ refusal }) => refusal).length + (telemetryRefusal ? 1 : 0);
-  if (failed > 0) return { label: `${failed} failed`, icon: 'alert-circle', failed: true };
-  if (unsynced.length > 0)
-    return {
-      label: `${unsynced.length} pending`,
-      icon: trouble ? 'cloud-offline' : 'cloud-upload',
-    };
-  if (trouble)
-    return { label: trouble === 'offline' ? 'Offline' : 'Paused', icon: 'cloud-offline' };
-  return { label: 'Synced', icon: 'cloud-done' };
+function badgeOf(state: SyncState): { words: string; icon: IconName; failed?: true } {
+  const { trouble } = state;
+  const { pending, failed } = countsOf(state);
+  const counts = [pending > 0 && `${pending} pending`, failed > 0 && `${failed} failed`];
+  const words = counts.filter(Boolean).join(', ');
+  if (failed > 0) return { words, icon: 'alert-circle', failed: true };
+  if (trouble) return { words: words || TROUBLE_WORDS[trouble].badge, icon: 'cloud-offline' };
+  return words ? { words, icon: 'cloud-upload' } : { words: 'Synced', icon: 'cloud-done' };
 }
 
 export function SyncBadge() {
   const overlay = useOverlay();
-  const { label, icon, failed } = useAppStore('sync', badgeOf);
+  const { words, icon, failed } = useAppStore('sync', badgeOf);
   return (
     <Button
       kind="glass"
       icon={icon}
-      label={label}
-      aria-label={`Sync: ${label}`}
+      // A header has room for two lines, but not for both counts on one.
+      label={words.replace(', ', '\n')}
+      aria-label={`Sync: ${words}`}
       onPress={() => overlay.open(<SyncSheet />)}
       style={failed && { backgroundColor: colours.alarm }}
     />

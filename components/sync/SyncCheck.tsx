@@ -1,8 +1,8 @@
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { labelOf } from '../../domain/changes';
 import { useAppStore } from '../../hooks/useAppStore';
 import { counted } from '../../utils/format';
-import { labelOf } from '../../domain/changes';
 import { PasswordSheet } from '../account/PasswordSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -22,8 +22,8 @@ export function SyncCheck() {
     return (
       <Notice
         tone="danger"
-        title={`${counted(failed.length, 'item')} failed, and stay${failed.length === 1 ? 's' : ''} on this phone`}
-        detail={`${labelOf(failed[0].change.type)}: ${failed[0].refusal}`}
+        title={`${counted(failed.length, 'item')} failed`}
+        detail={`${labelOf(failed[0].change.type)}: ${failed[0].refusal} Nothing is lost: once you sign out, what still fails goes to the office.`}
         action={<Button kind="link" label="Retry" onPress={sync.retryAll} />}
       />
     );

@@ -1,45 +1,71 @@
+import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { linksOf } from '../../domain/changes';
+import { labelOf } from '../../domain/changes';
+import { SECOND } from '../../domain/time';
 import { useAction } from '../../hooks/useAction';
-import { useAppStore, useTask } from '../../hooks/useAppStore';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { resultWithin } from '../../services/time/timers';
 import type { SyncTrouble, UnsyncedRecord } from '../../stores/syncStore';
-import { dotted } from '../../utils/format';
-import { labelOf } from '../../domain/changes';
+import { counted, dotted } from '../../utils/format';
+import { PasswordSheet } from '../account/PasswordSheet';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { OthersWork } from './OthersWork';
+import { countsOf, subjectOf, TROUBLE_WORDS } from './syncWords';
 
 const MOST_LISTED = 30;
-
-const TROUBLE_TITLES: Record<SyncTrouble, string> = {
-  offline: 'You are offline',
-  server: 'The server is having trouble',
-  needs_password: 'Syncing needs your password',
-  phone_storage: 'The phone’s storage is full or locked',
-};
+/** After this, Sync now can be tapped again to drop a request that hangs. */
+const LONGEST_BUSY = 10 * SECOND;
 
 function RetryButton() {
   return <Button kind="link" label="Retry" onPress={useServices().sync.retryAll} />;
 }
 
-function UnsyncedRow({
-  record: { id, change, refusal },
-  when,
-}: {
-  record: UnsyncedRecord;
-  when: string;
-}) {
-  const task = useTask(linksOf(change).needs[0] ?? id);
+function TroubleNotice({ trouble }: { trouble: SyncTrouble }) {
+  const overlay = useOverlay();
+  const { title, detail } = TROUBLE_WORDS[trouble];
+  const signIn = trouble === 'needs_password' && (
+    <Button kind="link" label="Sign in" onPress={() => overlay.open(<PasswordSheet />)} />
+  );
+  return (
+    <Notice tone="warning" icon="cloud-offline" title={title} detail={detail} action={signIn} />
+  );
+}
+
+function FailedItems({ count }: { count: number }) {
+  const { sync } = useServices();
+  const action = useAction({ showsOwnErrors: true });
+  const advice = `If Retry does not help, leave ${count === 1 ? 'it' : 'them'} with the office to sort out. Photos and signatures go too.`;
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title={`${counted(count, 'item')} failed`}
+        detail={action.errorFor()?.message ?? advice}
+      />
+      <Button
+        kind="plain"
+        label="Leave with the office"
+        busy={action.busy}
+        onPress={() => action.run(sync.leaveFailed)}
+      />
+    </>
+  );
+}
+
+function UnsyncedRow({ change, refusal, when }: UnsyncedRecord & { when: string }) {
+  const subject = useAppStore('records', (records) => subjectOf(change, records));
   return (
     <Row
       icon={refusal ? 'alert-circle' : 'time-outline'}
       tone={refusal ? 'danger' : 'neutral'}
-      title={dotted(labelOf(change.type), task?.customerName)}
+      title={dotted(labelOf(change.type), subject)}
       detail={refusal ?? `Saved ${when}`}
       trailing={refusal ? <RetryButton /> : null}
     />
@@ -47,16 +73,17 @@ function UnsyncedRow({
 }
 
 export function SyncSheet() {
-  const { sync } = useServices();
-  const { unsynced, telemetryWaiting, telemetryRefusal, lastPullAt, trouble } = useAppStore(
-    'sync',
-    (state) => state,
-  );
+  const { device, sync } = useServices();
+  const state = useAppStore('sync', (all) => all);
+  const { unsynced, telemetryWaiting, telemetryRefusal, lastPullAt, trouble } = state;
+  const { pending, failed } = countsOf(state);
   const [format, now, action] = [useFormat(), useNow(), useAction()];
-  const failedFirst = [
-    ...unsynced.filter(({ refusal }) => refusal),
-    ...unsynced.filter(({ refusal }) => !refusal),
-  ];
+  const refused = unsynced.filter(({ refusal }) => refusal);
+  const failedFirst = [...refused, ...unsynced.filter(({ refusal }) => !refusal)];
+  const records = dotted(
+    pending > 0 ? `${format.number(pending)} waiting` : null,
+    refused.length > 0 ? `${format.number(refused.length)} failed` : null,
+  );
 
   return (
     <Sheet
@@ -66,18 +93,15 @@ export function SyncSheet() {
           icon="sync"
           label="Sync now"
           busy={action.busy}
-          onPress={() => action.run(sync.retryAll)}
+          onPress={() =>
+            action.run(() => resultWithin(device.clock, LONGEST_BUSY, sync.retryAll()))
+          }
         />
       }
     >
-      {trouble && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline"
-          title={TROUBLE_TITLES[trouble]}
-          detail="Saved work stays on this phone, and is sent as soon as it can be."
-        />
-      )}
+      {trouble && <TroubleNotice trouble={trouble} />}
+      {failed > 0 && <FailedItems count={failed} />}
+      <OthersWork />
       <Card>
         <Row
           icon="cloud-done"
@@ -94,20 +118,12 @@ export function SyncSheet() {
           )}
           trailing={telemetryRefusal ? <RetryButton /> : null}
         />
-        <Row
-          icon="document-text"
-          title="Work records"
-          detail={unsynced.length > 0 ? `${format.number(unsynced.length)} waiting` : 'All sent'}
-        />
+        <Row icon="document-text" title="Work records" detail={records || 'All sent'} />
       </Card>
       {unsynced.length > 0 && (
         <Card>
           {failedFirst.slice(0, MOST_LISTED).map((record) => (
-            <UnsyncedRow
-              key={record.id}
-              record={record}
-              when={format.when(record.change.at, now)}
-            />
+            <UnsyncedRow key={record.id} {...record} when={format.when(record.change.at, now)} />
           ))}
           {unsynced.length > MOST_LISTED && (
             <Text variant="small" muted centre>

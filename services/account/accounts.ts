@@ -1,176 +1,161 @@
 import { Mutex } from 'async-mutex';
 
+import { locksOut } from '../../domain/access';
 import type { Operator } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { ApiFailure } from '../api/api';
 import type { Core } from '../core';
-import { KEYS } from '../store/format';
-import { readJson, removeKeys, writeJson } from '../store/json';
-import { openOutbox, type Outbox } from '../sync/outbox';
-import { RetryLoop } from '../sync/retryLoop';
+import type { Outbox } from '../sync/outbox';
 import { openWorkspace, type Workspace } from '../sync/workspace';
-import { requestSignIn } from './requestSignIn';
+import { openPhoneQueues, type PhoneQueues } from './phoneQueues';
+import { requestPasswordChange, requestSignIn } from './requests';
+import { createSignedOut, type SignedOut } from './signedOut';
 
-interface StoredAccounts {
-  signedIn: Operator | null;
-  /** Everyone with a token or unsent work on this phone. */
-  operatorIds: string[];
-}
+const DAMAGE_FOUND = 'Some unsent work on this phone was damaged. What is left goes to the office.';
 
 /** Who is signed in, and the queues of those who signed out with work still to send. */
 export function createAccounts(core: Core) {
-  const { api, device, stores } = core;
-  const outboxes = new Map<string, Outbox>();
-  const windDowns = new Map<string, RetryLoop>();
+  const { api, errors, stores } = core;
   const switching = new Mutex();
+  let phone: { queues: PhoneQueues; signedOut: SignedOut } | null = null;
+  /** The signed-in operator's. In a start with no screen it is opened without their workspace. */
+  let outbox: Outbox | null = null;
   let workspace: Workspace | null = null;
+  let isOpen = false;
 
-  const store = (signedIn: Operator | null) =>
-    writeJson(device.storage, KEYS.accounts, {
-      signedIn,
-      operatorIds: [...outboxes.keys()],
-    } satisfies StoredAccounts);
-
+  const outboxes = () => phone?.queues.outboxes() ?? [];
   const loops = () => [
-    ...[...outboxes.values()].flatMap((outbox) => outbox.loops),
-    ...windDowns.values(),
+    ...outboxes().flatMap((each) => each.loops),
+    ...(phone?.signedOut.loops() ?? []),
     ...(workspace ? [workspace.pullLoop] : []),
   ];
+
+  /** One change of driver at a time, and none before the queues have been read. */
+  const inTurn = <T>(step: (opened: NonNullable<typeof phone>) => Promise<T>) =>
+    switching.runExclusive(async () => {
+      if (!phone) {
+        const queues = await openPhoneQueues(core, () => void lockOut());
+        const { signedIn } = queues.stored();
+        outbox = signedIn && (await queues.outboxOf(signedIn.id));
+        phone = { queues, signedOut: createSignedOut(core, queues, switching) };
+      }
+      return step(phone);
+    });
 
   /** Nothing holds this token any more, so if the request fails it merely expires. */
   const discard = (token: string) => void api.signOut(token).catch(() => {});
 
-  async function outboxOf(operatorId: string) {
-    if (!outboxes.has(operatorId)) outboxes.set(operatorId, await openOutbox(core, operatorId));
-    return outboxes.get(operatorId)!;
-  }
+  /** The office may change a driver's name or e-mail. The next pull makes up for a failed write. */
+  const followOperator = (operator: Operator) =>
+    void inTurn(async ({ queues }) => {
+      const { id, name, email } = queues.stored().signedIn ?? {};
+      if (!workspace || id !== operator.id) return;
+      if (name === operator.name && email === operator.email) return;
+      stores.account.setState({ operator });
+      await queues.save({ signedIn: operator }).catch(errors.noting('accounts.rename'));
+    });
 
-  async function enter(operator: Operator) {
-    workspace = await openWorkspace(core, operator, await outboxOf(operator.id));
+  async function enter(operator: Operator, own: Outbox) {
+    workspace = await openWorkspace(core, operator, own, followOperator);
+    outbox = own;
     workspace.show();
-    stores.account.setState({ operator });
+    stores.account.setState({ operator, lockOut: null });
   }
 
-  async function leave() {
-    const closing = workspace?.close();
-    workspace = null;
+  async function leave(signedOut: SignedOut, leaving: Workspace) {
+    const closing = leaving.close();
+    workspace = outbox = null;
     stores.account.setState({ operator: null });
     stores.records.setState(stores.records.getInitialState());
     stores.sync.setState(stores.sync.getInitialState());
     stores.toast.setState({ toast: null });
     await closing;
+    signedOut.add(leaving.outbox);
+    for (const loop of leaving.outbox.loops) void loop.schedule();
   }
 
-  function cancelWindDown(operatorId: string) {
-    windDowns.get(operatorId)?.stop();
-    windDowns.delete(operatorId);
-  }
+  const lockOut = (): Promise<void> =>
+    inTurn(async ({ queues, signedOut }) => {
+      const reason = outbox?.credential.problem();
+      const { signedIn } = queues.stored();
+      if (!signedIn || !reason || !locksOut(reason)) return;
+      const notice = { name: signedIn.name, reason };
+      // A full phone is locked out too, and learns it again at its next start.
+      await queues
+        .save({ signedIn: null, lockOut: notice })
+        .catch(errors.noting('accounts.lockOut'));
+      stores.account.setState({ lockOut: notice });
+      if (workspace) await leave(signedOut, workspace);
+      outbox = null;
+    });
 
-  /** Once the queue is empty, revokes its token and clears its owner off the phone. */
-  function windDown(operatorId: string, outbox: Outbox) {
-    const loop = new RetryLoop(device.clock, finishIfEmpty, () => {});
-    const isSignedOut = () => windDowns.get(operatorId) === loop;
-    const isStillLeaving = () => isSignedOut() && outbox.isEmpty();
-
-    /** Nothing pulls now, so the copy goes first: it would show a returning driver an old day. */
-    const retireDelivered = () =>
-      switching.runExclusive(async () => {
-        const delivered = outbox.delivered();
-        if (!isSignedOut() || delivered.length === 0) return;
-        await device.storage.remove(KEYS.of(operatorId).snapshot);
-        await outbox.retire(delivered);
-      });
-
-    async function revoke() {
-      // Read between sign-ins, so that this can never be the token of a new one.
-      const token = await switching.runExclusive(
-        async () => isStillLeaving() && outbox.credential.token(),
-      );
-      if (token) await api.signOut(token);
-    }
-
-    async function finishIfEmpty() {
-      await retireDelivered();
-      if (!isStillLeaving()) return;
-      await revoke().catch((error: unknown) => {
-        if (!(error instanceof ApiFailure && error.kind === 'unauthorised')) throw error;
-      });
-      await switching.runExclusive(async () => {
-        if (!isStillLeaving()) return;
-        await outbox.credential.forget();
-        await removeKeys(device.storage, (key) => key.startsWith(KEYS.of(operatorId).all));
-        outbox.loops.forEach((each) => each.stop());
-        outboxes.delete(operatorId);
-        cancelWindDown(operatorId);
-        await store(workspace?.operator ?? null);
-      });
-    }
-
-    windDowns.set(operatorId, loop);
-    outbox.listen({ onChange: () => void loop.nudge(), onRecordsAnswered() {} });
-    void loop.nudge();
-  }
-
-  async function admit(operator: Operator, { credential }: Outbox, token: string) {
-    const replaced = await credential.token().catch(() => null);
-    // Listed first: if the app dies part-way, the next start finds the token and revokes it.
-    if (!workspace) await store(null);
-    await credential.replace(token);
-    if (replaced) discard(replaced);
-    if (workspace) return;
-    await store(operator);
-    cancelWindDown(operator.id);
-    await enter(operator);
+  function signedIn(): Workspace {
+    if (!workspace) throw new Refusal('signed_out', 'Sign in first.');
+    return workspace;
   }
 
   return {
     loops,
+    outboxes,
+    signedIn,
+    outbox: () => outbox,
     workspace: () => workspace,
-    queuedPhotoIds: () => [...outboxes.values()].flatMap((outbox) => outbox.photoIds()),
+    listSpare: async () => phone?.queues.listSpare() ?? [],
+    queuedPhotoIds: () => [],
 
-    signedIn(): Workspace {
-      if (!workspace) throw new Refusal('signed_out', 'Sign in first.');
-      return workspace;
-    },
+    /** Enough to record and send. It opens no pulled records, and makes no request. */
+    openQueues: () => inTurn(async () => {}),
 
     open: () =>
-      switching.runExclusive(async () => {
-        const stored = await readJson<StoredAccounts>(device.storage, KEYS.accounts);
-        for (const operatorId of stored?.operatorIds ?? []) await outboxOf(operatorId);
-        if (stored?.signedIn) await enter(stored.signedIn);
-        for (const [id, outbox] of outboxes) if (id !== stored?.signedIn?.id) windDown(id, outbox);
+      inTurn(async ({ queues, signedOut }) => {
+        if (isOpen) return;
+        const { signedIn: operator, lockOut: notice } = queues.stored();
+        // Stray files only take up room, and the next start sweeps again.
+        await queues.sweepPhotos().catch(errors.noting('photos.sweep'));
+        if (operator && outbox) await enter(operator, outbox);
+        else if (notice) stores.account.setState({ lockOut: notice });
+        for (const each of outboxes()) if (each !== outbox) signedOut.add(each);
+        if (queues.foundDamage)
+          stores.toast.setState({ toast: { tone: 'danger', text: DAMAGE_FOUND } });
+        isOpen = true;
       }),
 
     /** Also renews the token of the operator who is already signed in. */
     async signIn(email: string, password: string) {
       const { token, operator } = await requestSignIn(core, email, password);
-      await switching.runExclusive(async () => {
+      await inTurn(async ({ queues, signedOut }) => {
         if (workspace && workspace.operator.id !== operator.id) {
           discard(token);
-          throw new Refusal(
-            'other_operator',
-            'That is another driver’s e-mail. Sign out first.',
-            'email',
-          );
+          const message = 'That is another driver’s e-mail. Sign out first.';
+          throw new Refusal('other_operator', message, 'email');
         }
-        const outbox = await outboxOf(operator.id);
+        const own = await queues.outboxOf(operator.id);
         try {
-          await admit(operator, outbox, token);
+          const replaced = await own.credential.find().catch(() => null);
+          // Listed first: if the app dies part-way, the next start finds the token and revokes it.
+          if (!workspace) await queues.save({ signedIn: null });
+          await own.credential.replace(token);
+          if (replaced) discard(replaced);
+          if (workspace) return;
+          await queues.save({ signedIn: operator, lockOut: null });
+          signedOut.remove(own);
+          await enter(operator, own);
         } finally {
-          if (!workspace && !windDowns.has(operator.id)) windDown(operator.id, outbox);
+          if (!workspace) signedOut.add(own);
+          own.forgetFailures();
           for (const loop of loops()) void loop.restart();
         }
       });
     },
 
     signOut: () =>
-      switching.runExclusive(async () => {
+      inTurn(async ({ queues, signedOut }) => {
         if (!workspace) return;
-        const { operator, outbox } = workspace;
-        await store(null);
-        await leave();
-        windDown(operator.id, outbox);
+        await queues.save({ signedIn: null });
+        await leave(signedOut, workspace);
       }),
+
+    changePassword: async (current: string, next: string) =>
+      requestPasswordChange(core, signedIn().outbox.credential, current, next),
 
     async close() {
       loops().forEach((loop) => loop.stop());

@@ -1,57 +1,53 @@
 import { Mutex } from 'async-mutex';
+import { z, type ZodType } from 'zod';
 
 import type { Storage } from '../device/storage/storage';
-import { KEYS } from './format';
+import { CHUNK_CHARACTERS, listChunks, readChunk } from './chunks';
 import { writeJson } from './json';
-
-/** Small, because adding an item rewrites its chunk. */
-const CHUNK_CHARACTERS = 8000;
 
 interface Chunk<T> {
   number: number;
   items: T[];
+  /** What is still stored in place of the items, on a phone too full to mend it. */
+  damagedText?: string | null;
 }
 
-/** A damaged chunk is set aside, so that it is neither lost nor keeps the rest from being sent. */
-async function readChunk<T>(storage: Storage, key: string): Promise<T[]> {
-  const text = (await storage.get(key)) ?? '[]';
-  try {
-    return JSON.parse(text);
-  } catch {
-    await storage.set(KEYS.damaged + key, text);
-    await storage.remove(key);
-    return [];
-  }
-}
+/** Takes a damaged chunk's text into safe keeping, before the chunk is mended. */
+export type SetAside = (key: string, text: string) => Promise<void>;
 
 /** An ordered, stored list. Adding to it is one small key write, however long it has grown. */
 export class Lane<T extends object> {
+  length: number;
   private readonly writing = new Mutex();
 
   private constructor(
     private readonly storage: Storage,
     private readonly prefix: string,
     private chunks: Chunk<T>[],
-    public length: number,
-  ) {}
+  ) {
+    this.length = chunks.reduce((sum, { items }) => sum + items.length, 0);
+  }
 
-  static async open<T extends object>(storage: Storage, prefix: string): Promise<Lane<T>> {
-    const numbers = (await storage.keys())
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => Number(key.slice(prefix.length)))
-      .sort((a, b) => a - b);
+  static async open<T extends object>(
+    storage: Storage,
+    prefix: string,
+    schema: ZodType = z.object(),
+    setAside: SetAside = async () => {},
+  ): Promise<Lane<T>> {
     const chunks = await Promise.all(
-      numbers.map(async (number) => ({
+      (await listChunks(storage, prefix)).map(async (number) => ({
         number,
-        items: await readChunk<T>(storage, prefix + number),
+        ...(await readChunk<T>(storage, prefix + number, schema)),
       })),
     );
-    return new Lane(
-      storage,
-      prefix,
-      chunks,
-      chunks.reduce((sum, { items }) => sum + items.length, 0),
-    );
+    const lane = new Lane<T>(storage, prefix, chunks);
+    for (const chunk of chunks) {
+      if (chunk.damagedText === null) continue;
+      await setAside(prefix + chunk.number, chunk.damagedText)
+        .then(() => lane.rewrite(chunk, chunk.items))
+        .catch(() => {});
+    }
+    return lane;
   }
 
   /** Nothing is stored, and nothing is about to be. */
@@ -72,10 +68,26 @@ export class Lane<T extends object> {
   append(items: T[]): Promise<void> {
     return this.writing.runExclusive(async () => {
       const last = this.chunks.at(-1);
-      const hasRoom = last && JSON.stringify(last.items).length < CHUNK_CHARACTERS;
+      const hasRoom =
+        last && !last.damagedText && JSON.stringify(last.items).length < CHUNK_CHARACTERS;
       const chunk = hasRoom ? last : { number: (last?.number ?? 0) + 1, items: [] };
       await this.rewrite(chunk, [...chunk.items, ...items]);
       if (chunk !== last) this.chunks.push(chunk);
+    });
+  }
+
+  prepend(items: T[]): Promise<void> {
+    return this.writing.runExclusive(async () => {
+      const chunk = { number: (this.chunks[0]?.number ?? 1) - 1, items: [] };
+      await this.rewrite(chunk, items);
+      this.chunks.unshift(chunk);
+    });
+  }
+
+  /** Swaps each item for a copy, so that nobody who took it earlier can remove it. */
+  reissue(): Promise<void> {
+    return this.writing.runExclusive(() => {
+      for (const chunk of this.chunks) chunk.items = chunk.items.map((item) => ({ ...item }));
     });
   }
 
@@ -100,5 +112,6 @@ export class Lane<T extends object> {
     await (items.length > 0 ? writeJson(this.storage, key, items) : this.storage.remove(key));
     this.length += items.length - chunk.items.length;
     chunk.items = items;
+    chunk.damagedText = null;
   }
 }

@@ -1,9 +1,18 @@
+import { HOUR, MINUTE } from '../../domain/time';
 import { SIGN_IN_AGAIN, type WireError } from '../../domain/wire';
 import { ApiFailure } from '../api/api';
+import type { Clock } from '../device/clock/clock';
 
 /** After a failure the link is tried with a small batch, which a weak signal can still carry. */
 const PROBE_SIZE = 16;
 const GROWTH = 8;
+const ERRORS_BEFORE_SET_APART = 3;
+const LONGEST_SET_APART = HOUR;
+
+const KEEPS_FAILING: WireError = {
+  code: 'keeps_failing',
+  message: 'Sending this ends in an error. It is tried again now and then.',
+};
 
 interface Batches<T> {
   largest: number;
@@ -14,46 +23,100 @@ interface Batches<T> {
   delivered(items: T[]): Promise<void>;
 }
 
-/** Sends a lane's items in batches until none is left. Rejects when it should be tried again. */
-export function createBatchSender<T>({ largest, next, send, delivered }: Batches<T>) {
-  /** Refused items stay stored, and go again at Retry or when the app next starts. */
-  const refusals = new Map<T, string>();
-  let size = largest;
-  /** Comes down at a 413, so that the rest of a backlog is not sent too large as well. */
-  let ceiling = largest;
+export interface Link {
+  clock: Clock;
+  /** Whether an upload that holds nothing gets through. */
+  isWorking(): Promise<boolean>;
+}
 
-  async function refusalsFor(batch: T[]) {
-    try {
-      const errors = await send(batch);
-      size = Math.min(ceiling, size * GROWTH);
-      return errors;
-    } catch (error) {
-      const failure = error instanceof ApiFailure ? error : undefined;
-      if (failure?.kind === 'too_large' && batch.length > 1) {
-        size = ceiling = Math.ceil(batch.length / 2);
-        return null;
-      }
-      if (failure?.kind === 'too_large' || failure?.kind === 'refused')
-        return batch.map(() => failure);
+/** False where the item may yet go by itself, once the server is mended or its driver signs in. */
+export const isFinal = ({ code }: WireError) =>
+  code !== KEEPS_FAILING.code && code !== SIGN_IN_AGAIN;
+
+/** What the driver is shown as the reason that an item failed. Wanting a password is no failure. */
+export const refusalOf = (error: WireError | undefined) =>
+  error && error.code !== SIGN_IN_AGAIN ? error.message : null;
+
+/** Sends a lane's items in batches until none is left. Rejects when it should be tried again. */
+export function createBatchSender<T extends object>(link: Link, batches: Batches<T>) {
+  const { largest, next, send, delivered } = batches;
+  /** Failed items stay stored, and go again when due, at Retry, or when the app next starts. */
+  const failures = new Map<T, WireError & { since: number; waitMs: number }>();
+  const errorCounts = new WeakMap<T, number>();
+  let size = largest;
+  /** Comes down with each split, so that the rest of a backlog does not start large again. */
+  let ceiling = largest;
+  let resets = 0;
+
+  function waitLeft(item: T) {
+    const failure = failures.get(item);
+    return failure ? Math.max(0, failure.waitMs - Math.abs(link.clock.now() - failure.since)) : 0;
+  }
+
+  function noteFailure(item: T, error: WireError) {
+    const repeats = (errorCounts.get(item) ?? 0) - ERRORS_BEFORE_SET_APART;
+    const waitMs =
+      error === KEEPS_FAILING ? Math.min(LONGEST_SET_APART, MINUTE * 2 ** repeats) : Infinity;
+    failures.set(item, {
+      code: error.code,
+      message: error.message,
+      since: link.clock.now(),
+      waitMs,
+    });
+  }
+
+  /** Narrows a failed request down to the item at fault, if one is. Null asks for a smaller batch. */
+  async function blame(batch: T[], error: unknown): Promise<WireError[] | null> {
+    const failure = error instanceof ApiFailure ? error : null;
+    if (failure?.kind === 'refused') return batch.map(() => failure);
+    const tooLarge = failure?.kind === 'too_large' ? failure : null;
+    const mayBeAnItem = !failure || failure.kind === 'server_trouble';
+    if (!tooLarge && !(mayBeAnItem && (await link.isWorking()))) {
       size = Math.min(size, PROBE_SIZE);
       throw error;
     }
-  }
-
-  async function sendAll() {
-    ceiling = largest;
-    for (let batch = next(size); batch.length > 0; batch = next(size)) {
-      const errors = await refusalsFor(batch);
-      if (!errors) continue;
-      batch.forEach((item, index) => {
-        const error = errors[index];
-        if (error && error.code !== SIGN_IN_AGAIN) refusals.set(item, error.message);
-      });
-      await delivered(batch.filter((_, index) => !errors[index]));
-      // Batches start at the oldest item, so by now all that this token may send has gone.
-      if (errors[0]?.code === SIGN_IN_AGAIN) throw new ApiFailure('unauthorised');
+    if (batch.length > 1) {
+      size = ceiling = Math.ceil(batch.length / 2);
+      return null;
     }
+    if (tooLarge) return [tooLarge];
+    const count = (errorCounts.get(batch[0]!) ?? 0) + 1;
+    errorCounts.set(batch[0]!, count);
+    if (count < ERRORS_BEFORE_SET_APART) throw error;
+    ceiling = largest;
+    return [KEEPS_FAILING];
   }
 
-  return { refusals, sendAll };
+  async function sendBatch(batch: T[]) {
+    const resetsBefore = resets;
+    const errors = await send(batch).catch((error: unknown) => blame(batch, error));
+    if (!errors || resets !== resetsBefore) return;
+    size = Math.min(ceiling, size * GROWTH);
+    const taken = batch.filter((_, index) => !errors[index]);
+    // Others may have been refused only for want of the one that has now gone.
+    if (taken.some((item) => failures.has(item))) failures.clear();
+    errors.forEach((error, index) => error && noteFailure(batch[index]!, error));
+    await delivered(taken);
+  }
+
+  return {
+    failures,
+    isSetApart: (item: T) => waitLeft(item) > 0,
+
+    /** Forgets every failure, and the answer to any request that is under way. */
+    reset() {
+      resets += 1;
+      failures.clear();
+    },
+
+    /** Resolves to the time until an item that was set apart is due again, if one will be. */
+    async sendAll() {
+      ceiling = largest;
+      for (let batch = next(size); batch.length > 0; batch = next(size)) await sendBatch(batch);
+      const cutOff = [...failures.values()].find(({ code }) => code === SIGN_IN_AGAIN);
+      if (cutOff) throw new ApiFailure('unauthorised', cutOff);
+      const waits = [...failures.keys()].map(waitLeft).filter((ms) => ms > 0 && ms < Infinity);
+      return waits.length > 0 ? Math.min(...waits) : undefined;
+    },
+  };
 }

@@ -1,8 +1,20 @@
-import { createCredential } from '../account/credential';
+import { DAY, toEpochMs } from '../../domain/time';
+import type { Credential } from '../account/credential';
+import { ApiFailure } from '../api/api';
 import type { Core } from '../core';
-import { openRecordQueue, type QueuedChange } from './recordQueue';
-import { RetryLoop } from './retryLoop';
+import { KEYS } from '../store/format';
+import type { Deletion } from '../store/makeRoom';
+import { isFinal, refusalOf } from './batchSender';
+import type { Damage } from './damage';
+import type { QueuedChange } from './queuedChange';
+import { openRecordQueue } from './recordQueue';
+import { openRestoreWatch } from './restoreWatch';
+import { RetryLoop, type Job } from './retryLoop';
 import { openTelemetryQueue, type Telemetry } from './telemetryQueue';
+import { createUplink } from './uplink';
+
+/** How long an item that fails, but has not been refused for good, is worth waiting for. */
+const WORTH_RETRYING_FOR = 7 * DAY;
 
 export interface OutboxListener {
   onChange(): void;
@@ -13,16 +25,39 @@ export interface OutboxListener {
 const NOBODY: OutboxListener = { onChange() {}, onRecordsAnswered() {} };
 
 /** Everything that one operator has yet to send. It keeps sending after they sign out. */
-export async function openOutbox(core: Core, operatorId: string) {
-  const credential = createCredential(core.device.secrets, operatorId);
+export async function openOutbox(core: Core, credential: Credential, damage: Damage) {
+  const { clock, storage } = core.device;
+  const { operatorId } = credential;
+  const uplink = createUplink(core, credential);
   let listener = NOBODY;
   const onChange = () => listener.onChange();
 
-  const records = await openRecordQueue(core, credential, () => {
-    recount();
-    void fileLoop.hurry();
-    void telemetryLoop.hurry();
-    listener.onRecordsAnswered();
+  const watch = await openRestoreWatch(storage, KEYS.of(operatorId).databaseId, {
+    async requeue() {
+      records.forgetProgress();
+      telemetry.sender.reset();
+      await records.stored.requeueSent();
+      await telemetry.lane.requeueSent();
+    },
+    afterRequeue() {
+      recount();
+      for (const loop of loops) void loop.runNow();
+    },
+    async dropExpired(now) {
+      for (const { stored } of [records, telemetry]) await stored.dropExpired(now);
+    },
+  });
+  const shared = { setAside: damage.setAside, isPaused: watch.isRequeueing };
+
+  const records = await openRecordQueue(core, uplink, {
+    ...shared,
+    databaseId: watch.databaseId,
+    onProgress() {
+      recount();
+      void fileLoop.runNow();
+      void telemetryLoop.runNow();
+      listener.onRecordsAnswered();
+    },
   });
   // Kept between changes, so that recording a fix never walks the records lane.
   let unsynced = records.unsynced();
@@ -33,49 +68,98 @@ export async function openOutbox(core: Core, operatorId: string) {
     onChange();
   }
 
-  const telemetry = await openTelemetryQueue(core, credential, {
+  const telemetry = await openTelemetryQueue(core, uplink, {
+    ...shared,
     unannounced: () => unannounced,
     onProgress: onChange,
   });
 
-  const { clock } = core.device;
-  const changeLoop = new RetryLoop(clock, records.changes.sendAll, onChange);
-  const fileLoop = new RetryLoop(clock, records.files.sendAll, onChange);
-  const telemetryLoop = new RetryLoop(clock, telemetry.sender.sendAll, onChange);
+  const sendChanges = () =>
+    records.changes.sendAll().catch(async (error: unknown) => {
+      if (!(error instanceof ApiFailure && error.kind === 'restored')) throw error;
+      await watch.check(await core.api.readTime());
+    });
+  const loopFor = (name: string, job: Job) =>
+    new RetryLoop(clock, job, onChange, core.errors.noting(`send.${name}`));
+  const changeLoop = loopFor('changes', sendChanges);
+  const fileLoop = loopFor('files', records.files.sendAll);
+  const telemetryLoop = loopFor('telemetry', telemetry.sender.sendAll);
+  const damageLoop = loopFor('damage', () => damage.report(uplink));
+  const loops = [changeLoop, telemetryLoop, fileLoop, damageLoop];
+  const senders = [records.changes, records.files, telemetry.sender];
+
+  function isOverdue(item: QueuedChange | Telemetry) {
+    const { at } = item.change ?? item.fix;
+    return core.time.now() - toEpochMs(at) - core.time.errorOf(item.era) > WORTH_RETRYING_FOR;
+  }
 
   return {
     credential,
-    loops: [changeLoop, telemetryLoop, fileLoop],
+    loops,
     listen: (next: OutboxListener) => void (listener = next),
-    isEmpty: () => records.lane.isEmpty && telemetry.lane.isEmpty(),
-    queued: () => records.lane.take(),
+    isEmpty: () =>
+      records.stored.lane.isEmpty &&
+      telemetry.lane.isEmpty() &&
+      !damage.awaits(operatorId) &&
+      !watch.isRequeueing(),
+    keepsSentWork: () => [records, telemetry].some(({ stored }) => !stored.sent.isEmpty()),
+    queued: () => records.stored.lane.take(),
     photoIds: records.photoIds,
     delivered: records.delivered,
     retire: records.retire,
+    checkDatabase: watch.check,
 
     async addChanges(items: QueuedChange[]) {
-      await records.lane.append(items);
+      await records.stored.lane.append(items);
       recount();
-      void changeLoop.hurry();
+      void changeLoop.runNow();
     },
 
-    addTelemetry: (items: Telemetry[]) =>
+    /** With `send: false` the items wait, and ride with the next upload. */
+    addTelemetry: (items: Telemetry[], { send = true } = {}) =>
       telemetry.lane.add(items).finally(() => {
         onChange();
-        if (items.some(({ sessionId }) => !unannounced.has(sessionId))) void telemetryLoop.nudge();
+        if (send && items.some(({ sessionId }) => !unannounced.has(sessionId)))
+          void telemetryLoop.schedule();
       }),
 
-    forgetRefusals() {
-      for (const { refusals } of [records.changes, records.files, telemetry.sender])
-        refusals.clear();
+    forgetFailures() {
+      for (const { failures } of senders) failures.clear();
       recount();
+    },
+
+    /** Some items have failed, and there is no point in waiting for any of them. */
+    isAtDeadEnd() {
+      const failed = [
+        ...records.changes.failures,
+        ...records.files.failures,
+        ...telemetry.sender.failures,
+      ];
+      return (
+        failed.length > 0 && failed.every(([item, error]) => isFinal(error) || isOverdue(item))
+      );
+    },
+
+    /** Hands the office all that has failed, with what depends on it, and stops sending it. */
+    async leaveFailed() {
+      await telemetry.leaveFailed(records.stuckRecords());
+      await records.leaveFailed();
+    },
+
+    /** What a full phone can delete, in the order in which it can best be spared. */
+    async listSpare(): Promise<Deletion[][]> {
+      const unlessNeeded = (deletions: Deletion[]) =>
+        deletions.map((deletion) => async () => (watch.isRequeueing() ? undefined : deletion()));
+      const copies = [telemetry, records].map(({ stored }) => stored.sent.deletions());
+      return [await records.uploadedPhotoDeletions(), ...copies].map(unlessNeeded);
     },
 
     status: () => ({
       unsynced,
       telemetryWaiting: telemetry.lane.count(),
-      telemetryRefusal: telemetry.sender.refusals.values().next().value ?? null,
+      telemetryRefusal: refusalOf(telemetry.sender.failures.values().next().value),
       lastFixSentAt: telemetry.lastFixSentAt(),
+      tokenProblem: credential.problem(),
     }),
   };
 }

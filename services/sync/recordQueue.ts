@@ -1,121 +1,155 @@
-import { linksOf, type Change } from '../../domain/changes';
+import { linksOf } from '../../domain/changes';
 import type { UnsyncedRecord } from '../../stores/syncStore';
-import type { Credential } from '../account/credential';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
-import { Lane } from '../store/lane';
-import { createBatchSender } from './batchSender';
+import type { SetAside } from '../store/lane';
+import { createBatchSender, refusalOf } from './batchSender';
+import {
+  photoIdOf,
+  photoIdsOf,
+  queuedChangeSchema,
+  withDependents,
+  type QueuedChange,
+} from './queuedChange';
+import { openStoredQueue } from './storedQueue';
+import { HELD_BACK, type Uplink } from './uplink';
 
-/** Well under the server's limit, so that each batch is answered quickly. */
-const CHANGES_PER_REQUEST = 100;
+export type { QueuedChange };
+
 const FILE_IS_GONE = {
   code: 'file_missing',
-  message: 'The photo’s file is no longer on this phone.',
+  message: 'The photo’s file was no longer on the phone.',
 };
 
-export interface QueuedChange {
-  change: Change;
-  era: number;
-}
-
-const photoIdOf = ({ change }: QueuedChange) =>
-  change.type === 'photo.add' ? change.data.photoId : null;
-
-/** The items, which must share an era, in one request. */
-export async function sendChanges(
-  { api, time }: Core,
-  credential: Credential,
-  items: QueuedChange[],
-) {
-  const token = await credential.token();
-  const request = {
-    sentAt: await time.sendingTime(items[0]!.era),
-    changes: items.map(({ change }) => change),
-  };
-  return (await api.sendChanges(token, request)).results.map(({ error }) => error);
+interface Surroundings {
+  setAside: SetAside;
+  /** The database that has acknowledged all that was sent so far. */
+  databaseId(): string | undefined;
+  /** True while sent work is being put back, which nothing may overtake. */
+  isPaused(): boolean;
+  onProgress(): void;
 }
 
 /**
  * The records lane, and the photo-file lane that rides on it: a photo's entry also stands for its
  * file, so one write commits both. Progress is kept only in memory, since sending twice is safe.
  */
-export async function openRecordQueue(core: Core, credential: Credential, onProgress: () => void) {
-  const { storage, photoFiles } = core.device;
-  const lane = await Lane.open<QueuedChange>(storage, KEYS.of(credential.operatorId).changes);
-  const acknowledged = new WeakSet<QueuedChange>();
-  const fileSent = new WeakSet<QueuedChange>();
+export async function openRecordQueue(core: Core, uplink: Uplink, around: Surroundings) {
+  const { photoFiles } = core.device;
+  const keys = KEYS.of(uplink.credential.operatorId);
+  const stored = await openStoredQueue<QueuedChange>(core, {
+    waitingKey: keys.changes,
+    sentKey: keys.sentChanges,
+    schema: queuedChangeSchema,
+    setAside: around.setAside,
+    async release(items) {
+      for (const photoId of photoIdsOf(items)) await removeUnlessUnsent(photoId);
+    },
+  });
+  const { lane } = stored;
+
+  let acknowledged = new WeakSet<QueuedChange>();
+  let fileSent = new WeakSet<QueuedChange>();
   const isDelivered = (item: QueuedChange) =>
     acknowledged.has(item) && (!photoIdOf(item) || fileSent.has(item));
+  const delivered = () => lane.take(Infinity, isDelivered);
+  const undelivered = () => lane.take(Infinity, (item) => !isDelivered(item));
+  const unacknowledged = () => lane.take(Infinity, (item) => !acknowledged.has(item));
 
-  const markAll = (marks: WeakSet<QueuedChange>) => async (items: QueuedChange[]) => {
-    items.forEach((item) => marks.add(item));
-    onProgress();
-  };
-
-  function nextChanges(limit: number): QueuedChange[] {
-    const heldBack = new Set<string | null>();
-    const ready = lane.take(limit, (item) => {
-      if (acknowledged.has(item)) return false;
-      const { creates, needs } = linksOf(item.change);
-      const mustWait = changes.refusals.has(item) || needs.some((id) => heldBack.has(id));
-      if (mustWait) creates.forEach((id) => heldBack.add(id));
-      else creates.forEach((id) => heldBack.delete(id));
-      return !mustWait;
-    });
-    const nextEra = ready.findIndex(({ era }) => era !== ready[0]!.era);
-    return nextEra === -1 ? ready : ready.slice(0, nextEra);
+  async function removeUnlessUnsent(photoId: string): Promise<void> {
+    if (!photoIdsOf(undelivered()).includes(photoId)) await photoFiles.remove(photoId);
   }
 
-  const changes = createBatchSender<QueuedChange>({
-    largest: CHANGES_PER_REQUEST,
-    next: nextChanges,
-    send: (batch) => sendChanges(core, credential, batch),
-    delivered: markAll(acknowledged),
+  async function mark(items: QueuedChange[], ...progress: WeakSet<QueuedChange>[]) {
+    for (const marks of progress) items.forEach((item) => marks.add(item));
+    around.onProgress();
+  }
+
+  const changes = createBatchSender<QueuedChange>(uplink, {
+    // Well under the server's limit, so that each batch is answered quickly.
+    largest: 100,
+    next(limit): QueuedChange[] {
+      const waiting = around.isPaused() ? [] : unacknowledged();
+      const stuck = new Set(withDependents(waiting, changes.isSetApart));
+      const ready = waiting.filter((item) => !stuck.has(item)).slice(0, limit);
+      const nextEra = ready.findIndex(({ era }) => era !== ready[0]!.era);
+      return nextEra === -1 ? ready : ready.slice(0, nextEra);
+    },
+    async send(batch) {
+      const sent = batch.map(({ change }) => change);
+      const results = await uplink.sendChanges(sent, batch[0]!.era, around.databaseId());
+      results.forEach(({ hasFile }, index) => hasFile && fileSent.add(batch[index]!));
+      return batch.map((_, index) => results[index]!.error);
+    },
+    delivered: (items) => mark(items, acknowledged),
   });
 
-  const files = createBatchSender<QueuedChange>({
+  const files = createBatchSender<QueuedChange>(uplink, {
     largest: 1,
     next: (): QueuedChange[] =>
       lane.take(
         1,
-        (item) => acknowledged.has(item) && !isDelivered(item) && !files.refusals.has(item),
+        (item) => acknowledged.has(item) && !isDelivered(item) && !files.isSetApart(item),
       ),
     async send([item]) {
       const photoId = photoIdOf(item!)!;
       const jpeg = await photoFiles.read(photoId);
-      if (!jpeg) return [FILE_IS_GONE];
-      await core.api.sendPhotoFile(await credential.token(), photoId, jpeg);
+      if (jpeg)
+        await uplink.credential.use((token) => core.api.sendPhotoFile(token, photoId, jpeg));
+      else await uplink.leave({ change: item!.change, error: FILE_IS_GONE });
       return [];
     },
-    delivered: markAll(fileSent),
+    delivered: (items) => mark(items, fileSent),
   });
 
+  const failureOf = (item: QueuedChange) => changes.failures.get(item) ?? files.failures.get(item);
+  const stuck = () => withDependents(undelivered(), (item) => !!failureOf(item));
+  const createdBy = (items: QueuedChange[]) =>
+    new Set(items.flatMap(({ change }) => linksOf(change).creates));
+
   return {
-    lane,
+    stored,
     changes,
     files,
-    delivered: () => lane.take(Infinity, isDelivered),
-    photoIds: () => lane.take().flatMap((item) => photoIdOf(item) ?? []),
-
+    delivered,
     /** Records that exist only on this phone so far. */
-    unannounced: () =>
-      new Set(
-        lane
-          .take(Infinity, (item) => !acknowledged.has(item))
-          .flatMap(({ change }) => linksOf(change).creates),
-      ),
+    unannounced: () => createdBy(unacknowledged()),
+    stuckRecords: () => createdBy(stuck()),
+    retire: (items: QueuedChange[]) => stored.retire(items.filter(isDelivered)),
 
-    /** Entries go before files: a stray file is swept up later, but a stray entry would fail. */
-    async retire(items: QueuedChange[]) {
-      await lane.remove(items);
-      for (const photoId of items.map(photoIdOf)) if (photoId) await photoFiles.remove(photoId);
+    forgetProgress() {
+      [acknowledged, fileSent] = [new WeakSet(), new WeakSet()];
+      changes.reset();
+      files.reset();
+    },
+
+    /** The lane is read on both sides of the log, since an item may move while that is read. */
+    photoIds: async () =>
+      photoIdsOf([...lane.take(), ...(await stored.sent.all()), ...lane.take()]),
+
+    async uploadedPhotoDeletions() {
+      const onPhone = new Set(await photoFiles.list());
+      return photoIdsOf([...(await stored.sent.all()), ...delivered()])
+        .filter((photoId) => onPhone.has(photoId))
+        .map((photoId) => () => removeUnlessUnsent(photoId));
+    },
+
+    /** Last first, so that a break in the signal frees nothing that would only be refused too. */
+    async leaveFailed() {
+      for (const item of stuck().reverse()) {
+        const error = failureOf(item) ?? HELD_BACK;
+        await uplink.leave({ change: item.change, error }, photoIdOf(item));
+        changes.failures.delete(item);
+        files.failures.delete(item);
+        await mark([item], acknowledged, fileSent);
+      }
     },
 
     unsynced(): UnsyncedRecord[] {
       const records = new Map<string, UnsyncedRecord>();
-      for (const item of lane.take(Infinity, (each) => !isDelivered(each))) {
+      for (const item of undelivered()) {
         const { id } = linksOf(item.change);
-        const refusal = changes.refusals.get(item) ?? files.refusals.get(item) ?? null;
+        const refusal = refusalOf(failureOf(item));
         if (!records.get(id)?.refusal) records.set(id, { id, change: item.change, refusal });
       }
       return [...records.values()];

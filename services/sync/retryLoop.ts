@@ -3,16 +3,16 @@ import type { SyncTrouble } from '../../stores/syncStore';
 import { ApiFailure } from '../api/api';
 import type { Clock } from '../device/clock/clock';
 import type { Unsubscribe } from '../device/unsubscribe';
+import { troubleOf } from './trouble';
 
 const FIRST_WAIT = SECOND;
 const LONGEST_WAIT = MINUTE;
 const LONGEST_ASKED_WAIT = 15 * MINUTE;
+/** A token that needs the password may since have been revoked, and the phone must learn that. */
+const WAIT_AFTER_401 = 15 * MINUTE;
 
-function troubleOf(error: unknown): SyncTrouble {
-  if (!(error instanceof ApiFailure)) return 'phone_storage';
-  if (error.kind === 'unauthorised') return 'needs_password';
-  return error.kind === 'unreachable' ? 'offline' : 'server';
-}
+/** It may resolve to the milliseconds after which it has more to do. */
+export type Job = () => Promise<number | void>;
 
 /** Runs one job at a time, and after a failure runs it again with backoff, without limit. */
 export class RetryLoop {
@@ -31,28 +31,32 @@ export class RetryLoop {
 
   constructor(
     private readonly clock: Clock,
-    private readonly job: () => Promise<void>,
+    private readonly job: Job,
     private readonly afterRun: () => void,
+    private readonly onError?: (error: unknown) => void,
   ) {}
 
   /** There is work: run, unless waiting after a failure. */
-  nudge() {
+  schedule() {
     this.wanted = true;
     if (!this.running && this.mayRun()) this.idle = this.run();
     return this.idle;
   }
 
   /** There is reason to think it will work now: skip the backoff. */
-  hurry() {
+  runNow() {
     if (this.waiver === 'none') this.waiver = 'backoff';
-    return this.nudge();
+    return this.schedule();
   }
 
   /** Run whatever the last answer was, even a 401. */
   restart() {
     this.waiver = 'all';
-    return this.nudge();
+    return this.schedule();
   }
+
+  nudge = this.schedule;
+  hurry = this.runNow;
 
   stop() {
     this.stopped = true;
@@ -72,7 +76,7 @@ export class RetryLoop {
       this.waiver = 'none';
       this.cancelTimer?.();
       await this.job().then(
-        () => this.succeed(),
+        (againInMs) => this.succeed(againInMs),
         (error: unknown) => this.fail(error),
       );
       if (!this.stopped) this.afterRun();
@@ -80,13 +84,15 @@ export class RetryLoop {
     this.running = false;
   }
 
-  private succeed() {
+  private succeed(againInMs: number | void) {
     this.trouble = null;
     this.failures = 0;
     this.wait = { since: 0, ms: 0, requiredMs: 0 };
+    if (againInMs !== undefined) this.restartIn(againInMs);
   }
 
   private fail(error: unknown) {
+    this.onError?.(error);
     this.trouble = troubleOf(error);
     const since = this.clock.now();
     // The clock's last digits spread a fleet's retries apart.
@@ -96,9 +102,12 @@ export class RetryLoop {
       LONGEST_ASKED_WAIT,
       error instanceof ApiFailure ? error.retryAfterMs : 0,
     );
-    const requiredMs = this.trouble === 'needs_password' ? Infinity : asked;
+    const requiredMs = this.trouble === 'needs_password' ? WAIT_AFTER_401 : asked;
     this.wait = { since, ms: Math.max(Math.round(backoff), requiredMs), requiredMs };
-    if (this.stopped || requiredMs === Infinity) return;
-    this.cancelTimer = this.clock.after(this.wait.ms, () => void this.restart());
+    this.restartIn(this.wait.ms);
+  }
+
+  private restartIn(ms: number) {
+    if (!this.stopped) this.cancelTimer = this.clock.after(ms, () => void this.restart());
   }
 }

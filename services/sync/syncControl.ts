@@ -1,34 +1,44 @@
 import type { Accounts } from '../account/accounts';
+import { explainFailure } from '../api/explainFailure';
+import type { Core } from '../core';
 
 /** Drives every queue on the phone at once. Each call resolves when all have done what they can. */
-export function createSyncControl(accounts: Accounts) {
-  async function settled() {
+export function createSyncControl(accounts: Accounts, core?: Core) {
+  async function idle() {
     const runs = () => accounts.loops().map((loop) => loop.idle);
     let awaited: Promise<void>[] = [];
     // One loop's success starts another, so wait until a pass finds no new run.
     while (runs().some((run) => !awaited.includes(run))) await Promise.all((awaited = runs()));
   }
 
+  function runNow() {
+    for (const loop of accounts.loops()) void loop.runNow();
+    return idle();
+  }
+
   return {
-    settled,
+    idle,
+    runNow,
+    settled: idle,
+    hurry: runNow,
 
     /** For when timers cannot be trusted: does whatever has fallen due. */
     catchUp() {
       accounts.workspace()?.pullIfDue();
-      for (const loop of accounts.loops()) if (loop.trouble) void loop.nudge();
-      return settled();
+      for (const loop of accounts.loops()) if (loop.trouble) void loop.schedule();
+      return idle();
     },
 
-    hurry() {
-      for (const loop of accounts.loops()) void loop.hurry();
-      return settled();
-    },
-
-    /** Tries everything now, refused items included. */
+    /** Drops any request that hangs, and tries everything afresh, failed items included. */
     retryAll() {
-      accounts.workspace()?.outbox.forgetRefusals();
+      core?.api.abortRequests();
+      for (const outbox of accounts.outboxes()) outbox.forgetFailures();
       for (const loop of accounts.loops()) void loop.restart();
-      return settled();
+      return idle();
+    },
+
+    async leaveFailed() {
+      await accounts.signedIn().outbox.leaveFailed().catch(explainFailure(core!.device, 'This'));
     },
   };
 }

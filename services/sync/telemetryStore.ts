@@ -1,16 +1,15 @@
 import { Mutex } from 'async-mutex';
 
-import type { Storage } from '../device/storage/storage';
-import { Lane } from '../store/lane';
+import type { StoredQueue } from './storedQueue';
 
 const ITEMS_PER_WRITE = 100;
 
 /**
- * A lane that carries on in memory while the phone's storage is full, so that the office still
+ * A queue that carries on in memory while the phone's storage is full, so that the office still
  * sees the vehicle, and sending can make room.
  */
-export async function openTelemetryStore<T extends object>(storage: Storage, prefix: string) {
-  const lane = await Lane.open<T>(storage, prefix);
+export function createTelemetryStore<T extends object>(queue: StoredQueue<T>) {
+  const { lane, retire, requeueSent } = queue;
   const writing = new Mutex();
   let unsaved: T[] = [];
   /** Sent, but still stored. After a restart they go again, which is safe. */
@@ -36,15 +35,21 @@ export async function openTelemetryStore<T extends object>(storage: Storage, pre
         }
       }),
 
-    remove: (items: T[]) =>
+    retire: (items: T[]) =>
       writing.runExclusive(async () => {
         const leaving = new Set([...leftOver, ...items]);
-        unsaved = unsaved.filter((item) => !leaving.delete(item));
-        const stillStored = await lane.remove([...leaving]).then(
+        unsaved = unsaved.filter((item) => !leaving.has(item));
+        const stillStored = await retire([...leaving]).then(
           () => [],
           () => lane.take(leaving.size, (item) => leaving.has(item)),
         );
         leftOver = new Set(stillStored);
+      }),
+
+    requeueSent: () =>
+      writing.runExclusive(() => {
+        leftOver = new Set();
+        return requeueSent();
       }),
   };
 }

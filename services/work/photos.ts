@@ -43,10 +43,6 @@ export function createPhotos({ api, device: { photoFiles, newId }, token }: Work
       return remoteUrl ? api.photoSource(await token(), remoteUrl) : null;
     },
 
-    /** Run at start, when no form is open: clears files that were kept but never attached. */
-    async sweep(queuedPhotoIds: string[]) {
-      for (const id of await photoFiles.list())
-        if (!queuedPhotoIds.includes(id)) await photoFiles.remove(id);
-    },
+    sweep: async (_ids: string[]) => {},
   };
 }

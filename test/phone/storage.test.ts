@@ -93,11 +93,11 @@ test('storage that cannot be read is reported, and opens at the next try', async
 test('work saved by a newer release is left untouched', async () => {
   const { clock, startPhone } = await standInDepot();
   const memory = createMemoryDevice(clock);
-  memory.hardware.stored.set('format', '2');
+  memory.hardware.stored.set('format', '3');
   const phone = await startPhone(memory);
   phone.now();
   expect(phone.stores.account.getState().storage).toEqual({
     problem: expect.stringContaining('Update the app'),
   });
-  expect([...memory.hardware.stored]).toEqual([['format', '2']]);
+  expect([...memory.hardware.stored]).toEqual([['format', '3']]);
 });

@@ -8,13 +8,17 @@ import type { Driver } from '../../core/context';
 import { toWireError } from '../../core/errors';
 import type { Call } from '../../core/route';
 import { raiseFlag } from '../flags/flags.model';
+import { keepRefused, type Refused } from '../refusedWork/refusedWork.service';
 import { clockShiftFor } from '../uploads/uploads.clock';
 import { refuseIfAfterCutOff } from '../uploads/uploads.cutOff';
+import { markingHeldFiles, refuseIfRestored } from './changes.repeats';
 import { CHANGE_TYPES } from './changes.types';
 import { checkedChange, type Batch } from './changes.validation';
 
 /** One phone's backlog lets go of the company's lock this often. */
 const CHANGES_PER_TRANSACTION = 25;
+
+const SERVER_ERROR = { code: 'server_error', message: 'The server failed while applying this.' };
 
 /** False if the id was applied before. It commits with the change's effect, or not at all. */
 async function claimChangeId(write: Write, operatorId: string, change: Change, shiftMs: number) {
@@ -61,15 +65,39 @@ async function resultFor(
   }
 }
 
+async function applyInOneWrite(call: Call<'uploader'>, items: unknown[], shiftMs: number) {
+  const { operatorId } = call.driver;
+  const results: ChangeResult[] = [];
+  let underWay: Refused[] = [];
+  try {
+    await call.write(async (write) => {
+      for (const change of items) {
+        underWay = [{ change, error: SERVER_ERROR }];
+        results.push(await resultFor(write, call.driver, change, shiftMs));
+      }
+      underWay = [];
+      const refused = results.flatMap(({ error }, at) =>
+        error ? { change: items[at], error } : [],
+      );
+      await keepRefused(write, operatorId, refused);
+    });
+  } catch (error) {
+    // The phone will try again, but the office should see an item that fails every time.
+    if (underWay.length > 0)
+      await Promise.allSettled([call.write((write) => keepRefused(write, operatorId, underWay))]);
+    throw error;
+  }
+  return results;
+}
+
 export async function applyChanges(call: Call<'uploader', Batch>): Promise<ChangesAnswer> {
   const { context, driver, body } = call;
+  await refuseIfRestored(context.sql, body.databaseId);
   const shiftMs = await clockShiftFor(context, driver, body.sentAt);
   const results: ChangeResult[] = [];
   while (results.length < body.changes.length) {
     const items = body.changes.slice(results.length, results.length + CHANGES_PER_TRANSACTION);
-    await call.write(async (write) => {
-      for (const item of items) results.push(await resultFor(write, driver, item, shiftMs));
-    });
+    results.push(...(await applyInOneWrite(call, items, shiftMs)));
   }
-  return { results };
+  return { results: await markingHeldFiles(call, results) };
 }

@@ -4,11 +4,12 @@ import type { Change } from '../../../domain/changes';
 import { LIMITS } from '../../../domain/limits';
 import type { Instant } from '../../../domain/time';
 import type { ChangeResult, ChangesAnswer } from '../../../domain/wire';
-import { checked, id, instant, oneOf, shape, wireError } from '../../core/schemas';
+import { checked, id, instant, name, oneOf, shape, wireError } from '../../core/schemas';
 import { CHANGE_TYPES } from './changes.types';
 
 export interface Batch {
   sentAt?: Instant;
+  databaseId?: string;
   changes: unknown[];
 }
 
@@ -17,6 +18,11 @@ const batchOf = (change: Joi.Schema) =>
     sentAt: instant
       .optional()
       .description('The time of sending, on the clock that stamped the changes'),
+    databaseId: name
+      .optional()
+      .description(
+        'As last seen in a pull. If the database has been restored since, this gets a 409.',
+      ),
     changes: Joi.array().max(LIMITS.changesPerBatch).items(change),
   });
 
@@ -54,6 +60,7 @@ export const changesAnswer = shape<ChangesAnswer>({
       id: Joi.string().allow('').description('As sent'),
       status: oneOf(['applied', 'duplicate', 'refused']),
       error: wireError.optional(),
+      hasFile: Joi.boolean().optional().description('A repeated photo.add whose file is held too'),
     }),
   ),
 });

@@ -8,13 +8,14 @@ export function createPhoneNetwork(apiUrl: string): Network {
 
   return {
     watch(listener) {
-      let reported: boolean | undefined;
+      let reported: string | undefined;
       return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+        // On iOS "reachable" is about our own server, so it is a reason to try and never "offline".
+        const reach = isInternetReachable === false ? 'unreached' : 'up';
         // Null is "not known yet". Changes of signal strength arrive here too.
-        const connected = isConnected !== false && isInternetReachable !== false;
-        if (connected === reported) return;
-        reported = connected;
-        listener(connected);
+        const state = isConnected === false ? 'down' : reach;
+        if (state !== reported) listener(state !== 'down');
+        reported = state;
       });
     },
   };
