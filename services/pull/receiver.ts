@@ -39,8 +39,7 @@ export function createReceiver(
 
   async function fetchPage() {
     const cursor = snapshot.read().lastPull?.cursor ?? null;
-    const token = await outbox.credential.token();
-    return time.measuring(() => api.pull(token, cursor));
+    return outbox.credential.use((token) => time.measuring(() => api.pull(token, cursor)));
   }
 
   /** Each page is shown and stored as it comes, so a weak signal never has to start again. */
@@ -54,6 +53,8 @@ export function createReceiver(
     let page: SyncPage;
     do {
       page = await fetchPage();
+      // After a restore this puts sent work back in the queue, before a page without it is shown.
+      await outbox.checkDatabase(page);
       await listen();
       if (closed) return;
       const before = stores.records.getState();
@@ -68,15 +69,20 @@ export function createReceiver(
     await outbox.retire(delivered);
   }
 
-  const pullLoop: RetryLoop = new RetryLoop(device.clock, pull, listener.onPullEnded);
+  const pullLoop: RetryLoop = new RetryLoop(
+    device.clock,
+    pull,
+    listener.onPullEnded,
+    core.errors.noting('pull'),
+  );
   const liveLink = createLiveLink(core.realtime, device.clock, () => {
-    for (const loop of outbox.loops) if (loop.trouble === 'offline') void loop.hurry();
-    void pullLoop.hurry();
+    for (const loop of outbox.loops) if (loop.trouble === 'no_answer') void loop.runNow();
+    void pullLoop.runNow();
   });
 
   function pullIfDue() {
     if (Math.abs(device.clock.now() - lastPullStartedAt) >= PULL_AT_LEAST_EVERY)
-      void pullLoop.nudge();
+      void pullLoop.schedule();
   }
 
   const subscriptions = [
