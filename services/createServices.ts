@@ -8,7 +8,8 @@ import type { Core, Platform } from './core';
 import { createErrorLog } from './diagnostics/errorLog';
 import { oneAtATime } from './oneAtATime';
 import { createProximity } from './proximity/proximity';
-import { checkFormat, countDamaged } from './store/format';
+import { checkFormat } from './store/format';
+import { withRoomMaking } from './store/makeRoom';
 import { createSyncControl } from './sync/syncControl';
 import { createStampClock } from './time/stampClock';
 import { resultWithin } from './time/timers';
@@ -29,15 +30,16 @@ const UPLOAD_WINDOW = 10 * SECOND;
 
 /** The whole app apart from its screens. It runs with none mounted, and under Node. */
 export function createServices(platform: Platform) {
-  const { device, readerProfile = NORDIC_UART } = platform;
+  const { readerProfile = NORDIC_UART } = platform;
+  const device = withRoomMaking(platform.device, () => accounts.listSpare());
   const stores = createStores();
   const errors = createErrorLog(device.storage, (): number => time.now());
   platform.onError?.(({ where, error }) => errors.note(where, error));
   const time = createStampClock(device, platform.api);
-  const core: Core = { ...platform, stores, time, errors };
+  const core: Core = { ...platform, device, stores, time, errors };
 
   const accounts = createAccounts(core);
-  const sync = createSyncControl(accounts);
+  const sync = createSyncControl(accounts, core);
   const tracker = createTracker(core, accounts);
   const radio = createRadio(device, readerProfile.serviceUuid);
   const proximity = createProximity(core, accounts, radio);
@@ -48,17 +50,10 @@ export function createServices(platform: Platform) {
   async function readStorage() {
     await checkFormat(device.storage);
     await Promise.all([time.open(), proximity.load(), chipReader.load()]);
-    const damagedBefore = await countDamaged(device.storage);
     await accounts.open();
-    if ((await countDamaged(device.storage)) > damagedBefore) {
-      const text = 'Some unsent work on this phone is damaged. Tell the office.';
-      stores.toast.setState({ toast: { tone: 'danger', text } });
-    }
-    // Stray files only take up room, and the next start sweeps again.
-    await photos.sweep(accounts.queuedPhotoIds()).catch(errors.noting('photos.sweep'));
     stores.account.setState({ storage: 'open' });
     void tracker.refresh();
-    void sync.hurry();
+    void sync.runNow();
     return true;
   }
 
@@ -73,7 +68,7 @@ export function createServices(platform: Platform) {
     }));
   void open();
 
-  const hurry = async () => void ((await open()) && (await sync.hurry()));
+  const syncNow = async () => void ((await open()) && (await sync.runNow()));
   const subscriptions = [
     remindOfLongShift(core),
     device.location.onReadings(async (readings) => {
@@ -82,19 +77,20 @@ export function createServices(platform: Platform) {
       await resultWithin(device.clock, UPLOAD_WINDOW, sync.catchUp());
     }),
     device.lifecycle.onForeground(async () => {
-      if (await open()) await Promise.all([tracker.refresh(), sync.hurry()]);
+      if (await open()) await Promise.all([tracker.refresh(), sync.runNow()]);
     }),
-    device.lifecycle.onBackgroundRun(hurry),
-    device.network.watch((connected) => void (connected && hurry())),
+    device.lifecycle.onBackgroundRun(syncNow),
+    device.network.watch((connected) => void (connected && syncNow())),
   ];
 
   return {
-    device,
+    device: platform.device,
     stores,
     errors,
     open,
     now: time.now,
     signIn: accounts.signIn,
+    changePassword: accounts.changePassword,
     sync,
     scanner: createScanner(core, accounts),
     shift: oneAtATime(createShiftActions(core, accounts)),

@@ -16,6 +16,8 @@ import { maintainPositions } from './positions/positions.housekeeping';
 import { positionRoutes } from './positions/positions.routes';
 import { proofRoutes } from './proof/proof.routes';
 import { proximityRoutes } from './proximity/proximity.routes';
+import { trimRefusedWork } from './refusedWork/refusedWork.model';
+import { refusedWorkRoutes } from './refusedWork/refusedWork.routes';
 import { sessionRoutes } from './sessions/sessions.routes';
 import { shiftRoutes } from './shifts/shifts.routes';
 import { trimFeed } from './feed/feed.model';
@@ -48,11 +50,13 @@ export const routes = (context: Context): Route[] => [
   ...weighingRoutes,
   ...ticketRoutes,
   ...proximityRoutes,
+  ...refusedWorkRoutes,
 ];
 
 /** Run at start and every hour, by every server process. */
 export const housekeeping: ((context: Context) => Promise<unknown>)[] = [
   maintainPositions,
   trimFeed,
+  trimRefusedWork,
   forgetOldAttempts,
 ];

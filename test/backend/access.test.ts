@@ -95,7 +95,9 @@ describe('every documented route', () => {
     expect(await routesNotAnswering(401, guarded, day.driver.token)).toEqual([
       'post /v1/changes',
       'post /v1/fixes',
+      'post /v1/refused-work',
       'put /v1/photos/{id}/file',
+      'put /v1/refused-work/{id}/file',
     ]);
   });
 

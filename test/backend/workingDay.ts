@@ -83,6 +83,13 @@ export async function workingDay(backend: TestBackend) {
   };
   await driver.http.post('/v1/fixes', fixes);
 
+  const leftWork = {
+    change: { type: 'fixes', data: {} },
+    error: { code: 'held_back', message: 'Held.' },
+  };
+  const left = (await driver.http.post('/v1/refused-work', leftWork)).data;
+  await driver.http.put(`/v1/refused-work/${left.id}/file`, JPEG, asType('image/jpeg'));
+
   // Routes that cut an operator off are tried on this one.
   const colleague = await company.signedInDriver();
   const passwordChanger = await company.signedInDriver();
@@ -128,6 +135,7 @@ export async function workingDay(backend: TestBackend) {
       'weigh-requests': data['weigh.request'].weighId,
       tickets: data['ticket.create'].ticketId,
       'worker-tags': tag.id,
+      'refused-work': left.id,
     } as Record<string, string>,
     /** For the routes that need one. */
     queries: { 'get /v1/vehicles': { id: vehicle.id } } as Record<string, object>,
@@ -153,6 +161,8 @@ export async function workingDay(backend: TestBackend) {
         ],
       },
       'put /v1/photos/{id}/file': JPEG,
+      'post /v1/refused-work': leftWork,
+      'put /v1/refused-work/{id}/file': JPEG,
       'patch /v1/office/company': {
         name: 'Aire Skips',
         timeZone: 'Europe/Dublin',

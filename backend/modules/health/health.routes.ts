@@ -4,6 +4,7 @@ import { toInstant } from '../../../domain/time';
 import { HttpRefusal } from '../../core/errors';
 import { publicRoute } from '../../core/route';
 import { instant, shape } from '../../core/schemas';
+import { readDatabaseId } from '../feed/databaseId';
 
 export const healthRoutes = [
   publicRoute('GET /health', {
@@ -22,8 +23,11 @@ export const healthRoutes = [
     handle: () => undefined,
   }),
   publicRoute('GET /v1/time', {
-    summary: "Tell the server's time, so that a phone can check its clock before it uploads",
-    answer: shape({ serverTime: instant }),
-    handle: ({ context }) => ({ serverTime: toInstant(context.now()) }),
+    summary: 'Let a phone check its clock, and whether the database has been restored',
+    answer: shape({ serverTime: instant, databaseId: Joi.string() }),
+    handle: async ({ context }) => ({
+      databaseId: await readDatabaseId(context.sql),
+      serverTime: toInstant(context.now()),
+    }),
   }),
 ];
