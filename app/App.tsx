@@ -55,7 +55,7 @@ function Screens() {
   }
   return (
     <ProximityAlerts>
-      <CrashGuard>
+      <CrashGuard name="Root">
         <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
           <OverlayHost>
             <RootStack />

@@ -12,7 +12,7 @@ const BOUNCE_MS = 350;
  * field is kept to be shown beside it, and any other becomes a toast unless the screen shows it.
  */
 export function useAction({ showsOwnErrors = false, changesItsButton = false } = {}) {
-  const { device, stores } = useServices();
+  const { device, errors, stores } = useServices();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
@@ -26,6 +26,7 @@ export function useAction({ showsOwnErrors = false, changesItsButton = false } =
       setRefusal(null);
       if (changesItsButton) await new Promise((resolve) => setTimeout(resolve, BOUNCE_MS));
     } catch (error) {
+      void errors.note('action', error);
       const failure = error instanceof Refusal ? error : new Refusal('failed', messageOf(error));
       device.alerts.haptic('error');
       setRefusal(failure);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { useServices } from '../../contexts/ServicesContext';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Page } from './Page';
@@ -20,10 +21,22 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+interface Props {
+  /** Its name in the error log. */
+  name: string;
+  children: ReactNode;
+  onBack?(): void;
+}
+
 /** Services live outside React, so a screen that fails takes nothing else with it. */
-export function CrashGuard({ children, onBack }: { children: ReactNode; onBack?(): void }) {
+export function CrashGuard({ name, children, onBack }: Props) {
+  const { errors } = useServices();
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onReset={() => onBack?.()}>
+    <ErrorBoundary
+      FallbackComponent={Crashed}
+      onError={errors.noting(`screen.${name}`)}
+      onReset={() => onBack?.()}
+    >
       {children}
     </ErrorBoundary>
   );

@@ -11,11 +11,13 @@ interface Props {
   title: string;
   text: string;
   note: string;
+  /** What needs the driver's attention, beside the status. */
+  marks?: ChipProps[];
   chip: ChipProps;
   onPress(): void;
 }
 
-export function ListCard({ icon, title, text, note, chip, onPress }: Props) {
+export function ListCard({ icon, title, text, note, marks = [], chip, onPress }: Props) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <IconTile name={icon} />
@@ -27,9 +29,12 @@ export function ListCard({ icon, title, text, note, chip, onPress }: Props) {
           {text}
         </Text>
         <View style={styles.foot}>
-          <Text variant="small" muted numberOfLines={1}>
+          <Text variant="small" muted numberOfLines={1} style={styles.note}>
             {note}
           </Text>
+          {marks.map((mark) => (
+            <Chip key={mark.label} {...mark} />
+          ))}
           <Chip {...chip} />
         </View>
       </View>
@@ -40,10 +45,10 @@ export function ListCard({ icon, title, text, note, chip, onPress }: Props) {
 const styles = StyleSheet.create({
   card: { ...inRow, gap: space.snug },
   words: { flex: 1 },
+  note: { flexGrow: 1 },
   foot: {
     ...inRow,
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: space.xs,
     marginTop: space.xs,
   },

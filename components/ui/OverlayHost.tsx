@@ -38,7 +38,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         </View>
         {content && (
           <View style={covering}>
-            <CrashGuard onBack={overlay.close}>{content}</CrashGuard>
+            <CrashGuard name="Overlay" onBack={overlay.close}>
+              {content}
+            </CrashGuard>
             <Toast style={{ top: top + space.sm }} />
           </View>
         )}

@@ -27,6 +27,7 @@ export const useDockClearance = () => useBottomMargin() + sizes.dock + space.snu
 
 export function TabDock({
   state,
+  descriptors,
   navigation,
   icons,
 }: BottomTabBarProps & { icons: Record<string, IconName> }) {
@@ -39,11 +40,13 @@ export function TabDock({
         <Pinned role="tablist" style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
             const active = index === state.index;
+            const badge = descriptors[key]?.options.tabBarBadge;
             return (
               <Touchable
                 key={key}
                 role="tab"
                 aria-selected={active}
+                accessibilityHint={badge ? `${badge} waiting` : undefined}
                 onPress={() => {
                   alerts.haptic('tap');
                   navigation.navigate(name);
@@ -58,6 +61,17 @@ export function TabDock({
                 <Text variant="caption" muted={!active} numberOfLines={1}>
                   {name}
                 </Text>
+                {badge ? (
+                  <Text
+                    aria-hidden
+                    variant="caption"
+                    colour={colours.onAccent}
+                    centre
+                    style={styles.badge}
+                  >
+                    {badge}
+                  </Text>
+                ) : null}
               </Touchable>
             );
           })}
@@ -80,5 +94,15 @@ const styles = StyleSheet.create({
   },
   tabs: { flex: 1, flexDirection: 'row', padding: 6, backgroundColor: colours.dock },
   tab: { ...centred, flex: 1, borderRadius: corners.button },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '55%',
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    overflow: 'hidden',
+    borderRadius: 9,
+    backgroundColor: tones.warning.ink,
+  },
   active: { backgroundColor: tones.accent.wash },
 });
