@@ -18,6 +18,7 @@ import { createAddressSearch } from './work/addresses';
 import { createPhotos } from './work/photos';
 import { createProofActions } from './work/proofActions';
 import { createTaskActions } from './work/taskActions';
+import { createTaskMarks } from './work/taskMarks';
 import { createTicketActions } from './work/ticketActions';
 import { createWeighActions } from './work/weighActions';
 import { createWorkContext } from './work/workContext';
@@ -45,6 +46,7 @@ export function createServices(platform: Platform) {
   const proximity = createProximity(core, accounts, radio);
   const chipReader = createChipReader(core, radio, readerProfile);
   const work = createWorkContext(core, accounts);
+  const taskMarks = createTaskMarks(core);
   const photos = createPhotos(work);
 
   async function readStorage() {
@@ -101,6 +103,7 @@ export function createServices(platform: Platform) {
     chipReader,
     photos,
     tasks: oneAtATime(createTaskActions(work)),
+    taskMarks,
     findAddresses: createAddressSearch(work),
     proof: oneAtATime(createProofActions(work)),
     weighing: createWeighActions(work),
@@ -112,6 +115,7 @@ export function createServices(platform: Platform) {
       await opening;
       tracker.close();
       proximity.close();
+      taskMarks.close();
       await accounts.close();
     },
   };

@@ -5,6 +5,7 @@ import { createReaderStore } from './readerStore';
 import { createRecordStore } from './recordStore';
 import { createScanStore } from './scanStore';
 import { createSyncStore } from './syncStore';
+import { createTaskMarkStore } from './taskMarkStore';
 import { createTicketDraftStore } from './ticketDraftStore';
 import { createToastStore } from './toastStore';
 import { createTrackingStore } from './trackingStore';
@@ -19,6 +20,7 @@ export const createStores = () => ({
   tracking: createTrackingStore(),
   proximity: createProximityStore(),
   reader: createReaderStore(),
+  taskMarks: createTaskMarkStore(),
   ticketDraft: createTicketDraftStore(),
   toast: createToastStore(),
 });
