@@ -1,23 +1,36 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 
 import { ERRORS_KEPT, type PhoneError } from '../../domain/records/diagnostics';
 import { Refusal } from '../../domain/refusal';
 import { toInstant } from '../../domain/time';
 import { ApiFailure } from '../api/api';
 import type { Storage } from '../device/storage/storage';
+import { KEYS } from '../store/format';
+import { NOT_SAVED, readStored } from '../store/json';
 import { describeError } from './describeError';
 
-interface Log {
-  /** Newest first. */
-  errors: PhoneError[];
-  sent: boolean;
-}
+const storedLog = z.object({
+  errors: z.array(
+    z.object({
+      where: z.string(),
+      name: z.string(),
+      code: z.string().nullable(),
+      stack: z.array(z.string()),
+      count: z.number(),
+      lastAt: z.string(),
+    }),
+  ),
+  sent: z.boolean(),
+});
+
+type Log = z.infer<typeof storedLog>;
 
 const EMPTY: Log = { errors: [], sent: true };
 
 /** A rule's "no" and a request's failure are a normal part of the day. A failed write is not. */
 const isExpected = (error: unknown) =>
-  error instanceof ApiFailure || (error instanceof Refusal && error.code !== 'not_saved');
+  error instanceof ApiFailure || (error instanceof Refusal && error.code !== NOT_SAVED);
 
 const kindOf = ({ where, name, code, stack }: Omit<PhoneError, 'count' | 'lastAt'>) =>
   [where, name, code, stack[0]].join();
@@ -33,12 +46,9 @@ export function createErrorLog(storage: Storage, now: () => number) {
       () => null,
       () => null,
     );
-  const save = (next: Log) => storage.set('errors', JSON.stringify((log = next)));
+  const save = (next: Log) => storage.set(KEYS.errors, JSON.stringify((log = next)));
 
-  void inTurn(async () => {
-    const stored: Log = JSON.parse((await storage.get('errors')) ?? 'null') ?? EMPTY;
-    if (stored.errors.every(kindOf)) log = stored;
-  });
+  void inTurn(async () => (log = (await readStored(storage, KEYS.errors, storedLog)) ?? EMPTY));
 
   /** `where` is a fixed name such as `yardMode.save`. Resolves to null once the error is stored. */
   async function note(where: string, error: unknown) {
