@@ -1,6 +1,6 @@
 import type { Change } from './changes';
 import { sortedBy } from './collections';
-import type { WeighKind, WeighRequest } from './records';
+import type { WeighKind, WeighRequest, WeighResult } from './records';
 import { SECOND, toEpochMs, type Instant } from './time';
 
 export const WEIGH_TIME_OUT = 120 * SECOND;
@@ -13,8 +13,11 @@ export function weighAsOf(weigh: WeighRequest, now: number): WeighRequest {
   return expired ? { ...weigh, status: 'timed_out' } : weigh;
 }
 
+export const isUnanswered = ({ status }: WeighRequest) =>
+  status === 'requested' || status === 'timed_out';
+
 export function requestedWeigh(
-  { at, data }: Change<'weigh.request' | 'weigh.manual'>,
+  { type, at, data }: Change<'weigh.request' | 'weigh.manual'>,
   operatorId: string,
 ): WeighRequest {
   const { weighId, taskId, weighbridgeId, vehicleId, kind } = data;
@@ -27,47 +30,65 @@ export function requestedWeigh(
     kind,
     status: 'requested',
     weightKg: null,
-    bridgeWeightKg: null,
     ticketNo: null,
     requestedAt: at,
     weighedAt: null,
+    requestedWeighbridgeId: type === 'weigh.request' ? weighbridgeId : null,
+    bridgeWeightKg: null,
+    bridgeTicketNo: null,
   };
 }
 
+/** A result that crossed with the cancellation stands. */
+export const cancelledWeighEffect = (weigh: WeighRequest): Partial<WeighRequest> =>
+  isUnanswered(weigh) ? { status: 'cancelled' } : {};
+
+/** The first typed weight stands, whatever the bridge said. */
 export function manualWeighEffect(
   weigh: WeighRequest,
   { at, data }: Change<'weigh.manual'>,
 ): Partial<WeighRequest> {
-  return {
-    status: 'manual',
-    weightKg: data.weightKg,
-    ticketNo: data.ticketNo ?? weigh.ticketNo,
-    weighedAt: at,
-  };
+  if (weigh.status === 'manual') return {};
+  const { weightKg, ticketNo, weighbridgeId, vehicleId } = data;
+  return { status: 'manual', weightKg, ticketNo, weighbridgeId, vehicleId, weighedAt: at };
 }
 
-/** A weight the driver typed stands; the bridge's is kept beside it. */
+/** The bridge's first answer is always kept. It stands unless the driver typed one or cancelled. */
 export function bridgeResultEffect(
   weigh: WeighRequest,
-  { weightKg, ticketNo }: { weightKg: number; ticketNo: string },
+  { weightKg, ticketNo }: WeighResult,
   at: Instant,
 ): Partial<WeighRequest> {
-  if (weigh.status === 'manual')
-    return { bridgeWeightKg: weightKg, ticketNo: weigh.ticketNo ?? ticketNo };
-  return { status: 'weighed', weightKg, bridgeWeightKg: weightKg, ticketNo, weighedAt: at };
+  if (weigh.bridgeWeightKg !== null) return {};
+  const answer = { bridgeWeightKg: weightKg, bridgeTicketNo: ticketNo };
+  if (weigh.status === 'manual' || weigh.status === 'cancelled') return answer;
+  return { ...answer, status: 'weighed', weightKg, ticketNo, weighedAt: at };
 }
 
-export function latestWeigh(weighs: WeighRequest[], kind: WeighKind): WeighRequest | undefined {
-  const ofKind = weighs.filter((weigh) => weigh.kind === kind);
-  return sortedBy(ofKind, (weigh) => weigh.requestedAt).at(-1);
-}
+export const weightsDiffer = ({ weightKg, bridgeWeightKg }: WeighRequest) =>
+  weightKg !== null && bridgeWeightKg !== null && weightKg !== bridgeWeightKg;
+
+const newestFirst = (weighs: WeighRequest[]) =>
+  sortedBy(weighs, (weigh) => weigh.requestedAt).reverse();
+
+export const latestWeigh = (weighs: WeighRequest[], kind: WeighKind) =>
+  newestFirst(weighs).find((weigh) => weigh.kind === kind);
 
 /** From one task's weighs. A tare above the gross gives no net and asks for a re-weigh. */
 export function netWeight(weighs: WeighRequest[]) {
   const weighed = weighs.filter((weigh) => weigh.weightKg !== null);
-  const grossKg = latestWeigh(weighed, 'gross')?.weightKg ?? null;
-  const tareKg = latestWeigh(weighed, 'tare')?.weightKg ?? null;
-  const difference = grossKg !== null && tareKg !== null ? grossKg - tareKg : null;
-  const needsReweigh = difference !== null && difference < 0;
-  return { grossKg, tareKg, netKg: needsReweigh ? null : difference, needsReweigh };
+  const pairFrom = (some: WeighRequest[]) => ({
+    grossKg: latestWeigh(some, 'gross')?.weightKg ?? null,
+    tareKg: latestWeigh(some, 'tare')?.weightKg ?? null,
+  });
+  const ofOneVehicle = newestFirst(weighed)
+    .map(({ vehicleId }) => pairFrom(weighed.filter((weigh) => weigh.vehicleId === vehicleId)))
+    .find((pair) => pair.grossKg !== null && pair.tareKg !== null);
+
+  const { grossKg, tareKg } = ofOneVehicle ?? pairFrom(weighed);
+  const hasBoth = grossKg !== null && tareKg !== null;
+  const mixedVehicles = hasBoth && !ofOneVehicle;
+  const needsReweigh = hasBoth && !mixedVehicles && tareKg > grossKg;
+  const netKg = hasBoth && !mixedVehicles && !needsReweigh ? grossKg - tareKg : null;
+  return { grossKg, tareKg, netKg, needsReweigh, mixedVehicles };
 }

@@ -8,7 +8,7 @@ import { Field } from '../../components/ui/Field';
 import { useServices } from '../../contexts/ServicesContext';
 import { LIMITS } from '../../domain/limits';
 import { useAction } from '../../hooks/useAction';
-import { useTask } from '../../hooks/useAppStore';
+import { useAppStore, useTask } from '../../hooks/useAppStore';
 import { WEIGH_KIND_LABELS } from '../../utils/labels';
 import type { ScreenProps } from '../routes';
 
@@ -16,6 +16,7 @@ export function ManualWeightScreen({ route }: ScreenProps<'ManualWeight'>) {
   const { taskId, kind, weighbridgeId } = route.params;
   const { weighing } = useServices();
   const action = useAction();
+  const site = useAppStore('records', ({ weighbridges }) => weighbridges.get(weighbridgeId ?? ''));
   const [weight, setWeight] = useState('');
   const [ticketNo, setTicketNo] = useState('');
   const [photoIds, setPhotoIds] = useState<string[]>([]);
@@ -37,6 +38,7 @@ export function ManualWeightScreen({ route }: ScreenProps<'ManualWeight'>) {
         value={weight}
         onChangeText={setWeight}
         error={action.errorFor('weight')}
+        hint={site && `At ${site.siteName}`}
       />
       <PhotoField
         label="Printed ticket"

@@ -1,5 +1,5 @@
 import type { WeighKind } from '../records';
-import { adds, type ChangeTable } from './links';
+import { adds, edits, type ChangeTable } from './links';
 
 interface WeighTarget {
   weighId: string;
@@ -10,6 +10,7 @@ interface WeighTarget {
 
 export interface WeighingChanges {
   'weigh.request': WeighTarget & { weighbridgeId: string };
+  'weigh.cancel': { weighId: string };
   /** Answers the request with this `weighId`, or stands alone if there was none. */
   'weigh.manual': WeighTarget & {
     weighbridgeId: string | null;
@@ -22,5 +23,6 @@ const addsWeigh = ({ weighId, taskId }: WeighTarget) => adds('weighs', weighId, 
 
 export const WEIGHING_CHANGES: ChangeTable<WeighingChanges> = {
   'weigh.request': { label: 'Weigh request', links: addsWeigh },
+  'weigh.cancel': { label: 'Cancelled weigh', links: ({ weighId }) => edits('weighs', weighId) },
   'weigh.manual': { label: 'Typed weight', links: addsWeigh },
 };

@@ -8,21 +8,31 @@ export interface Weighbridge extends Coordinates {
 }
 
 export const WEIGH_KINDS = ['gross', 'tare'] as const;
-export const WEIGH_STATUSES = ['requested', 'weighed', 'manual', 'timed_out'] as const;
+export const WEIGH_STATUSES = ['requested', 'weighed', 'manual', 'timed_out', 'cancelled'] as const;
 export type WeighKind = (typeof WEIGH_KINDS)[number];
+
+export interface WeighResult {
+  weightKg: number;
+  ticketNo: string | null;
+}
 
 export interface WeighRequest {
   id: string;
   operatorId: string;
   taskId: string;
-  weighbridgeId: string | null;
   vehicleId: string;
   kind: WeighKind;
   status: (typeof WEIGH_STATUSES)[number];
-  /** The weight that stands: the driver's if they typed one, otherwise the bridge's. */
-  weightKg: number | null;
-  bridgeWeightKg: number | null;
-  ticketNo: string | null;
   requestedAt: Instant;
+
+  /** The weight that stands, with its own ticket and site: the driver's if they typed one. */
+  weightKg: number | null;
+  ticketNo: string | null;
+  weighbridgeId: string | null;
   weighedAt: Instant | null;
+
+  /** The bridge that was asked, and its first answer. */
+  requestedWeighbridgeId: string | null;
+  bridgeWeightKg: number | null;
+  bridgeTicketNo: string | null;
 }

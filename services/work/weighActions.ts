@@ -4,7 +4,7 @@ import { typedText } from '../../domain/input/text';
 import { LIMITS } from '../../domain/limits';
 import type { WeighKind } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { latestWeigh } from '../../domain/weighing';
+import { isUnanswered, latestWeigh } from '../../domain/weighing';
 import { attachPhotos } from './photos';
 import type { WorkContext } from './workContext';
 
@@ -24,6 +24,8 @@ export function createWeighActions(context: WorkContext) {
       await commit({ type: 'weigh.request', data });
     },
 
+    cancel: (weighId: string) => commit({ type: 'weigh.cancel', data: { weighId } }),
+
     async enterByHand(taskId: string, kind: WeighKind, form: ManualWeighForm) {
       const weightKg = typedWeightKg(form.weight);
       const ticketNo = typedText(form.ticketNo, { field: 'ticketNo', max: LIMITS.name }) || null;
@@ -32,10 +34,14 @@ export function createWeighActions(context: WorkContext) {
 
       // A typed weight answers the request that the bridge did not.
       const latest = latestWeigh(
-        where(records().weighs, (weigh) => weigh.taskId === taskId),
+        where(
+          records().weighs,
+          (weigh) => weigh.taskId === taskId && weigh.vehicleId === vehicleId(),
+        ),
         kind,
       );
-      const isOwnAndUnanswered = latest?.weightKg === null && latest.operatorId === operatorId();
+      const isOwnAndUnanswered =
+        latest && isUnanswered(latest) && latest.operatorId === operatorId();
       const weighId = isOwnAndUnanswered ? latest.id : device.newId();
       const { weighbridgeId, photoIds } = form;
       await commit(

@@ -82,3 +82,16 @@ test('a tare above the gross asks for a re-weigh, and the latest one counts', as
   await typeIn('gross', '18400');
   expect(netWeight(weighsOn(phone))).toMatchObject({ netKg: 7200, needsReweigh: false });
 });
+
+test("a weight typed in another vehicle does not answer the first vehicle's request", async () => {
+  const { phone, office, pass, vehicle, typeIn } = await onTheBridge();
+  const other = await office.addVehicle();
+  await pass(180 * SECOND);
+  await phone.shift.leaveVehicle();
+  await phone.tapTag(other.nfcTagUid);
+  await typeIn('gross', '18400');
+  expect(weighsOn(phone)).toMatchObject([
+    { vehicleId: vehicle.id, status: 'timed_out' },
+    { vehicleId: other.id, status: 'manual' },
+  ]);
+});

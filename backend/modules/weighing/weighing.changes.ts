@@ -1,7 +1,55 @@
-import { noteManualWeight, requestWeigh } from './weighing.service';
-import { manualWeight, weighRequested } from './weighing.validation';
+import type { Change } from '../../../domain/changes';
+import type { WeighRequest } from '../../../domain/records';
+import { cancelledWeighEffect, manualWeighEffect, requestedWeigh } from '../../../domain/weighing';
+import type { ChangeHandler } from '../../core/changeHandler';
+import type { Write } from '../../core/companyWrite';
+import type { Driver } from '../../core/context';
+import { notFound } from '../../core/errors';
+import { ownedBy } from '../../core/table';
+import { taskOfDriver } from '../tasks/tasks.access';
+import { weighbridges, weighs } from './weighing.model';
+import { keepExtraResult, saveWeigh } from './weighing.service';
+import { manualWeight, weighCancelled, weighRequested } from './weighing.validation';
+
+/** A weight put down to a colleague's vehicle would change their net. */
+async function checkVehicleWasHeld({ sql }: Write, { operatorId, vehicleId }: WeighRequest) {
+  const sessions = await sql.rows(
+    'select from vehicle_sessions where operator_id = $1 and vehicle_id = $2 limit 1',
+    [operatorId, vehicleId],
+  );
+  if (sessions.length === 0) throw notFound('vehicle among those that you have held');
+}
+
+/** A request and the typed weight that answers it share an id, and may arrive in either order. */
+async function findOrAddWeigh(
+  write: Write,
+  change: Change<'weigh.request' | 'weigh.manual'>,
+  driver: Driver,
+) {
+  const weigh = requestedWeigh(change, driver.operatorId);
+  const known = await weighs.find(write, weigh.id, ownedBy(driver.operatorId));
+  await taskOfDriver(write, weigh.operatorId, (known ?? weigh).taskId, change.at);
+  await checkVehicleWasHeld(write, weigh);
+  if (weigh.weighbridgeId) await weighbridges.get(write, weigh.weighbridgeId);
+  return known ?? weighs.insert(write, weigh);
+}
+
+const requestWeigh: ChangeHandler<'weigh.request'> = async (write, change, driver) =>
+  saveWeigh(write, await findOrAddWeigh(write, change, driver));
+
+const cancelWeigh: ChangeHandler<'weigh.cancel'> = async (write, { data }, { operatorId }) => {
+  const weigh = await weighs.get(write, data.weighId, ownedBy(operatorId));
+  return saveWeigh(write, weigh, cancelledWeighEffect(weigh));
+};
+
+const noteManualWeight: ChangeHandler<'weigh.manual'> = async (write, change, driver) => {
+  const weigh = await findOrAddWeigh(write, change, driver);
+  if (weigh.status === 'manual') await keepExtraResult(write, weigh, weigh, change.data);
+  return saveWeigh(write, weigh, manualWeighEffect(weigh, change));
+};
 
 export const weighingChanges = {
   'weigh.request': { data: weighRequested, apply: requestWeigh },
+  'weigh.cancel': { data: weighCancelled, apply: cancelWeigh },
   'weigh.manual': { data: manualWeight, apply: noteManualWeight },
 };

@@ -1,9 +1,15 @@
-import type { Weighbridge, WeighRequest } from '../../../domain/records';
-import { toEpochMs } from '../../../domain/time';
+import type { Weighbridge, WeighRequest, WeighResult } from '../../../domain/records';
+import { toEpochMs, type Instant } from '../../../domain/time';
 import { weighAsOf } from '../../../domain/weighing';
 import { defineTable } from '../../core/table';
+import { flagsOn } from '../flags/flags.model';
 
-export type WeighRecord = WeighRequest & { registration: string };
+export interface WeighRecord extends WeighRequest {
+  registration: string;
+  /** Results that came after the first from the same source. */
+  extraResults: (WeighResult & { at: Instant })[];
+  flags: string[];
+}
 
 export const weighbridges = defineTable<Weighbridge>({
   name: 'weighbridges',
@@ -12,7 +18,7 @@ export const weighbridges = defineTable<Weighbridge>({
   orderBy: 'created_at',
 });
 
-export const weighs = defineTable<WeighRecord>({
+export const weighs = defineTable<WeighRecord, WeighRequest & { extraResults: string }>({
   name: 'weigh_requests',
   noun: 'weigh request',
   columns: [
@@ -24,12 +30,18 @@ export const weighs = defineTable<WeighRecord>({
     'kind',
     'status',
     'weightKg',
+    'requestedWeighbridgeId',
     'bridgeWeightKg',
+    'bridgeTicketNo',
+    'extraResults',
     'ticketNo',
     'requestedAt',
     'weighedAt',
   ],
-  computed: { registration: 'select registration from vehicles where id = r.vehicle_id' },
+  computed: {
+    registration: 'select registration from vehicles where id = r.vehicle_id',
+    flags: flagsOn('weighs'),
+  },
   orderBy: 'requested_at',
   finish: (weigh, now) => ({ ...weigh, ...weighAsOf(weigh, toEpochMs(now)) }),
 });

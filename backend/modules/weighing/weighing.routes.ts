@@ -1,4 +1,4 @@
-import { listRoute, periodOf } from '../../core/readRoutes';
+import { getRoute, listRoute, periodOf } from '../../core/readRoutes';
 import { officeRoute } from '../../core/route';
 import { id, pageOf, pageQuery, shape } from '../../core/schemas';
 import { publishToCompany } from '../feed/feed.model';
@@ -57,6 +57,7 @@ export const weighingRoutes = [
     answer: pageOf(weighRecord),
     handle: ({ scope, query }) => pendingWeighs(scope, query),
   }),
+  getRoute('/v1/office/weigh-requests/:id', weighs, weighRecord),
   officeRoute('POST /v1/office/weigh-requests/:id/result', {
     summary: "Give the bridge's weight and ticket number",
     forWeighbridges: true,

@@ -1,56 +1,53 @@
-import type { Change } from '../../../domain/changes';
+import type { WeighRequest, WeighResult } from '../../../domain/records';
 import { toEpochMs, toInstant } from '../../../domain/time';
 import {
   bridgeResultEffect,
-  manualWeighEffect,
   netWeight,
-  requestedWeigh,
   WEIGH_TIME_OUT,
+  weightsDiffer,
 } from '../../../domain/weighing';
 import type { Write } from '../../core/companyWrite';
-import type { Driver, Scope } from '../../core/context';
+import type { Scope } from '../../core/context';
 import { rooms } from '../../core/live';
-import { ANY_OWNER, ifGiven, ownedBy } from '../../core/table';
-import type { ChangeHandler } from '../../core/changeHandler';
+import { tellOffice } from '../../core/officeEvents';
+import { ANY_OWNER, ifGiven } from '../../core/table';
 import { publish } from '../feed/feed.model';
+import { raiseFlag } from '../flags/flags.model';
 import { tasks } from '../tasks/tasks.model';
-import { vehicles } from '../vehicles/vehicles.model';
-import { weighbridges, weighs } from './weighing.model';
-import type { BridgeResult } from './weighing.validation';
+import { weighs, type WeighRecord } from './weighing.model';
 
-export async function requestWeigh(
-  write: Write,
-  change: Change<'weigh.request' | 'weigh.manual'>,
-  { operatorId }: Pick<Driver, 'operatorId'>,
-) {
-  const weigh = requestedWeigh(change, operatorId);
-  await tasks.get(write, weigh.taskId);
-  await vehicles.get(write, weigh.vehicleId);
-  if (weigh.weighbridgeId) await weighbridges.get(write, weigh.weighbridgeId);
-  await weighs.insert(write, weigh);
+const EXTRA_RESULTS_KEPT = 10;
+
+/** Stores an effect, flags what then disagrees, and tells the phones and the office. */
+export async function saveWeigh(write: Write, weigh: WeighRequest, effect?: Partial<WeighRequest>) {
+  const after = { ...weigh, ...effect };
+  if (weightsDiffer(after)) await raiseFlag(write, 'weighs', weigh.id, 'weights_differ');
+  if (after.status === 'cancelled' && after.bridgeWeightKg !== null)
+    await raiseFlag(write, 'weighs', weigh.id, 'weighed_but_cancelled');
   await publish(write, 'weighs', weigh.id, { rootId: weigh.taskId });
+  tellOffice(write, 'weigh_request', weigh.id);
+  return weighs.update(write, weigh.id, { ...effect });
 }
 
-export const noteManualWeight: ChangeHandler<'weigh.manual'> = async (
-  write,
-  change,
-  { operatorId },
-) => {
-  const { weighId } = change.data;
-  if (!(await weighs.find(write, weighId, ownedBy(operatorId))))
-    await requestWeigh(write, change, { operatorId });
-  const { taskId } = await weighs.update(
-    write,
-    weighId,
-    manualWeighEffect(await weighs.get(write, weighId, ownedBy(operatorId)), change),
-  );
-  await publish(write, 'weighs', weighId, { rootId: taskId });
-};
+/** A result that is merely sent again, after a lost answer, is not a second one. */
+export async function keepExtraResult(
+  write: Write,
+  { id, extraResults }: WeighRecord,
+  first: Pick<WeighRequest, keyof WeighResult>,
+  { weightKg, ticketNo }: WeighResult,
+) {
+  const known = [first, ...extraResults];
+  if (known.some((each) => each.weightKg === weightKg && each.ticketNo === ticketNo)) return;
+  const kept = [...extraResults, { weightKg, ticketNo, at: write.now }].slice(-EXTRA_RESULTS_KEPT);
+  await weighs.update(write, id, { extraResults: JSON.stringify(kept) });
+  await raiseFlag(write, 'weighs', id, 'weighed_twice');
+}
 
-export async function noteBridgeResult(write: Write, id: string, result: BridgeResult) {
-  const effect = bridgeResultEffect(await weighs.get(write, id, ANY_OWNER), result, write.now);
-  const weigh = await weighs.update(write, id, effect);
-  await publish(write, 'weighs', id, { rootId: weigh.taskId });
+export async function noteBridgeResult(write: Write, id: string, result: WeighResult) {
+  const before = await weighs.get(write, id, ANY_OWNER);
+  const first = { weightKg: before.bridgeWeightKg, ticketNo: before.bridgeTicketNo };
+  if (first.weightKg !== null) await keepExtraResult(write, before, first, result);
+  const weigh = await saveWeigh(write, before, bridgeResultEffect(before, result, write.now));
   write.announce((live) => live.toDrivers(rooms.vehicle(weigh.vehicleId), 'weigh:result', weigh));
   return weigh;
 }

@@ -2,11 +2,17 @@ import Joi from 'joi';
 
 import type { ChangeData } from '../../../domain/changes';
 import { LIMITS } from '../../../domain/limits';
-import { WEIGH_KINDS, WEIGH_STATUSES, type Weighbridge } from '../../../domain/records';
+import {
+  WEIGH_KINDS,
+  WEIGH_STATUSES,
+  type Weighbridge,
+  type WeighResult,
+} from '../../../domain/records';
 import type { netWeight } from '../../../domain/weighing';
 import {
   coordinates,
   edits,
+  flagNames,
   id,
   instant,
   name,
@@ -15,11 +21,6 @@ import {
   wholeNumber,
 } from '../../core/schemas';
 import type { WeighRecord } from './weighing.model';
-
-export interface BridgeResult {
-  weightKg: number;
-  ticketNo: string;
-}
 
 const weightKg = wholeNumber(LIMITS.weightKg);
 const bridgeFields = { siteName: name, ...coordinates, active: Joi.boolean().default(true) };
@@ -35,6 +36,8 @@ export const weighRequested = shape<ChangeData['weigh.request']>({
   weighbridgeId: id,
 });
 
+export const weighCancelled = shape<ChangeData['weigh.cancel']>({ weighId: id });
+
 export const manualWeight = shape<ChangeData['weigh.manual']>({
   ...target,
   weighId: id,
@@ -43,7 +46,7 @@ export const manualWeight = shape<ChangeData['weigh.manual']>({
   ticketNo: name.allow(null).default(null),
 });
 
-export const bridgeResult = shape<BridgeResult>({ weightKg, ticketNo: name });
+export const bridgeResult = shape<WeighResult>({ weightKg, ticketNo: name });
 
 export const weighRecord = shape<WeighRecord>({
   ...target,
@@ -55,10 +58,16 @@ export const weighRecord = shape<WeighRecord>({
   weightKg: weightKg
     .allow(null)
     .description("The weight that stands: the driver's, if they typed one"),
-  bridgeWeightKg: weightKg.allow(null),
   ticketNo: name.allow(null),
   requestedAt: instant,
   weighedAt: instant.allow(null),
+  requestedWeighbridgeId: id.allow(null).description('The bridge that was asked'),
+  bridgeWeightKg: weightKg.allow(null),
+  bridgeTicketNo: name.allow(null),
+  extraResults: Joi.array()
+    .items(shape({ weightKg, ticketNo: name.allow(null), at: instant }))
+    .description('Later results, which do not count'),
+  flags: flagNames,
 });
 
 export const taskWeights = shape<ReturnType<typeof netWeight>>({
@@ -66,4 +75,5 @@ export const taskWeights = shape<ReturnType<typeof netWeight>>({
   tareKg: weightKg.allow(null),
   netKg: weightKg.allow(null),
   needsReweigh: Joi.boolean().description('The tare is above the gross'),
+  mixedVehicles: Joi.boolean().description('No one vehicle has both a gross and a tare'),
 });
