@@ -1,52 +1,60 @@
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { PhotoField } from '../../components/photos/PhotoField';
 import { Screen } from '../../components/shell/Screen';
 import { useDiscardGuard } from '../../components/shell/useDiscardGuard';
-import { PositionRow } from '../../components/tickets/PositionRow';
+import { LivePositionRow } from '../../components/tickets/PositionRow';
 import { TaskPickerSheet } from '../../components/tickets/TaskPickerSheet';
+import { useTicketDraft } from '../../components/tickets/useTickets';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Choices } from '../../components/ui/Choices';
 import { Field } from '../../components/ui/Field';
+import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { LIMITS } from '../../domain/limits';
-import type { Ticket } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useTask } from '../../hooks/useAppStore';
-import { useLoaded } from '../../hooks/useLoaded';
+import { hasInput } from '../../services/work/ticketDraft';
+import type { TicketDraft } from '../../stores/ticketDraftStore';
 import { TICKET_CATEGORY_LABELS } from '../../utils/labels';
 import type { ScreenProps } from '../routes';
 
 export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>) {
-  const { tickets, currentPosition, stores } = useServices();
+  const { tickets, device, stores } = useServices();
   const overlay = useOverlay();
   const action = useAction();
-  const [category, setCategory] = useState<Ticket['category']>('incident');
-  const [notes, setNotes] = useState('');
-  const [photoIds, setPhotoIds] = useState<string[]>([]);
-  const [taskId, setTaskId] = useState(route.params?.taskId ?? null);
-  const task = useTask(taskId);
-  const [locating] = useState(currentPosition);
-  const position = useLoaded(useCallback(() => locating, [locating]));
-  const leave = useDiscardGuard(notes !== '' || photoIds.length > 0);
+  const blankForm = (): TicketDraft => ({
+    id: device.newId(),
+    category: 'incident',
+    notes: '',
+    taskId: route.params?.taskId ?? null,
+    photoIds: [],
+  });
+  const [unfinished] = useState(useTicketDraft());
+  const [form, setForm] = useState(unfinished ?? blankForm);
+  const edit = (changes: Partial<TicketDraft>) => setForm((before) => ({ ...before, ...changes }));
+  useEffect(() => void tickets.keepDraft(form), [tickets, form]);
+  const leave = useDiscardGuard(hasInput(form), () => tickets.keepDraft(null));
+  const task = useTask(form.taskId);
 
   async function send() {
-    await tickets.raise({ category, notes, photoIds, taskId }, locating);
+    // An old draft's task may have left the phone.
+    await tickets.raise({ ...form, taskId: task?.id ?? null });
     stores.toast.setState({ toast: { tone: 'success', text: 'Ticket saved.' } });
     leave();
   }
 
   const linkButton = task ? (
-    <Button kind="link" label="Unlink" onPress={() => setTaskId(null)} />
+    <Button kind="link" label="Unlink" onPress={() => edit({ taskId: null })} />
   ) : (
     <Button
       kind="link"
       label="Link"
       aria-label="Link a task"
-      onPress={() => overlay.open(<TaskPickerSheet onPick={setTaskId} />)}
+      onPress={() => overlay.open(<TaskPickerSheet onPick={(taskId) => edit({ taskId })} />)}
     />
   );
 
@@ -64,28 +72,35 @@ export function NewTicketScreen({ route }: ScreenProps<'NewTicket'>) {
         />
       }
     >
+      {form.id === unfinished?.id && (
+        <Notice
+          tone="info"
+          title="You had begun this ticket"
+          action={<Button kind="link" label="Discard it" onPress={() => setForm(blankForm())} />}
+        />
+      )}
       <Choices
         label="Category"
         options={TICKET_CATEGORY_LABELS}
-        value={category}
-        onChange={setCategory}
+        value={form.category}
+        onChange={(category) => edit({ category })}
       />
       <Field
         label="What happened?"
         multiline
-        value={notes}
-        onChangeText={setNotes}
+        value={form.notes}
+        onChangeText={(notes) => edit({ notes })}
         error={action.errorFor('notes')}
       />
       <PhotoField
         label="Photos"
         most={LIMITS.photosPerParent.ticket}
-        photoIds={photoIds}
-        onChange={setPhotoIds}
+        photoIds={form.photoIds}
+        onChange={(photoIds) => edit({ photoIds })}
         error={action.errorFor('photos')}
       />
       <Card>
-        <PositionRow position={position} />
+        <LivePositionRow />
         <Row
           icon="link"
           title={task ? 'About this task' : 'Not about a task'}

@@ -1,24 +1,28 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { PhotoStrip, usePhotoIds } from '../../components/photos/PhotoStrip';
 import { contentStyle, Screen } from '../../components/shell/Screen';
+import { useDiscardGuard } from '../../components/shell/useDiscardGuard';
 import { Bubble } from '../../components/tickets/Bubble';
 import { PositionRow } from '../../components/tickets/PositionRow';
-import { TICKET_ICONS, TICKET_STATUS_CHIPS } from '../../components/tickets/ticketLook';
+import { categoryLook } from '../../components/tickets/ticketLook';
+import { useThread, useTicketChip } from '../../components/tickets/useTickets';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Field } from '../../components/ui/Field';
+import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
 import { space } from '../../components/ui/theme/tokens';
 import { useServices } from '../../contexts/ServicesContext';
-import { sortedBy, where } from '../../domain/collections';
+import type { Ticket } from '../../domain/records';
+import { isUnread } from '../../domain/tickets';
 import { useAction } from '../../hooks/useAction';
 import { useAppStore, useTask } from '../../hooks/useAppStore';
-import { TICKET_CATEGORY_LABELS } from '../../utils/labels';
-import { useDiscardGuard } from '../../components/shell/useDiscardGuard';
+import { useIsInFront } from '../../hooks/useIsInFront';
+import { useUnsent } from '../../hooks/useUnsent';
 import type { ScreenProps } from '../routes';
 
 function ReplyBox({ ticketId }: { ticketId: string }) {
@@ -48,21 +52,49 @@ function ReplyBox({ ticketId }: { ticketId: string }) {
   );
 }
 
-export function TicketScreen({
-  route: {
-    params: { ticketId },
-  },
-}: ScreenProps<'Ticket'>) {
-  const thread = useRef<ScrollView>(null);
-  const showLatest = () => thread.current?.scrollToEnd({ animated: false });
-  const ticket = useAppStore('records', ({ tickets }) => tickets.get(ticketId));
-  const messages = useAppStore('records', (records) =>
-    sortedBy(
-      where(records.messages, (message) => message.ticketId === ticketId),
-      ({ sentAt }) => sentAt,
-    ),
+function Thread({ ticket }: { ticket: Ticket }) {
+  const { tickets, errors } = useServices();
+  const scroller = useRef<ScrollView>(null);
+  const showLatest = () => scroller.current?.scrollToEnd({ animated: false });
+  const messages = useThread(ticket.id);
+  const refusal = useUnsent(ticket.id)?.refusal;
+
+  // A reply that arrives while the phone is in a pocket has not been read.
+  const inFront = useIsInFront();
+  const unreadUpTo = messages.findLast((message) => isUnread(message, ticket))?.sentAt;
+  useEffect(() => {
+    if (unreadUpTo && inFront)
+      tickets.markRead(ticket.id, unreadUpTo).catch(errors.noting('ticket.read'));
+  }, [tickets, errors, ticket.id, unreadUpTo, inFront]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      contentContainerStyle={contentStyle}
+      onContentSizeChange={showLatest}
+      onLayout={showLatest}
+    >
+      <Card>
+        <Row
+          strong
+          {...categoryLook(ticket.category)}
+          trailing={<Chip {...useTicketChip(ticket)} />}
+        />
+        <PositionRow {...ticket} />
+        <PhotoStrip photoIds={usePhotoIds(ticket.id)} />
+      </Card>
+      <Bubble id={ticket.id} author="operator" body={ticket.notes} sentAt={ticket.createdAt} />
+      {messages.map((message) => (
+        <Bubble key={message.id} {...message} />
+      ))}
+      {refusal && <Notice tone="danger" title="The server refused this" detail={refusal} />}
+    </ScrollView>
   );
-  const photoIds = usePhotoIds(ticketId);
+}
+
+export function TicketScreen({ route }: ScreenProps<'Ticket'>) {
+  const ticket = useAppStore('records', ({ tickets }) => tickets.get(route.params.ticketId));
   const task = useTask(ticket?.taskId);
 
   if (!ticket) {
@@ -82,30 +114,9 @@ export function TicketScreen({
       bare
       title="Ticket"
       subtitle={task?.customerName}
-      footer={<ReplyBox ticketId={ticketId} />}
+      footer={<ReplyBox ticketId={ticket.id} />}
     >
-      <ScrollView
-        ref={thread}
-        tabIndex={0}
-        contentContainerStyle={contentStyle}
-        onContentSizeChange={showLatest}
-        onLayout={showLatest}
-      >
-        <Card>
-          <Row
-            strong
-            icon={TICKET_ICONS[ticket.category]}
-            title={TICKET_CATEGORY_LABELS[ticket.category]}
-            trailing={<Chip {...TICKET_STATUS_CHIPS[ticket.status]} />}
-          />
-          <PositionRow position={ticket} />
-          <PhotoStrip photoIds={photoIds} />
-        </Card>
-        <Bubble id={ticketId} author="operator" body={ticket.notes} sentAt={ticket.createdAt} />
-        {messages.map((message) => (
-          <Bubble key={message.id} {...message} />
-        ))}
-      </ScrollView>
+      <Thread ticket={ticket} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 /** Asks before a form with unsaved input is left. The result leaves without asking, after a save. */
-export function useDiscardGuard(hasInput: boolean) {
+export function useDiscardGuard(hasInput: boolean, onDiscard?: () => unknown) {
   const navigation = useNavigation();
   const overlay = useOverlay();
   const saved = useRef(false);
@@ -15,6 +15,7 @@ export function useDiscardGuard(hasInput: boolean) {
   usePreventRemove(hasInput, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
     const discard = () => {
+      onDiscard?.();
       overlay.close();
       navigation.dispatch(data.action);
     };

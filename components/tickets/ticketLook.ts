@@ -1,4 +1,5 @@
 import type { Ticket } from '../../domain/records';
+import { TICKET_CATEGORY_LABELS } from '../../utils/labels';
 import type { ChipProps } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
 
@@ -8,10 +9,15 @@ export const TICKET_STATUS_CHIPS: Record<Ticket['status'], ChipProps> = {
   closed: { label: 'Closed', tone: 'neutral' },
 };
 
-export const TICKET_ICONS: Record<Ticket['category'], IconName> = {
+const ICONS: Record<Ticket['category'], IconName> = {
   incident: 'warning',
   access: 'lock-closed',
   damage: 'hammer',
   contamination: 'flask',
   other: 'chatbubble',
 };
+
+export const categoryLook = (category: Ticket['category']) => ({
+  icon: ICONS[category] ?? ICONS.other,
+  title: TICKET_CATEGORY_LABELS[category] ?? TICKET_CATEGORY_LABELS.other,
+});

@@ -17,8 +17,14 @@ export interface Ticket extends Place {
   category: (typeof TICKET_CATEGORIES)[number];
   notes: string;
   accuracyM: number | null;
+  /** When the phone was at that position, which may be long before the ticket was written. */
+  positionAt: Instant | null;
   status: (typeof TICKET_STATUSES)[number];
   createdAt: Instant;
+  /** When the office last replied or set the status. */
+  handledAt: Instant | null;
+  /** The time of the latest reply that the driver has read. */
+  readUpTo: Instant | null;
 }
 
 export interface TicketMessage {

@@ -1,11 +1,13 @@
 import { where } from '../../domain/collections';
+import { isUnread } from '../../domain/tickets';
 import type { NewsCheck } from '../sync/newsCheck';
 
 export const officeReply: NewsCheck = (before, after) => {
-  if (!before.day || before.messages === after.messages) return null;
+  if (before.messages === after.messages) return null;
   const replies = where(
     after.messages,
-    ({ id, author }) => author === 'office' && !before.messages.has(id),
+    (message) =>
+      !before.messages.has(message.id) && isUnread(message, after.tickets.get(message.ticketId)),
   );
   return replies.length > 0
     ? { tone: 'success', text: 'The office replied to your ticket.' }

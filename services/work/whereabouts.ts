@@ -1,57 +1,53 @@
+import { sortedBy } from '../../domain/collections';
 import { cleanReading } from '../../domain/position/reading';
-import type { Place } from '../../domain/records';
-import { MINUTE, SECOND, toEpochMs } from '../../domain/time';
+import type { Place, PositionFix } from '../../domain/records';
+import { DAY, MINUTE, SECOND, toEpochMs, toInstant } from '../../domain/time';
 import type { Core } from '../core';
 import { resultWithin } from '../time/timers';
 
+/** An older position does not say where something happened. */
+export const POSITION_HOLDS_FOR = 2 * MINUTE;
 const FIX_WAIT = 10 * SECOND;
-const FRESH_FOR = 10 * SECOND;
-const USABLE_FOR = 5 * MINUTE;
 
-export interface Position extends Place {
-  accuracyM: number | null;
-}
+type Position = Pick<PositionFix, 'at' | 'lat' | 'lng' | 'accuracyM'>;
 
-const NOWHERE: Position = { lat: null, lng: null, accuracyM: null };
-
-/** Where the phone is, for the records that carry a place. */
+/** Where the phone is, for the records that carry a place. Outside a session it is nowhere. */
 export function createWhereabouts({ device: { clock, location }, stores, time }: Core) {
-  function trackedWithin(ageMs: number) {
-    const { latest } = stores.tracking.getState();
-    return latest && time.now() - toEpochMs(latest.at) <= ageMs ? latest : null;
-  }
+  const session = () => stores.records.getState().workday.session;
+  let asked: Position | null = null;
 
-  async function fresh() {
-    if (!stores.records.getState().workday.session) return null;
-    const tracked = trackedWithin(FRESH_FOR);
-    if (tracked) return tracked;
-    const reading = await resultWithin(clock, FIX_WAIT, location.current());
-    return reading && cleanReading(reading);
-  }
-
-  async function lastKnown() {
-    const { session } = stores.records.getState().workday;
-    if (!session) return null;
-    const reading = await resultWithin(clock, SECOND, location.lastKnown());
+  function newestWithin(ageMs: number): Position | null {
+    const known = [stores.tracking.getState().latest, asked].flatMap((each) => each ?? []);
+    const newest = sortedBy(known, ({ at }) => at).at(-1);
     // One from before the scan could be the driver's home.
-    const isOfSession =
-      reading && clock.now() - reading.time <= time.now() - toEpochMs(session.startAt);
-    return (isOfSession && cleanReading(reading)) || stores.tracking.getState().latest;
+    const since = session()?.startAt;
+    if (!newest || !since || newest.at < since) return null;
+    return Math.abs(time.now() - toEpochMs(newest.at)) <= ageMs ? newest : null;
+  }
+
+  async function askTheSystem() {
+    const answer = await resultWithin(clock, FIX_WAIT, location.current());
+    const reading = answer && cleanReading(answer);
+    if (!reading) return;
+    // The system may answer from its cache.
+    const ageMs = Math.max(0, clock.now() - answer.time);
+    asked = { ...reading, at: toInstant(time.now() - ageMs) };
   }
 
   return {
-    fresh,
-
     /** Without waiting. */
     lately(): Place {
-      const { lat, lng } = trackedWithin(USABLE_FOR) ?? NOWHERE;
+      const { lat = null, lng = null } = newestWithin(POSITION_HOLDS_FOR) ?? {};
       return { lat, lng };
     },
 
-    /** A fresh position; failing that after 10 s the last known one, or none. */
-    async now(): Promise<Position> {
-      const { lat, lng, accuracyM } = (await fresh()) ?? (await lastKnown()) ?? NOWHERE;
-      return { lat, lng, accuracyM };
+    /** Waits up to 10 s for a reading if tracking has none that new. */
+    async fresh() {
+      if (session() && !newestWithin(FIX_WAIT)) await askTheSystem();
+      return newestWithin(POSITION_HOLDS_FOR);
     },
+
+    /** Only for a record that also keeps the position's time. */
+    lastKnown: () => newestWithin(DAY),
   };
 }

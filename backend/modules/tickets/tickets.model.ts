@@ -13,8 +13,11 @@ export const tickets = defineTable<Ticket>({
     'lat',
     'lng',
     'accuracyM',
+    'positionAt',
     'status',
     'createdAt',
+    'handledAt',
+    'readUpTo',
   ],
   orderBy: 'created_at',
 });

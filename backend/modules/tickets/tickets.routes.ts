@@ -39,6 +39,7 @@ export const ticketRoutes = [
       return messages.page(scope, query.cursor, { 'r.ticket_id = ?': id });
     },
   }),
+  getRoute('/v1/office/messages/:id', messages, messageRecord),
   officeRoute('POST /v1/office/tickets/:id/messages', {
     summary: 'Reply to a ticket, which makes it answered',
     body: officeReply,

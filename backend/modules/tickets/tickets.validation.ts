@@ -8,7 +8,17 @@ import {
   type Ticket,
   type TicketMessage,
 } from '../../../domain/records';
-import { id, instant, oneOf, place, shape, text, withWholePlace } from '../../core/schemas';
+import { DAY } from '../../../domain/time';
+import {
+  id,
+  instant,
+  oneOf,
+  place,
+  shape,
+  text,
+  wholeNumber,
+  withWholePlace,
+} from '../../core/schemas';
 
 const words = text(LIMITS.notes);
 export const ticketStatus = oneOf(TICKET_STATUSES);
@@ -22,13 +32,19 @@ const fields = {
 };
 
 export const ticketRaised = withWholePlace(
-  shape<ChangeData['ticket.create']>({ ...fields, ticketId: id }),
+  shape<ChangeData['ticket.create']>({
+    ...fields,
+    ticketId: id,
+    positionAgeMs: wholeNumber(DAY).optional(),
+  }),
 );
 export const driverReply = shape<ChangeData['ticket.reply']>({
   messageId: id,
   ticketId: id,
   body: words,
+  after: instant.optional(),
 });
+export const repliesRead = shape<ChangeData['ticket.read']>({ ticketId: id, upTo: instant });
 export const officeReply = shape<{ body: string }>({ body: words });
 export const ticketEdits = shape<Pick<Ticket, 'status'>>({ status: ticketStatus });
 
@@ -38,6 +54,11 @@ export const ticketRecord = shape<Ticket>({
   operatorId: id,
   status: ticketStatus,
   createdAt: instant,
+  positionAt: instant.allow(null).description('When the phone was at that position'),
+  handledAt: instant.allow(null).description('When the office last replied or set the status'),
+  readUpTo: instant
+    .allow(null)
+    .description('The time of the latest reply that the driver has read'),
 });
 
 export const messageRecord = shape<TicketMessage>({

@@ -2,7 +2,7 @@ import type { Ticket } from '../../../domain/records';
 import { SECOND } from '../../../domain/time';
 import { expect, test } from '../steps/test';
 
-test('a ticket with no fix still saves, with five photos and its task, and the thread runs both ways', async ({
+test('a ticket with no fix outlives a restart, with five photos and its task, and the thread runs both ways', async ({
   app,
   company,
   office,
@@ -29,8 +29,14 @@ test('a ticket with no fix still saves, with five photos and its task, and the t
   await app.addPhoto();
   await app.tap('Link a task');
   await app.card(task.customerName).click();
-  await app.tap('Send ticket');
+  await app.set({ offline: true });
 
+  await app.reload();
+  await app.openTab('Tickets');
+  await app.card(/Asbestos.*Draft/).click();
+  await app.tap('Send ticket');
+  await expect(app.card(notes)).toContainText('Waiting to send');
+  await app.set({ offline: false });
   await expect(app.card(notes)).toContainText('Open');
   await app.synced();
   const tickets = await office.list<Ticket>('/tickets');
@@ -42,7 +48,7 @@ test('a ticket with no fix still saves, with five photos and its task, and the t
 
   await office.post(`${path}/messages`, { body: 'Leave it. Where are you?' });
   await expect(app.notice('The office replied to your ticket.')).toBeVisible();
-  await expect(app.card(notes)).toContainText('Answered');
+  await expect(app.card(notes)).toContainText(/New reply.*Answered/);
 
   // By now the phone has let go of its own copies, so this picture comes from the server.
   await app.card(notes).click();
@@ -62,4 +68,9 @@ test('a ticket with no fix still saves, with five photos and its task, and the t
 
   await office.patch(path, { status: 'closed' });
   await expect(app.text('Closed')).toBeVisible();
+
+  await app.tap('Back');
+  await app.leaveVehicle();
+  await app.tap('Tickets');
+  await expect(app.card(notes)).toContainText(/\dClosed$/);
 });
