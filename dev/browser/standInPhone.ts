@@ -55,6 +55,7 @@ export function createStandInPhone(
     bluetooth,
     clock: { now: () => clock.now() + hardware.getState().clockErrorMs, after: clock.after },
     lifecycle: system.lifecycle,
+    links: system.links,
     location,
     network: createNetwork(hardware),
     nfc,

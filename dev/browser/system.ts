@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { Lifecycle } from '../../services/device/lifecycle/lifecycle';
+import type { Links } from '../../services/device/links/links';
 import { createListeners } from '../../services/device/listeners';
 import type { Hardware, Switches } from './hardware';
 
@@ -50,8 +51,16 @@ export function createSystem(hardware: Hardware) {
     onBackgroundRun: backgroundRun.add,
   };
 
+  const otherApp = (title: string, message: string) =>
+    ask({ title, message, answers: { 'Back to Binnacle': {} } });
+  const links: Links = {
+    showDirections: ({ address }) => otherApp('Navigation app', `Directions to ${address}`),
+    dial: (number) => otherApp('Phone', `Call ${number}?`),
+  };
+
   return {
     prompts,
+    links,
     lifecycle,
     ask,
     openSettings: (action: string, changes: Partial<Switches>) =>

@@ -129,6 +129,7 @@ export function createMemoryDevice(clock: Clock) {
       alarm: () => hardware.alerts.push('alarm'),
       keepScreenOn: (on) => (hardware.screenKeptOn = on),
     },
+    links: { showDirections: async () => {}, dial: async () => {} },
     location: {
       access: async () => hardware.get().location,
       requestAccess: async () => hardware.get().location,

@@ -3,6 +3,7 @@ import type { Battery } from './battery/battery';
 import type { Bluetooth } from './bluetooth/bluetooth';
 import type { Clock } from './clock/clock';
 import type { Lifecycle } from './lifecycle/lifecycle';
+import type { Links } from './links/links';
 import type { Locale } from './locale/locale';
 import type { Location } from './location/location';
 import type { Network } from './network/network';
@@ -25,6 +26,7 @@ export interface Device {
   bluetooth: Bluetooth;
   clock: Clock;
   lifecycle: Lifecycle;
+  links: Links;
   location: Location;
   network: Network;
   nfc: Nfc;

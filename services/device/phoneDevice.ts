@@ -7,6 +7,7 @@ import { phoneBluetooth } from './bluetooth/phoneBluetooth';
 import { systemClock } from './clock/systemClock';
 import type { Device } from './device';
 import { createPhoneLifecycle } from './lifecycle/phoneLifecycle';
+import { phoneLinks } from './links/phoneLinks';
 import { phoneLocale } from './locale/phoneLocale';
 import { phoneLocation } from './location/phoneLocation';
 import { lacksPlayServices } from './location/playServices';
@@ -35,6 +36,7 @@ export function createPhoneDevice(apiUrl: string): Device {
     bluetooth: phoneBluetooth,
     clock: systemClock,
     lifecycle: createPhoneLifecycle(),
+    links: phoneLinks,
     location: phoneLocation,
     network: createPhoneNetwork(apiUrl),
     nfc: phoneNfc,
