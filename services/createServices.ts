@@ -6,6 +6,7 @@ import { createChipReader, NORDIC_UART } from './bluetooth/chipReader';
 import { createRadio } from './bluetooth/radio';
 import type { Core, Platform } from './core';
 import { createErrorLog } from './diagnostics/errorLog';
+import { uploadErrors } from './diagnostics/errorUploads';
 import { oneAtATime } from './oneAtATime';
 import { createProximity } from './proximity/proximity';
 import { checkFormat } from './store/format';
@@ -81,6 +82,7 @@ export function createServices(platform: Platform) {
     device.lifecycle.onForeground(async () => {
       if (await open()) await Promise.all([tracker.refresh(), sync.runNow()]);
     }),
+    uploadErrors(core, accounts),
     device.lifecycle.onBackgroundRun(syncNow),
     device.network.watch((connected) => void (connected && syncNow())),
   ];
@@ -97,7 +99,6 @@ export function createServices(platform: Platform) {
     scanner: createScanner(core, accounts),
     shift: oneAtATime(createShiftActions(core, accounts)),
     restartTracking: tracker.refresh,
-    currentPosition: work.whereabouts.now,
     freshPosition: work.whereabouts.fresh,
     proximity,
     chipReader,

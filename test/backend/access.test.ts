@@ -96,6 +96,7 @@ describe('every documented route', () => {
       'post /v1/changes',
       'post /v1/fixes',
       'post /v1/refused-work',
+      'put /v1/errors',
       'put /v1/photos/{id}/file',
       'put /v1/refused-work/{id}/file',
     ]);
