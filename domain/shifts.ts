@@ -1,9 +1,10 @@
-import type { Change } from './changes';
-import { sortedBy } from './collections';
-import type { Break, Shift } from './records';
-import { DAY, earlierOf, HOUR, laterOf, MINUTE, toEpochMs, toInstant, type Instant } from './time';
+import { sortedBy, where } from './collections';
+import type { Shift } from './records';
+import { DAY, HOUR, laterOf, MINUTE, toEpochMs, type Instant } from './time';
 
-const LONG_SHIFT = 15 * HOUR;
+export const LONG_SHIFT = 15 * HOUR;
+/** How far back a driver sees their hours. */
+export const HOURS_SHOWN_FOR = 14 * DAY;
 
 export type ShiftTimes = Pick<Shift, 'clockIn' | 'clockOut' | 'breaks'>;
 type MinuteSpan = [from: number, to: number];
@@ -44,41 +45,38 @@ export const breakMinutes = (shift: ShiftTimes, now: Instant) =>
 
 export const openBreak = (shift: ShiftTimes) => shift.breaks.find(({ end }) => end === null);
 
-/** Breaks in order, closed by the clock-out and cut to it. */
-export function breaksUpTo(clockOut: Instant | null, breaks: Break[]): Break[] {
-  const ordered = sortedBy(breaks, ({ start }) => start);
-  if (clockOut === null) return ordered;
-  return ordered
-    .filter(({ start }) => start <= clockOut)
-    .map((each) => ({ ...each, end: earlierOf(each.end ?? clockOut, clockOut) }));
-}
-
-export function withBreakStarted(breaks: Break[], id: string, at: Instant): Break[] {
-  return breaks.some((each) => each.id === id) ? breaks : [...breaks, { id, start: at, end: null }];
-}
-
-export function withBreakEnded(breaks: Break[], id: string, at: Instant): Break[] {
-  return breaks.map((each) =>
-    each.id === id ? { ...each, end: laterOf(each.start, earlierOf(each.end ?? at, at)) } : each,
-  );
-}
-
 export const isLongShift = (shift: Pick<Shift, 'clockIn'>, until: number) =>
   until - toEpochMs(shift.clockIn) > LONG_SHIFT;
 
+export interface Hours {
+  workedMinutes: number;
+  breakMinutes: number;
+}
+
+export type ShiftHours = Shift & Hours;
+export type TimedShift = ShiftTimes & { id: string };
+
+export const clockInOrder = ({ clockIn, id }: Pick<Shift, 'clockIn' | 'id'>) => clockIn + id;
+
 /**
- * When a driver's End Shift takes effect. A typed true end is a time of day as they remember it, so
- * a wrong phone clock can spoil only its date: that is moved by whole days into the shift.
+ * A shift's hours among its driver's others. An earlier shift gets the minutes that they share. One
+ * left open counts only until the next begins, or it would take all later hours.
  */
-export function driverEnd(
-  { at, data }: Change<'shift.end'>,
-  clockIn: Instant,
-  lastScanAt: Instant,
-): Instant {
-  let end = toEpochMs(data.trueEnd ?? at);
-  const daysLate = Math.ceil((end - toEpochMs(at)) / DAY);
-  if (daysLate > 0) end -= daysLate * DAY;
-  const daysEarly = Math.ceil((toEpochMs(clockIn) - end) / DAY);
-  if (daysEarly > 0) end += daysEarly * DAY;
-  return laterOf(lastScanAt, earlierOf(at, toInstant(end)));
+export function hoursOf(shift: TimedShift, others: TimedShift[], now: Instant): Hours {
+  const ordered = sortedBy(others, clockInOrder);
+  const earlier = ordered.filter((it) => it.clockOut && clockInOrder(it) < clockInOrder(shift));
+  const until = ordered.find((it) => clockInOrder(it) > clockInOrder(shift))?.clockIn ?? now;
+  return {
+    workedMinutes: workedMinutes(shift, until, earlier),
+    breakMinutes: breakMinutes(shift, until),
+  };
+}
+
+/** One driver's shifts of the last 14 days, newest first. */
+export function recentShifts(shifts: ReadonlyMap<string, Shift>, now: Instant): ShiftHours[] {
+  const real = where(shifts, (shift) => !shift.void);
+  return sortedBy(real, clockInOrder)
+    .filter(({ clockOut }) => toEpochMs(now) - toEpochMs(clockOut ?? now) <= HOURS_SHOWN_FOR)
+    .map((shift) => ({ ...shift, ...hoursOf(shift, real, now) }))
+    .reverse();
 }

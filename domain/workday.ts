@@ -1,8 +1,9 @@
 import { sortedBy, where } from './collections';
+import { odometerDoubt } from './hours/odometer';
 import type { Shift, Vehicle, VehicleSession } from './records';
 import type { RecordSet } from './replay/recordSet';
 import { isLongShift } from './shifts';
-import { HOUR, toEpochMs } from './time';
+import { HOUR, toEpochMs, toInstant } from './time';
 
 /** This long without a vehicle, the next scan may well be the start of another day. */
 const LONG_ON_FOOT = 6 * HOUR;
@@ -43,6 +44,19 @@ export function workdayOf(
 /** The reading that a new one should not be below. */
 export const previousOdometer = ({ lastSession, vehicle }: Workday) =>
   lastSession?.startOdometer ?? vehicle?.lastOdometer ?? null;
+
+/** Why the driver should confirm a reading that they have just typed, if they should. */
+export function doubtAboutOdometer(workday: Workday, value: number, now: number) {
+  const { lastSession, vehicle } = workday;
+  const previous = previousOdometer(workday);
+  if (previous === null || !vehicle) return null;
+  const readAt = lastSession?.startOdometer == null ? vehicle.lastOdometerAt : lastSession.startAt;
+  return odometerDoubt(
+    { value: previous, at: readAt ?? toInstant(0) },
+    { value, at: toInstant(now) },
+    vehicle.odometerUnit,
+  );
+}
 
 export function mayBeForgotten({ shift, lastSession }: Workday, now: number): boolean {
   const onFootFor = lastSession?.endAt ? now - toEpochMs(lastSession.endAt) : 0;

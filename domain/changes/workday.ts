@@ -8,15 +8,24 @@ export interface WorkdayChanges {
     shiftId: string;
     vehicleId: string;
     method: VehicleSession['method'];
+    /** Why the vehicle was chosen from a list. */
+    manualReason?: string;
     startOdometer?: number | null;
   };
   'session.odometer': { sessionId: string; startOdometer: number };
   'session.end': { sessionId: string; endOdometer?: number | null };
+  'session.undo': { sessionId: string };
   'break.start': { shiftId: string; breakId: string };
-  'break.end': { shiftId: string; breakId: string };
+  /** `trueEnd` is for a break that was left running. */
+  'break.end': { shiftId: string; breakId: string; trueEnd?: Instant };
   'shift.confirm': { shiftId: string };
-  /** `trueEnd` corrects a shift left running; the odometer belongs to the shift's last session. */
-  'shift.end': { shiftId: string; endOdometer?: number | null; trueEnd?: Instant };
+  /** The times are only those that the driver changed. The odometer is of the last vehicle scanned. */
+  'shift.end': {
+    shiftId: string;
+    endOdometer?: number | null;
+    trueEnd?: Instant;
+    breakEnds?: { breakId: string; end: Instant }[];
+  };
 }
 
 export const editsSession = ({ sessionId }: { sessionId: string }) => edits('sessions', sessionId);
@@ -27,6 +36,7 @@ export const WORKDAY_CHANGES: ChangeTable<WorkdayChanges> = {
   'session.start': { label: 'Vehicle scan', links: ({ sessionId }) => adds('sessions', sessionId) },
   'session.odometer': { label: 'Odometer reading', links: editsSession },
   'session.end': { label: 'Left vehicle', links: editsSession },
+  'session.undo': { label: 'Scan undone', links: editsSession },
   'break.start': {
     label: 'Break started',
     links: (data) => ({ ...editsShift(data), creates: [data.breakId] }),

@@ -1,125 +1,123 @@
-import type { Change, WorkdayChanges } from '../changes';
-import { sortedBy, where } from '../collections';
-import type { Operator, Vehicle, VehicleHolder, VehicleSession } from '../records';
-import { isLaterScan, sessionEnd, type Scan, type SessionEnd } from '../sessions';
-import { breaksUpTo, driverEnd, withBreakEnded, withBreakStarted } from '../shifts';
-import { earlierOf, laterOf, type Instant } from '../time';
-import type { Draft } from './recordSet';
+import type { WorkdayChanges } from '../changes';
+import { where } from '../collections';
+import { claimAsItStands, shareVehicles, voided, type Claim } from '../hours/claims';
+import type { DerivedSession } from '../hours/deriveWorkdays';
+import { withChange, type WorkdayChange } from '../hours/driverFacts';
+import { factsOf } from '../hours/facts';
+import { isSame, revisionsBetween } from '../hours/revisions';
+import type { Operator, VehicleHolder, VehicleSession } from '../records';
+import type { Draft, RecordSet } from './recordSet';
 import type { Replays } from './replays';
 
-const heldBy = (vehicle: Vehicle, holder: VehicleHolder | null): Partial<Vehicle> => ({
-  holder,
-  status: vehicle.status === 'off_road' ? 'off_road' : holder ? 'in_use' : 'available',
-});
-
-const sessionsOf = (draft: Draft, shiftId: string) =>
-  sortedBy(
-    where(draft.records.sessions, (session) => session.shiftId === shiftId),
-    ({ startAt, id }) => startAt + id,
+/** Those known to have held the vehicle: now, and before each scan that is still queued. */
+function knownHolders({ vehicles, sessions }: RecordSet, vehicleId: string) {
+  const earlier = where(sessions, (it) => it.vehicleId === vehicleId).map(
+    (it) => it.previousHolder,
   );
-
-function settle(draft: Draft, session: VehicleSession, given: SessionEnd[], laterScans: Scan[]) {
-  const { endAt, endedBy } = session;
-  const known = endAt && endedBy ? [{ at: endAt, cause: endedBy }] : [];
-  const end = sessionEnd(session, [...known, ...given], laterScans);
-  if (!end) return;
-  draft.edit('sessions', session.id, () => ({ endAt: end.at, endedBy: end.cause }));
-  draft.edit('vehicles', session.vehicleId, (vehicle) =>
-    vehicle.holder?.sessionId === session.id ? heldBy(vehicle, null) : {},
-  );
+  const holders = [...earlier, vehicles.get(vehicleId)?.holder].flatMap((holder) => holder ?? []);
+  return new Map(holders.map((holder) => [holder.sessionId, holder]));
 }
 
-function startSession(draft: Draft, { at, data }: Change<'session.start'>, by: Operator) {
-  const { sessionId, ...fields } = data;
-  const session: VehicleSession = {
-    ...fields,
-    id: sessionId,
-    operatorId: by.id,
-    startAt: at,
-    endAt: null,
-    endedBy: null,
-    takenOverBy: null,
-    startOdometer: data.startOdometer ?? null,
-    endOdometer: null,
-    flags: [],
+/** A phone holds no colleague's sessions. It knows of them only as holders and as takeovers. */
+function colleaguesClaims(records: RecordSet, vehicleId: string): Claim[] {
+  const own = where(records.sessions, (session) => session.vehicleId === vehicleId);
+  const holding = where(
+    knownHolders(records, vehicleId),
+    ({ sessionId }) => !records.sessions.has(sessionId),
+  ).map(({ sessionId: id, operatorId, since }) =>
+    claimAsItStands({ id, operatorId, vehicleId, startAt: since, endAt: null, endedBy: null }),
+  );
+  const takeovers = own.flatMap(({ id, endAt, endedBy }) => {
+    const isKnown = [...own, ...holding].some(
+      (other) => other.id !== id && !other.void && other.startAt === endAt,
+    );
+    if (!endAt || endedBy !== 'takeover' || isKnown) return [];
+    const colleague = { id: `takeover of ${id}`, operatorId: 'colleague', vehicleId };
+    return claimAsItStands({ ...colleague, startAt: endAt, endAt, endedBy: 'driver' });
+  });
+  return [...holding, ...takeovers];
+}
+
+function showHolder(draft: Draft, vehicleId: string, holder: VehicleHolder | null) {
+  const vehicle = draft.records.vehicles.get(vehicleId);
+  if (!vehicle || vehicle.holder?.sessionId === holder?.sessionId) return;
+  const isInService = vehicle.status === 'available' || vehicle.status === 'in_use';
+  const status = isInService ? (holder ? 'in_use' : 'available') : vehicle.status;
+  draft.put('vehicles', { ...vehicle, holder, status });
+}
+
+function showSessionsOf(draft: Draft, vehicleId: string, derived: DerivedSession[], by: Operator) {
+  const { sessions, vehicles } = draft.records;
+  const holders = knownHolders(draft.records, vehicleId);
+  const own = derived.filter(({ claim }) => claim.vehicleId === vehicleId);
+  // The server may have seen a colleague in the vehicle whom this phone no longer knows of.
+  const claims = own.map(({ id, claim }) =>
+    claim.yields && sessions.get(id)?.void ? voided(claim, 'driver') : claim,
+  );
+  const outcomes = shareVehicles([...claims, ...colleaguesClaims(draft.records, vehicleId)]);
+  const outcomeOf = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
+  const driverOf = (id: string) =>
+    outcomeOf.get(id)?.operatorId === by.id ? by.name : holders.get(id)?.operatorName;
+
+  for (const { claim, ...fields } of own) {
+    const { operatorId, startAt, endAt, endedBy, takenOverById, ...outcome } = outcomeOf.get(
+      claim.id,
+    )!;
+    const shown = sessions.get(claim.id);
+    const { method, manualReason = null } = fields.facts;
+    const session: VehicleSession = {
+      ...(shown ?? {
+        method,
+        manualReason,
+        flags: [],
+        previousHolder: vehicles.get(vehicleId)?.holder,
+      }),
+      ...fields,
+      ...{ operatorId, vehicleId, startAt, endAt, endedBy, void: !!outcome.void },
+      takenOverBy: takenOverById ? (driverOf(takenOverById) ?? shown?.takenOverBy ?? null) : null,
+    };
+    if (!isSame(shown, session)) draft.put('sessions', session);
+  }
+
+  const open = outcomes.find(({ endAt }) => endAt === null);
+  const holder = open && {
+    sessionId: open.id,
+    operatorId: open.operatorId,
+    operatorName: driverOf(open.id) ?? 'Another driver',
+    since: open.startAt,
   };
-  const rivals = where(
-    draft.records.sessions,
-    (other) => other.operatorId === by.id || other.vehicleId === data.vehicleId,
-  );
-  if (!draft.add('sessions', session)) return;
-
-  const holder = { sessionId, operatorId: by.id, operatorName: by.name, since: at };
-  draft.edit('vehicles', data.vehicleId, (vehicle) =>
-    vehicle.holder && vehicle.holder.since > at ? {} : heldBy(vehicle, holder),
-  );
-  for (const rival of rivals) if (isLaterScan(session, rival)) settle(draft, rival, [], [session]);
-  settle(
-    draft,
-    session,
-    [],
-    rivals.filter((rival) => isLaterScan(rival, session)),
-  );
-
-  const times = { clockIn: at, clockOut: null, confirmedAt: null, breaks: [] };
-  const owner = { operatorId: by.id, vehicleSessionId: sessionId };
-  draft.add('shifts', { id: data.shiftId, ...owner, ...times, flags: [] });
-  draft.edit('shifts', data.shiftId, ({ clockIn, clockOut }) => ({
-    vehicleSessionId: sessionsOf(draft, data.shiftId).at(-1)!.id,
-    clockIn: earlierOf(clockIn, at),
-    // A scan after the clock-out means that the driver is still at work.
-    clockOut: clockOut && clockOut >= at ? clockOut : null,
-  }));
+  showHolder(draft, vehicleId, holder ?? null);
 }
 
-function noteOdometer(
-  draft: Draft,
-  sessionId: string,
-  reading: 'startOdometer' | 'endOdometer',
-  value: number | null | undefined,
-) {
-  const session = draft.records.sessions.get(sessionId);
-  if (!session || value == null) return;
-  draft.put('sessions', { ...session, [reading]: value });
-  draft.edit('vehicles', session.vehicleId, () => ({ lastOdometer: value }));
-}
+const lastReadingOf = (session?: DerivedSession) =>
+  session?.endOdometer ?? session?.startOdometer ?? null;
 
-function endSession(draft: Draft, sessionId: string, at: Instant) {
-  const session = draft.records.sessions.get(sessionId);
-  if (session) settle(draft, session, [{ at, cause: 'driver' }], []);
-}
+/** Adds the change to the facts that the records carry, and derives them as the server will. */
+function replay(draft: Draft, change: WorkdayChange, by: Operator) {
+  const facts = factsOf(draft.records.sessions.values(), draft.records.shifts.values());
+  const revised = revisionsBetween(facts, withChange(facts, change, { operatorId: by.id }));
 
-function endShift(draft: Draft, change: Change<'shift.end'>) {
-  const { at, data } = change;
-  const shift = draft.records.shifts.get(data.shiftId);
-  if (!shift) return;
-  const sessions = sessionsOf(draft, shift.id);
-  const driven = sessions.filter(({ startAt }) => startAt <= laterOf(shift.clockIn, at));
-  const last = driven.at(-1);
-  const end = driverEnd(change, shift.clockIn, last?.startAt ?? shift.clockIn);
-  for (const { id } of driven) endSession(draft, id, end);
-  if (last) noteOdometer(draft, last.id, 'endOdometer', data.endOdometer);
-  if (driven.length < sessions.length) return;
-  const clockOut = earlierOf(end, shift.clockOut ?? end);
-  draft.put('shifts', { ...shift, clockOut, breaks: breaksUpTo(clockOut, shift.breaks) });
-}
-
-function noteBreak(draft: Draft, { type, at, data }: Change<'break.start' | 'break.end'>) {
-  const rule = type === 'break.start' ? withBreakStarted : withBreakEnded;
-  draft.edit('shifts', data.shiftId, ({ breaks }) => ({ breaks: rule(breaks, data.breakId, at) }));
+  for (const { after } of revised.shifts) {
+    const shown = draft.records.shifts.get(after.id);
+    draft.put('shifts', { ...shown, ...after, flags: shown?.flags ?? [] });
+  }
+  for (const vehicleId of new Set(revised.sessions.map(({ after }) => after.claim.vehicleId)))
+    showSessionsOf(draft, vehicleId, revised.after.sessions, by);
+  for (const { before, after } of revised.sessions) {
+    const { vehicleId, startAt: lastOdometerAt } = after.claim;
+    const lastOdometer = lastReadingOf(after);
+    if (lastOdometer !== null && lastOdometer !== lastReadingOf(before))
+      draft.edit('vehicles', vehicleId, () => ({ lastOdometer, lastOdometerAt }));
+  }
 }
 
 export const WORKDAY_REPLAYS: Replays<keyof WorkdayChanges> = {
-  'session.start': startSession,
-  'session.odometer': (draft, { data }) =>
-    noteOdometer(draft, data.sessionId, 'startOdometer', data.startOdometer),
-  'session.end'(draft, { at, data }) {
-    endSession(draft, data.sessionId, at);
-    noteOdometer(draft, data.sessionId, 'endOdometer', data.endOdometer);
-  },
-  'break.start': noteBreak,
-  'break.end': noteBreak,
-  'shift.confirm': (draft, { at, data }) =>
-    draft.edit('shifts', data.shiftId, () => ({ confirmedAt: at })),
-  'shift.end': endShift,
+  'session.start': replay,
+  'session.odometer': replay,
+  'session.end': replay,
+  'session.undo': replay,
+  'break.start': replay,
+  'break.end': replay,
+  'shift.confirm': replay,
+  'shift.end': replay,
 };

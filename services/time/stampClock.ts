@@ -1,16 +1,10 @@
-import {
-  CLOCK_TOLERANCE,
-  MINUTE,
-  SECOND,
-  toEpochMs,
-  toInstant,
-  type Instant,
-} from '../../domain/time';
+import { CLOCK_TOLERANCE, MINUTE, SECOND, toEpochMs, toInstant } from '../../domain/time';
+import type { Instant } from '../../domain/time';
 import type { Api } from '../api/api';
 import type { Device } from '../device/device';
 import { KEYS } from '../store/format';
 import { readOrNull, writeJson } from '../store/json';
-import { afterBreak, afterCheck, afterCorrection, errorOf, FIRST_ERA } from './eras';
+import { afterBreak, afterCheck, errorOf, FIRST_ERA } from './eras';
 
 /** After a small correction backwards, time runs at this rate until it is right. */
 const CATCH_UP_RATE = 0.9;
@@ -18,63 +12,52 @@ const SAVE_EVERY = MINUTE;
 
 /**
  * The time that the app stamps things with: the phone's clock plus its measured offset from the
- * server's. It goes back only when the server shows it to be so far out that the server will also
- * shift what it stamped.
+ * server's. It goes back only when it proves so far out that the server will shift what it stamped.
  */
 export function createStampClock({ clock, storage }: Device, api: Api) {
   let state = { offsetMs: 0, phoneTime: 0, time: 0, eras: FIRST_ERA };
   /** Null until the stored state has been read, which a save would overwrite. */
-  let savedAt: number | null = null;
+  let saved: typeof state | null = null;
   let lastStamp = 0;
 
-  function save() {
-    if (savedAt === null) return;
-    savedAt = state.time;
-    // Work does not depend on this write: the next pull measures the offset again.
-    writeJson(storage, KEYS.clock, state).catch(() => {});
-  }
-
-  function advance(afterRestart: boolean): number {
+  /** `hiddenMs` is taken to have passed if the clock has been set back. */
+  function advance(hiddenMs: number): number {
     const phoneTime = clock.now();
     const stepMs = phoneTime - state.phoneTime;
-    // A clock that was set back hides the time that passed, which may include stamps not saved.
-    const elapsed = stepMs >= 0 ? stepMs : afterRestart ? SAVE_EVERY : 0;
-    const atLeast = state.time + elapsed * CATCH_UP_RATE;
-    state.offsetMs += elapsed - stepMs;
-    state.time = Math.floor(Math.max(phoneTime + state.offsetMs, atLeast));
-    state.phoneTime = phoneTime;
-
-    const isBreak = afterRestart || Math.abs(stepMs) > CLOCK_TOLERANCE;
-    if (isBreak) state.eras = afterBreak(state.eras, stepMs);
-    if (isBreak || state.time - (savedAt ?? 0) >= SAVE_EVERY) save();
-    return state.time;
+    const elapsed = stepMs >= 0 ? stepMs : hiddenMs;
+    const offsetMs = state.offsetMs + elapsed - stepMs;
+    const time = Math.floor(Math.max(phoneTime + offsetMs, state.time + elapsed * CATCH_UP_RATE));
+    const eras = Math.abs(stepMs) > CLOCK_TOLERANCE ? afterBreak(state.eras, stepMs) : state.eras;
+    state = { offsetMs, phoneTime, time, eras };
+    if (saved && (eras !== saved.eras || time - saved.time >= SAVE_EVERY)) {
+      saved = state;
+      // Work does not depend on this write: the next pull measures the offset again.
+      writeJson(storage, KEYS.clock, state).catch(() => {});
+    }
+    return time;
   }
-  const now = () => advance(false);
+  const now = () => advance(0);
 
   /** Runs a request, and takes the server's time from its answer. */
   async function measuring<T extends { serverTime: Instant }>(request: () => Promise<T>) {
-    now();
-    const askedAt = state.phoneTime;
+    const askedAt = now();
     const answer = await request();
-    now();
-    const uncertainty = Math.abs(state.phoneTime - askedAt) / 2;
-    if (uncertainty > MINUTE) return answer;
+    const delay = Math.abs(now() - askedAt) / 2;
+    const error = Math.round(toEpochMs(answer.serverTime) + delay - state.time);
+    const isOut = Math.abs(error) > delay + SECOND;
+    if (delay > MINUTE || (!isOut && state.eras.checked === state.eras.current)) return answer;
 
-    const believed = state.phoneTime - uncertainty + state.offsetMs;
-    const error = Math.round(toEpochMs(answer.serverTime) - believed);
-    const isOut = Math.abs(error) > uncertainty + SECOND;
-    if (!isOut && state.eras.checked === state.eras.current) return answer;
-    if (isOut) state.offsetMs += error;
-    // Small corrections still being worked off count towards a large one.
-    const stampError = state.phoneTime + state.offsetMs - state.time;
-    if (Math.abs(stampError) > CLOCK_TOLERANCE) {
-      state.eras = afterCorrection(state.eras, stampError);
-      state.time += stampError;
-      lastStamp += stampError;
-    }
-    state.eras = afterCheck(state.eras);
-    save();
+    const jumpMs = Math.abs(error) > CLOCK_TOLERANCE ? error : 0;
+    const offsetMs = isOut ? state.time + error - state.phoneTime : state.offsetMs;
+    state = { ...state, offsetMs, time: state.time + jumpMs, eras: afterCheck(state.eras, jumpMs) };
+    lastStamp += jumpMs;
+    now();
     return answer;
+  }
+
+  function moveOnTo(time: number) {
+    state = { ...state, time };
+    return (lastStamp = time);
   }
 
   return {
@@ -82,23 +65,27 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
     measuring,
     era: () => state.eras.current,
     errorOf: (era: number) => errorOf(state.eras, era),
+    /** Ask after `sendingTime`, which checks the present era. */
+    isUnchecked: (era: number) => state.eras.unchecked.includes(era),
 
     async open() {
-      state = (await readOrNull<typeof state>(storage, KEYS.clock)) ?? state;
-      savedAt = lastStamp = state.time;
-      advance(true);
+      const stored = await readOrNull<typeof state>(storage, KEYS.clock);
+      saved = state = { ...state, ...stored, eras: { ...FIRST_ERA, ...stored?.eras } };
+      lastStamp = state.time;
+      // The latest stamps may not have been saved.
+      advance(SAVE_EVERY);
     },
 
     /** Later than every stamp before it, so that a driver's actions keep their order. */
-    stamp(): Instant {
-      state.time = lastStamp = Math.max(now(), lastStamp + 1);
-      return toInstant(state.time);
-    },
+    stamp: (): Instant => toInstant(moveOnTo(Math.max(now(), lastStamp + 1))),
 
     /** Something that another phone's clock dated has happened, so later stamps must follow it. */
-    witness(instant: Instant) {
+    keepAfter(instant: Instant) {
       const aheadMs = toEpochMs(instant) - now();
-      if (aheadMs >= 0 && aheadMs <= CLOCK_TOLERANCE) state.time = lastStamp = toEpochMs(instant);
+      if (aheadMs >= 0 && aheadMs <= CLOCK_TOLERANCE) moveOnTo(toEpochMs(instant));
+    },
+    witness(instant: Instant) {
+      this.keepAfter(instant);
     },
 
     /**

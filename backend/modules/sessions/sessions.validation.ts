@@ -1,34 +1,13 @@
-import type { ChangeData } from '../../../domain/changes';
+import Joi from 'joi';
+
 import { LIMITS } from '../../../domain/limits';
 import { SCAN_METHODS } from '../../../domain/records';
-import type { Instant } from '../../../domain/time';
 import { flagNames, id, instant, name, oneOf, shape, wholeNumber } from '../../core/schemas';
 import type { SessionRecord } from './sessions.model';
 
 export const odometer = wholeNumber(LIMITS.odometer);
-const method = oneOf(SCAN_METHODS);
-
-export const sessionStarted = shape<ChangeData['session.start']>({
-  sessionId: id,
-  shiftId: id,
-  vehicleId: id,
-  method,
-  startOdometer: odometer.allow(null).optional(),
-});
-
-export const sessionOdometer = shape<ChangeData['session.odometer']>({
-  sessionId: id,
-  startOdometer: odometer,
-});
-
-export const sessionEnded = shape<ChangeData['session.end']>({
-  sessionId: id,
-  endOdometer: odometer.allow(null).optional(),
-});
-
-export const officeEnding = shape<{ at?: Instant }>({
-  at: instant.optional().description('When it really ended. Now, if left out.'),
-});
+export const scanMethod = oneOf(SCAN_METHODS);
+export const facts = Joi.object().allow(null).description("For the app's own use");
 
 export const sessionRecord = shape<SessionRecord>({
   id,
@@ -37,12 +16,16 @@ export const sessionRecord = shape<SessionRecord>({
   vehicleId: id,
   registration: name,
   shiftId: id,
-  method,
+  method: scanMethod,
+  manualReason: name.allow(null).description('Why the vehicle was chosen from a list'),
   startAt: instant,
   endAt: instant.allow(null),
   endedBy: oneOf(['driver', 'office', 'next_scan', 'takeover']).allow(null),
   takenOverBy: name.allow(null).description('The name of the driver who took the vehicle'),
   startOdometer: odometer.allow(null),
   endOdometer: odometer.allow(null),
+  void: Joi.boolean().description('The scan counts for nothing, and ends where it starts'),
   flags: flagNames,
 });
+
+export const phoneSessionRecord = sessionRecord.append({ facts });

@@ -1,11 +1,10 @@
 import Joi from 'joi';
 
 import { getRoute, listRoute, periodOf } from '../../core/readRoutes';
-import { officeRoute } from '../../core/route';
 import { id } from '../../core/schemas';
-import { officeEnding } from '../sessions/sessions.validation';
+import { correctionRoutes } from '../corrections/corrections.routes';
 import { shifts } from './shifts.model';
-import { endShiftAsOffice } from './shifts.service';
+import { hoursReport } from './shifts.report';
 import { shiftRecord } from './shifts.validation';
 
 export const shiftRoutes = [
@@ -15,14 +14,11 @@ export const shiftRoutes = [
     parameters: {
       operatorId: [id, 'r.operator_id = ?'],
       open: [Joi.boolean(), '(r.clock_out is null) = ?'],
+      void: [Joi.boolean().default(false), 'r.void = ?'],
       ...periodOf('clock_in'),
     },
   }),
   getRoute('/v1/office/shifts/:id', shifts, shiftRecord),
-  officeRoute('POST /v1/office/shifts/:id/end', {
-    summary: 'End a shift that the driver forgot, and its session with it',
-    body: officeEnding,
-    answer: shiftRecord,
-    handle: ({ write, id, body }) => write((tx) => endShiftAsOffice(tx, id, body.at)),
-  }),
+  hoursReport,
+  ...correctionRoutes,
 ];

@@ -1,0 +1,203 @@
+import { sortedBy } from '../collections';
+import { flagsWhere, type WorkdayFlag } from '../flags/workday';
+import type { Shift, VehicleSession } from '../records';
+import { UNDO_WINDOW } from '../sessions';
+import { clockInOrder, isLongShift } from '../shifts';
+import { laterOf, toEpochMs, type Instant } from '../time';
+import { breaksWithin, correctedBreaks, isStarted } from './breaks';
+import { oneAtATime, postponed, voided, type Claim } from './claims';
+import type { Facts, ScanFacts, Sender, ShiftCorrections, ShiftFacts } from './facts';
+import { odometersOf } from './odometer';
+import { splitAtEnds, type Scan, type ShiftPart } from './splits';
+
+export interface DerivedShift extends Required<Omit<Shift, 'corrections'>> {
+  flags: WorkdayFlag[];
+  facts: ShiftFacts;
+}
+
+export interface DerivedSession extends Pick<
+  VehicleSession,
+  'id' | 'shiftId' | 'startOdometer' | 'endOdometer'
+> {
+  /** Its driver, vehicle and times. `shareVehicles` sets these against other drivers' scans. */
+  claim: Claim;
+  facts: ScanFacts;
+}
+
+export interface Workdays {
+  shifts: DerivedShift[];
+  sessions: DerivedSession[];
+}
+
+const isSoonAfter = (start: Instant, at?: Instant | null) =>
+  !!at && toEpochMs(at) - toEpochMs(start) <= UNDO_WINDOW;
+
+/** Sent by a cut-off phone, for a time when its driver had already scanned with a new sign-in. */
+const isSuperseded = (
+  { operatorId, cutOffAt, at }: Partial<Sender> & { at: Instant },
+  facts: Facts,
+) =>
+  !!cutOffAt &&
+  facts.scans.some(
+    (scan) =>
+      scan.operatorId === operatorId && !scan.cutOffAt && cutOffAt < scan.at && scan.at <= at,
+  );
+
+function asCorrected(scan: ScanFacts, facts: Facts): Scan {
+  const { at, undoneAt, corrected } = scan;
+  const isVoid = corrected?.void ?? (isSoonAfter(at, undoneAt) || isSuperseded(scan, facts));
+  return { ...scan, startAt: corrected?.startAt ?? at, void: isVoid };
+}
+
+export const voidShift = (shift: DerivedShift): DerivedShift => ({
+  ...shift,
+  clockOut: shift.clockIn,
+  endedBy: null,
+  breaks: [],
+  void: true,
+  flags: [],
+});
+
+function shiftsOf(facts: ShiftFacts, parts: ShiftPart[]): DerivedShift[] {
+  // What the office said of a shift before it was split passes on to the later parts.
+  let breaksLeft = facts.breaks.filter(isStarted);
+  let driver: ShiftCorrections['operatorId'];
+
+  return parts.map(({ id, scans, corrected, end, givenEnd }) => {
+    const counted = scans.filter((scan) => !scan.void);
+    const [first, last] = [counted[0] ?? scans[0], counted.at(-1) ?? scans[0]];
+    const clockIn = corrected.clockIn ?? first.startAt;
+    const clockOut = end ? laterOf(clockIn, end.finish) : null;
+    const started = correctedBreaks(breaksLeft, corrected.breaks, facts.breaks);
+    const { breaks, flags } = breaksWithin(started, clockIn, clockOut);
+    breaksLeft = started.filter(({ start }) => clockOut && start > clockOut);
+    driver = corrected.operatorId ?? (driver && first.startAt <= driver.upTo ? driver : undefined);
+
+    const shift: DerivedShift = {
+      id,
+      operatorId: driver?.value ?? first.operatorId,
+      vehicleSessionId: last.id,
+      clockIn,
+      clockOut,
+      endedBy: end ? (end.by === 'driver' ? 'driver' : 'office') : null,
+      breaks,
+      confirmedAt: facts.confirmedAt && facts.confirmedAt >= clockIn ? facts.confirmedAt : null,
+      uncorrectedEndAt: givenEnd?.trueEnd ? givenEnd.at : null,
+      clockInReceivedAt: first.receivedAt ?? null,
+      clockOutReceivedAt: (givenEnd ?? end)?.receivedAt ?? null,
+      splitFrom: id === facts.id ? null : facts.id,
+      void: false,
+      flags: flags.concat(
+        flagsWhere({
+          corrected: givenEnd?.trueEnd,
+          deactivated: end?.by === 'deactivation',
+          over_15h: clockOut && isLongShift({ clockIn }, toEpochMs(clockOut)),
+          split: id !== facts.id,
+        }),
+      ),
+      facts,
+    };
+    // A shift that the office has corrected stands until the office itself voids its scans.
+    const isVouchedFor = facts.corrected?.[id] && scans.some((scan) => !scan.corrected?.void);
+    return counted.length > 0 || isVouchedFor ? shift : voidShift(shift);
+  });
+}
+
+/** A session lies within its shift, and ends at the earliest end that was given for it. */
+function claimOf(scan: Scan, shift: DerivedShift, isFirst: boolean): Claim {
+  const { clockIn, clockOut } = shift;
+  const { endAt: fixedEnd, vehicleId = scan.vehicleId, ...corrected } = scan.corrected ?? {};
+  const ends = [
+    { at: fixedEnd ? null : scan.leftAt, by: 'driver' },
+    { at: fixedEnd ?? scan.officeEndAt, by: 'office' },
+    { at: clockOut, by: shift.endedBy },
+  ] as const;
+  const [end] = sortedBy(
+    ends.filter(({ at }) => at),
+    ({ at, by }) => `${at}${by}`,
+  );
+
+  const isShiftMovedBack = !scan.void && !!clockOut && clockOut < scan.startAt;
+  const startAt = isShiftMovedBack ? clockIn : scan.startAt;
+  const claim: Claim = {
+    id: scan.id,
+    operatorId: shift.operatorId,
+    vehicleId,
+    scannedAt: startAt,
+    startAt,
+    endAt: end?.at ? laterOf(startAt, end.at) : null,
+    endedBy: end?.by ?? null,
+    earliestStart: isFirst && !corrected.startAt && clockIn < startAt ? clockIn : undefined,
+    fixedEnd: fixedEnd ? true : undefined,
+  };
+  if (!scan.void) return postponed(claim, clockIn);
+  return voided(claim, scan.undoneAt && !corrected.void ? 'driver' : 'office');
+}
+
+/** A mis-tap takes a vehicle from nobody. Nor does the scan of a phone that has been cut off. */
+function yields({ scannedAt, endAt, endedBy }: Claim, scan: ScanFacts) {
+  const isMisTap = endedBy !== 'office' && isSoonAfter(scannedAt, endAt);
+  return scan.corrected?.void !== false && (isMisTap || !!scan.cutOffAt);
+}
+
+/** A shift left open overlaps only the next, since its hours stop there. */
+function overlapping(shifts: DerivedShift[]): Set<DerivedShift> {
+  const ordered = sortedBy(shifts, clockInOrder).filter((shift) => !shift.void);
+  const overlaps = ordered.flatMap((shift, index) => {
+    const later = ordered.slice(index + 1).filter((it) => it.operatorId === shift.operatorId);
+    const { clockOut } = shift;
+    const others = clockOut
+      ? later.filter((it) => it.clockIn < clockOut && it.clockIn !== it.clockOut)
+      : later.slice(0, 1);
+    return others.length > 0 ? [shift, ...others] : [];
+  });
+  return new Set(overlaps);
+}
+
+/**
+ * Shifts and sessions, on the phone and on the server alike. Only facts go in, so the order in
+ * which they arrived cannot matter.
+ */
+export function deriveWorkdays(facts: Facts): Workdays {
+  const given = new Map(facts.scans.map((scan) => [scan.id, scan]));
+  const allScans = sortedBy(
+    facts.scans.map((scan) => asCorrected(scan, facts)),
+    ({ startAt, id }) => startAt + id,
+  );
+  const shifts: DerivedShift[] = [];
+  const sessions = new Map<string, DerivedSession>();
+
+  for (const shiftFacts of facts.shifts) {
+    const scans = allScans.filter(({ shiftId }) => shiftId === shiftFacts.id);
+    const ends = shiftFacts.ends.filter((end) => !isSuperseded(end, facts));
+    const parts = splitAtEnds({ ...shiftFacts, ends }, scans);
+    const odometers = odometersOf(scans, ends);
+    for (const [index, shift] of shiftsOf(shiftFacts, parts).entries()) {
+      shifts.push(shift);
+      const first = parts[index]!.scans.find((scan) => !scan.void);
+      for (const scan of parts[index]!.scans) {
+        const { id } = scan;
+        const claim = claimOf(scan, shift, scan === first);
+        sessions.set(id, {
+          id,
+          shiftId: shift.id,
+          ...odometers(scan),
+          claim,
+          facts: given.get(id)!,
+        });
+      }
+    }
+  }
+
+  const overlaps = overlapping(shifts);
+  const claims = [...sessions.values()].map(({ claim }) => claim);
+  return {
+    shifts: shifts.map((it) =>
+      overlaps.has(it) ? { ...it, flags: [...it.flags, 'overlap'] } : it,
+    ),
+    sessions: oneAtATime(claims, 'operatorId').map((claim) => {
+      const session = sessions.get(claim.id)!;
+      return { ...session, claim: { ...claim, yields: yields(claim, session.facts) || undefined } };
+    }),
+  };
+}
