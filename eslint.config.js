@@ -23,7 +23,7 @@ const folders = [...Object.keys(mayImport), 'assets', ...tooling];
 // So do the backend's modules: each may import only those before it. One not listed comes last.
 const moduleOrder = [
   ...['feed', 'flags', 'uploads', 'officeKeys', 'companies', 'operators', 'diagnostics', 'auth'],
-  ...['vehicles', 'workdays', 'sessions', 'shifts', 'corrections'],
+  ...['vehicles', 'sessions', 'shifts', 'workdays', 'corrections'],
   ...['positions', 'tracks', 'visits', 'outages', 'fleet', 'reports', 'proximity'],
   ...['addresses', 'tasks', 'proof', 'weighing', 'tickets', 'photos'],
   ...['accounts', 'refusedWork', 'retention', 'changes', 'sync', 'sockets'],

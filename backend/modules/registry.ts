@@ -6,6 +6,7 @@ import { forgetOldAttempts } from './auth/auth.throttle';
 import { authRoutes } from './auth/auth.routes';
 import { changeRoutes } from './changes/changes.routes';
 import { companyRoutes } from './companies/companies.routes';
+import { correctionRoutes } from './corrections/corrections.routes';
 import { diagnosticRoutes } from './diagnostics/diagnostics.routes';
 import { flagRoutes } from './flags/flags.routes';
 import { fleetRoutes } from './fleet/fleet.routes';
@@ -43,6 +44,7 @@ export const routes = (context: Context): Route[] => [
   ...fleetRoutes,
   ...sessionRoutes,
   ...shiftRoutes,
+  ...correctionRoutes,
   ...flagRoutes,
   ...taskRoutes,
   ...proofRoutes,

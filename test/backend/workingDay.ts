@@ -57,6 +57,7 @@ function oneOfEachChange(vehicleId: string, weighbridgeId: string): Record<Chang
     'break.end': { shiftId, breakId },
     'shift.confirm': { shiftId },
     'session.end': { sessionId, endOdometer: 1100 },
+    'session.undo': { sessionId },
     'shift.end': { shiftId, endOdometer: 1100, trueEnd: today('06:31') },
     'tag.sighting': { sightingId: randomUUID(), nfcTagUid: '04000000000003' },
   };
@@ -141,7 +142,10 @@ export async function workingDay(backend: TestBackend) {
       'refused-work': left.id,
     } as Record<string, string>,
     /** For the routes that need one. */
-    queries: { 'get /v1/vehicles': { id: vehicle.id } } as Record<string, object>,
+    queries: {
+      'get /v1/office/reports/hours': { from: '2027-06-14', to: '2027-06-15' },
+      'get /v1/vehicles': { id: vehicle.id },
+    } as Record<string, object>,
     bodies: {
       'post /v1/office/keys': { name: 'Gatehouse', role: 'weighbridge' },
       'post /v1/password': {
@@ -182,6 +186,28 @@ export async function workingDay(backend: TestBackend) {
       },
       'post /v1/office/sessions/{id}/end': { at: today('18:00') },
       'post /v1/office/shifts/{id}/end': { at: today('18:00') },
+      'patch /v1/office/shifts/{id}': {
+        reason: 'From the time sheet',
+        clockIn: today('17:00'),
+        clockOut: today('18:00'),
+        breaks: [{ start: today('17:20'), end: today('17:30') }],
+        operatorId: driver.id,
+      },
+      'patch /v1/office/sessions/{id}': {
+        reason: 'From the tachograph',
+        startAt: today('17:00'),
+        endAt: today('18:00'),
+        vehicleId: vehicle.id,
+        startOdometer: 1100,
+        endOdometer: 1150,
+        void: false,
+      },
+      'post /v1/office/sessions': {
+        reason: 'Phone left at home',
+        operatorId: driver.id,
+        vehicleId: vehicle.id,
+        startAt: today('03:00'),
+      },
       'patch /v1/office/flags/{id}': { seen: true },
       'post /v1/office/tasks': task,
       'put /v1/office/tasks': { tasks: [{ ...task, externalId: 'JOB-1' }] },

@@ -5,6 +5,7 @@ import { cutOffSignIns, forgetDeviceOf } from '../auth/auth.model';
 import { hashPassword } from '../auth/auth.passwords';
 import { revokeSignIn } from '../auth/auth.service';
 import { liftLockOuts } from '../auth/auth.throttle';
+import { endShiftsOfDeactivated } from '../corrections/corrections.shifts';
 import { publish } from '../feed/feed.model';
 import { operators } from '../operators/operators.model';
 import { vehicleHeldBy } from '../sessions/sessions.model';
@@ -24,7 +25,8 @@ export async function addAccount({ write, body }: Call<'office', AccountFields>)
   });
 }
 
-export async function editAccount({ write, id, body }: Call<'office', Partial<AccountFields>>) {
+export async function editAccount(call: Call<'office', Partial<AccountFields>>) {
+  const { write, office, id, body } = call;
   const { password, ...fields } = body;
   const passwordHash = password && (await hashPassword(password));
   return write(async (tx) => {
@@ -32,6 +34,7 @@ export async function editAccount({ write, id, body }: Call<'office', Partial<Ac
     const { email } = await operators.update(tx, id, { ...fields, passwordHash });
     if (password) await liftLockOuts(tx.sql, email);
     if (password || fields.active === false) await cutOffSignIns(tx, id);
+    if (fields.active === false) await endShiftsOfDeactivated(tx, id, office.keyName);
     // A vehicle's record names its holder.
     const vehicleId = await vehicleHeldBy(tx.sql, id);
     if (vehicleId) await publish(tx, 'vehicles', vehicleId);
