@@ -1,9 +1,9 @@
 import type { Activity } from './activity';
 import { sortedBy } from './collections';
+import { LONG_SHIFT } from './shifts';
 import { HOUR, laterOf, MINUTE, toEpochMs } from './time';
 import type { Workday } from './workday';
 
-const LONG_SHIFT = 15 * HOUR;
 /** This long without a vehicle, the next scan may well be the start of another day. */
 const LONG_WITHOUT_VEHICLE = 6 * HOUR;
 /** Activity is kept to the minute, so this counts from the end of that minute. */

@@ -10,6 +10,7 @@ export interface VehicleHolder {
   since: Instant;
 }
 
+/** The optional fields are missing from records that an earlier release left on a phone. */
 export interface Vehicle {
   id: string;
   companyId: string;
@@ -19,8 +20,10 @@ export interface Vehicle {
   status: 'available' | 'in_use' | 'off_road';
   odometerUnit: (typeof ODOMETER_UNITS)[number];
   lastOdometer: number | null;
+  /** When the session with that reading began. */
+  lastOdometerAt?: Instant | null;
   holder: VehicleHolder | null;
-  /** A retired vehicle is off the road for good. A copy pulled by release 1.0.0 lacks this. */
+  /** A retired vehicle is off the road for good. */
   retiredAt?: Instant | null;
 }
 

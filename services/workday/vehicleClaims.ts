@@ -30,7 +30,7 @@ export function createVehicleClaims({ device, stores, time }: Core, accounts: Ac
       throw new Refusal('unsettled_shift', 'Your last shift is still open. End it, then scan.');
     }
     for (const earlier of [vehicles.get(vehicle.id)?.holder?.since, lastSession?.startAt])
-      if (earlier) time.witness(earlier);
+      if (earlier) time.keepAfter(earlier);
     const shiftId = shift?.id ?? device.newId();
     await workspace.commit({
       type: 'session.start',

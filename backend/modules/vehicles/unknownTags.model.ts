@@ -9,7 +9,7 @@ const REGISTERED_WRONGLY = `select id from vehicles
   order by array_position(r.misreadings, nfc_tag_uid) limit 1`;
 
 const CHOSEN_FROM_THE_LIST = `select vehicle_id from vehicle_sessions
-  where operator_id = r.operator_id and method = 'manual'
+  where operator_id = r.operator_id and method = 'manual' and not void
     and tstzrange(start_at, end_at) && tstzrange(r.at, r.at + interval '10 minutes')
   order by start_at desc limit 1`;
 

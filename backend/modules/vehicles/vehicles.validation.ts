@@ -51,6 +51,7 @@ export const vehicleRecord = shape<Vehicle>({
   companyId: id,
   status: oneOf(['available', 'in_use', 'off_road']),
   lastOdometer: Joi.number().allow(null),
+  lastOdometerAt: instant.allow(null).description('When the session with that reading began'),
   holder: shape<VehicleHolder>({
     sessionId: id,
     operatorId: id,
