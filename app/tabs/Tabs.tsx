@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useTicketsWaiting } from '../../components/tickets/useTickets';
 import { TabDock } from '../../components/ui/TabDock';
 import { guardScreen } from '../guardScreen';
 import { MapScreen } from './MapScreen';
@@ -20,7 +21,11 @@ export function Tabs() {
     >
       <Tab.Screen name="Tasks" component={TasksScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Tickets" component={TicketsScreen} />
+      <Tab.Screen
+        name="Tickets"
+        component={TicketsScreen}
+        options={{ tabBarBadge: useTicketsWaiting() }}
+      />
       <Tab.Screen name="Shift" component={ShiftScreen} />
     </Tab.Navigator>
   );
