@@ -21,8 +21,8 @@ export function hardwareOf(page: Page) {
       page.evaluate((changes) => void window.standInPhone.hardware.setState(changes), switches),
 
     endNfcRead,
-    tapTag: (tag: string | { nfcTagUid: string }) =>
-      endNfcRead({ outcome: 'tag', uid: typeof tag === 'string' ? tag : tag.nfcTagUid }),
+    tapTag: (tag: string | { nfcTagUid: string | null }) =>
+      endNfcRead({ outcome: 'tag', uid: typeof tag === 'string' ? tag : tag.nfcTagUid! }),
 
     now,
     advanceClock,
