@@ -55,33 +55,19 @@ export const partWay = (from: Coordinates, to: Coordinates, share: number): Coor
   lng: nearestTurn(from.lng + (nearestTurn(to.lng, from.lng) - from.lng) * share, 0),
 });
 
+/** Metres east and north, between nearby points. */
+export const offsetM = (from: Coordinates, to: Coordinates): [east: number, north: number] => [
+  nearestTurn(to.lng - from.lng, 0) * Math.cos(from.lat * RADIANS) * RADIANS * EARTH_RADIUS_M,
+  (to.lat - from.lat) * RADIANS * EARTH_RADIUS_M,
+];
+
 /** Radians clockwise from north, between nearby points. */
-export const bearing = (from: Coordinates, to: Coordinates) =>
-  Math.atan2(nearestTurn(to.lng - from.lng, 0) * Math.cos(from.lat * RADIANS), to.lat - from.lat);
+export const bearing = (from: Coordinates, to: Coordinates) => Math.atan2(...offsetM(from, to));
 
 /** The change of direction at the middle one of three nearby points, in radians to the right. */
 export function turnAt(from: Coordinates, corner: Coordinates, to: Coordinates): number {
   const turn = bearing(corner, to) - bearing(from, corner);
   return turn - 2 * Math.PI * Math.round(turn / (2 * Math.PI));
-}
-
-/** Ends a line at the date line, and starts another there, wherever it crosses. */
-export function cutAtDateLine(line: readonly Coordinates[]): Coordinates[][] {
-  let part: Coordinates[] = [];
-  const parts = [part];
-  for (const to of line) {
-    const from = part.at(-1);
-    if (from && Math.abs(to.lng - from.lng) > 180) {
-      const edge = Math.sign(from.lng) * 180;
-      const share = (edge - from.lng) / (nearestTurn(to.lng, from.lng) - from.lng) || 0;
-      const { lat } = partWay(from, to, share);
-      part.push({ lat, lng: edge });
-      part = [{ lat, lng: -edge }];
-      parts.push(part);
-    }
-    part.push(to);
-  }
-  return parts;
 }
 
 export function median(values: readonly number[]): number {

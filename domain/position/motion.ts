@@ -47,6 +47,12 @@ const ROLLING_READINGS = 3;
 export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
   motion !== null && motion.hasMoved && nowMs - motion.sinceMs < STANDSTILL;
 
+/** The first sign of movement, which comes long before `isMoving` is sure and may be false. */
+export const mayBeMoving = (motion: Motion | null, sample: Sample): boolean =>
+  isMoving(motion, sample.ms) ||
+  reportedMps(sample) >= ROLLING_MPS ||
+  (motion !== null && distanceM(motion.centre, sample) > 2 * (motion.drift.metres + 1));
+
 const isDriving = (sample: Sample) => reportedMps(sample) >= DRIVING_MPS;
 
 function driftWith(drift: Drift, sample: Sample): Drift {
@@ -94,7 +100,7 @@ function hasLeft(motion: Motion, sample: Sample, hasSpeed: boolean) {
 export function followMotion(motion: Motion | null, sample: Sample): Motion {
   const rolling = reportedMps(sample) >= ROLLING_MPS ? (motion?.rolling ?? 0) + 1 : 0;
   const hasSpeed = rolling >= ROLLING_READINGS || isDriving(sample);
-  const drift = motion?.drift ?? { metres: FIRST_DRIFT_M, marks: [], markedMs: -Infinity };
+  const drift = motion?.drift ?? { metres: FIRST_DRIFT_M, marks: [], markedMs: 0 };
   const next: Motion = {
     last: sample,
     paceMps: paceMps(motion?.last, sample),

@@ -13,17 +13,19 @@ export const UNDER_WAY_MPS = 2;
 export const LEAP_M = 100;
 
 /** Worse than this comes from phone masts, and cannot tell one street from the next. */
-const COARSE_M = 150;
+export const COARSE_M = 150;
 const USUAL_ACCURACY_M = 15;
 const TOP_SPEED_MPS = 60;
 /** How much faster than it reported at either end a vehicle may have averaged in between. */
 const UNSEEN_SPEED_MPS = 40;
-const ACCELERATION_MPS2 = 2.5;
+export const ACCELERATION_MPS2 = 2.5;
 const SURGE_MPS = 20;
 
 export const isCoarse = ({ accuracyM }: CleanReading) => (accuracyM ?? 0) > COARSE_M;
 
 export const isGap = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) > SILENCE;
+
+export const isRepeat = (a: Sample, b: Sample) => a.lat === b.lat && a.lng === b.lng;
 
 export const secondsBetween = (a: Sample, b: Sample) => Math.abs(b.ms - a.ms) / SECOND;
 

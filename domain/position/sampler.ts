@@ -1,31 +1,42 @@
 import type { PositionFix } from '../records';
 import { MINUTE, SECOND, toInstant } from '../time';
 import { distanceM } from './geometry';
-import { followMotion, isMoving, type Motion } from './motion';
-import { isCoarse, isLeap, LEAP_M, paceMps, SILENCE, withinReach } from './reach';
+import { followMotion, isMoving, mayBeMoving, type Motion } from './motion';
+import {
+  isCoarse,
+  isGap,
+  isLeap,
+  isRepeat,
+  LEAP_M,
+  paceMps,
+  STANDSTILL,
+  withinReach,
+} from './reach';
 import { cleanReading, type Reading, type Sample } from './reading';
 import { type Delivery, FRESH, type ReceiverClock, stampReadings } from './readingTime';
+import { lineWith, turnsAndHalts } from './turns';
 
 export interface SamplerState {
   moving: boolean;
+  /** The last delivery showed at least a first sign of movement. */
+  mayBeMoving: boolean;
   /** Readings before this are from before the session, or have been seen already. */
   fromMs: number;
   /** When the next fix is due, and whether that is on the stationary cadence. */
   dueMs: number;
   resting: boolean;
   /** Doubtful readings have a cadence of their own, so they never take a good one's turn. */
-  doubtfulDueMs: number;
+  doubtfulMs: number;
   /** The last reading, if it was out of reach. It is believed once the next one agrees. */
   stray: Sample | null;
-  /** The times of the last two fixes. */
-  takenMs: number[];
+  /** From this time on, a repeat of the last position shows that the vehicle stands there. */
+  standingMs: number;
+  /** The last good fix, and the latest good readings since. */
+  line: Sample[];
+  /** How many readings may yet be kept at turns and halts. Each other fix allows one more. */
+  spare: number;
   motion: Motion | null;
   clock: ReceiverClock | null;
-}
-
-interface Step {
-  state: SamplerState;
-  taken: Sample[];
 }
 
 const MOVING_INTERVAL = 15 * SECOND;
@@ -39,107 +50,118 @@ const toFix = ({ ms, ...values }: Sample): PositionFix => ({ at: toInstant(ms), 
 
 export const startSampling = (sessionStartMs: number): SamplerState => ({
   moving: false,
+  mayBeMoving: false,
   fromMs: sessionStartMs,
   dueMs: sessionStartMs,
   resting: true,
-  doubtfulDueMs: sessionStartMs,
+  doubtfulMs: 0,
   stray: null,
-  takenMs: [],
+  standingMs: 0,
+  line: [],
+  spare: 0,
   motion: null,
   clock: null,
 });
 
-/** It says nothing about movement, but is kept for the office, where it shows as suspect. */
-function stepDoubtful(state: SamplerState, sample: Sample): Step {
-  const moving = isMoving(state.motion, sample.ms);
-  const take = sample.ms >= Math.max(state.dueMs, state.doubtfulDueMs);
-  const doubtfulDueMs = take ? sample.ms + intervalWhen(moving) : state.doubtfulDueMs;
-  return { state: { ...state, moving, doubtfulDueMs }, taken: take ? [sample] : [] };
+/** Takes the newest good reading. The turns and halts before it have waited to share its upload. */
+function takeLine(state: SamplerState): Sample[] {
+  const { line } = state;
+  if (line.length < 2) return [];
+  const turns = state.moving ? turnsAndHalts(line, state.spare + 1) : [];
+  state.spare += 1 - turns.length;
+  state.line = line.slice(-1);
+  return [...turns, ...state.line];
 }
 
-/** Android gives 0 for an unknown speed, which shows once the vehicle is plainly driving. */
-function withHonestSpeed(sample: Sample, motion: Motion | null): Sample {
-  const driving =
-    sample.speedKmh === 0 &&
-    isMoving(motion, sample.ms) &&
-    paceMps(motion?.last, sample) > CLEARLY_DRIVING_MPS;
-  return driving ? { ...sample, speedKmh: null } : sample;
-}
-
-function stepGood(state: SamplerState, read: Sample): Step {
-  const sample = withHonestSpeed(read, state.motion);
-  const motion = followMotion(state.motion, sample);
-  const moving = isMoving(motion, sample.ms);
-  const sinceLast = sample.ms - (state.motion?.last.ms ?? sample.ms);
-  const tolerance = Math.min(CADENCE_TOLERANCE, sinceLast / 2);
-  const lateMs = sample.ms - state.dueMs;
-  if (lateMs < -tolerance && !(moving && state.resting)) {
-    return { state: { ...state, moving, motion }, taken: [] };
-  }
+function takeIfDue(state: SamplerState, nowMs: number): Sample[] {
+  const tolerance = Math.min(CADENCE_TOLERANCE, (nowMs - state.fromMs + 1) / 2);
+  const lateMs = nowMs - state.dueMs;
+  const isDue = lateMs >= -tolerance || (state.moving && state.resting);
+  if (!isDue || state.line.length < 2) return [];
   // Counting from when it was due keeps the average right at any rate of readings.
-  const dueMs = (Math.abs(lateMs) <= tolerance ? state.dueMs : sample.ms) + intervalWhen(moving);
-  return { state: { ...state, moving, motion, dueMs, resting: !moving }, taken: [sample] };
+  state.dueMs = (Math.abs(lateMs) <= tolerance ? state.dueMs : nowMs) + intervalWhen(state.moving);
+  state.resting = !state.moving;
+  return takeLine(state);
 }
 
-const followsOn = ({ last, paceMps: pace }: Motion, sample: Sample) =>
-  withinReach(last, sample) && !isLeap(last, sample, pace);
+/** It says nothing about movement, but is kept for the office, where it shows as suspect. */
+function stepDoubtful(state: SamplerState, sample: Sample): Sample[] {
+  if (sample.ms < Math.max(state.dueMs, state.doubtfulMs + intervalWhen(state.moving))) return [];
+  state.doubtfulMs = sample.ms;
+  return [...takeLine(state), sample];
+}
 
-/** Records earlier readings as well, where the track would be misread without them. */
-function precededBy(earlier: Sample[], { state, taken }: Step): Step {
-  const untaken = earlier.filter(({ ms }) => !state.takenMs.includes(ms));
-  return { state, taken: [...untaken, ...taken] };
+function stepGood(state: SamplerState, reading: Sample): Sample[] {
+  // Android gives 0 for an unknown speed, which shows once the vehicle is plainly driving.
+  const driving = state.moving && paceMps(state.motion?.last, reading) > CLEARLY_DRIVING_MPS;
+  const sample = driving && !reading.speedKmh ? { ...reading, speedKmh: null } : reading;
+  state.motion = followMotion(state.motion, sample);
+  state.moving = isMoving(state.motion, sample.ms);
+  state.line = lineWith(state.line, sample);
+  return takeIfDue(state, sample.ms);
 }
 
 /** Both sides of the jump are recorded, or the track could take it for a brisk drive. */
-function stepAfterJump(state: SamplerState, motion: Motion, stray: Sample, sample: Sample): Step {
-  const next = stepGood({ ...state, motion: { ...motion, last: stray } }, sample);
-  return distanceM(motion.last, stray) > LEAP_M ? precededBy([motion.last, stray], next) : next;
+function stepAfterJump(state: SamplerState, motion: Motion, stray: Sample): Sample[] {
+  state.motion = { ...motion, last: stray };
+  if (distanceM(motion.last, stray) <= LEAP_M) return [];
+  const before = takeLine(state);
+  state.line = [stray];
+  return stray.ms === state.doubtfulMs ? before : [...before, stray];
 }
 
-function step(before: SamplerState, sample: Sample): Step {
-  const { motion, stray } = before;
-  const state = { ...before, fromMs: sample.ms + 1, stray: null };
+/** Moves the state on by one reading, and gives the readings that are now to be recorded. */
+function step(state: SamplerState, sample: Sample): Sample[] {
+  const { motion, stray } = state;
+  state.moving = isMoving(motion, sample.ms);
   if (isCoarse(sample)) return stepDoubtful(state, sample);
+
+  // Some phones repeat a position while they drive on, so it must last, or the speed fall to 0.
+  const previous = stray ?? motion?.last;
+  if (!previous || !isRepeat(previous, sample)) state.standingMs = sample.ms + STANDSTILL;
+  else if (previous.speedKmh && sample.speedKmh === 0) state.standingMs = sample.ms;
+  else if (sample.ms < state.standingMs) return takeIfDue(state, sample.ms);
+
+  state.stray = null;
   if (!motion) return stepGood(state, sample);
-  const agreesWithStray =
-    stray &&
-    withinReach(stray, sample) &&
-    distanceM(stray, sample) < distanceM(motion.last, sample);
-  if (agreesWithStray) return stepAfterJump(state, motion, stray, sample);
-  if (followsOn(motion, sample)) {
-    const next = stepGood(state, sample);
-    // A silence begins at the last reading, which may be 2 min after the last fix.
-    const looksSilent = sample.ms - Math.max(...state.takenMs) > SILENCE;
-    return looksSilent ? precededBy([motion.last], next) : next;
+  const { last } = motion;
+  if (stray && withinReach(stray, sample) && distanceM(stray, sample) < distanceM(last, sample)) {
+    return [...stepAfterJump(state, motion, stray), ...stepGood(state, sample)];
   }
-  const next = stepDoubtful({ ...state, stray: sample }, sample);
-  return next.taken.length > 0 && !stray ? precededBy([motion.last], next) : next;
+  if (!withinReach(last, sample) || isLeap(last, sample, motion.paceMps)) {
+    state.stray = sample;
+    return stepDoubtful(state, sample);
+  }
+  // A silence begins at the last reading, which may be 2 min after the last fix.
+  return [...(isGap(state.line[0]!, sample) ? takeLine(state) : []), ...stepGood(state, sample)];
 }
 
-/** Thins the system's readings to a fix every 15 s while moving and every 2 min while not. */
-export function sampleReadings(
-  before: SamplerState,
-  readings: Reading[],
-  delivery: Delivery,
-): { state: SamplerState; fixes: PositionFix[]; latest: PositionFix | null } {
+/** Keeps a fix every 15 s while moving and every 2 min while not, and those at turns and halts. */
+export function sampleReadings(before: SamplerState, readings: Reading[], delivery: Delivery) {
   const clockWentBack = delivery.stampNow < before.fromMs - FRESH;
-  let state = clockWentBack ? startSampling(delivery.stampNow - FRESH) : before;
+  const state = clockWentBack ? startSampling(delivery.stampNow - FRESH) : { ...before };
 
   const usable = readings.flatMap((reading) => {
     const values = cleanReading(reading);
     return values ? [{ values, time: reading.time }] : [];
   });
   const { clock, stamped } = stampReadings(state.clock, usable, delivery);
+  state.clock = clock;
 
   const fixes: PositionFix[] = [];
   let latest: Sample | null = null;
+  let stirred = false;
   for (const { values, time } of stamped) {
     if (time < state.fromMs) continue;
     const sample = { ...values, ms: time };
-    const { state: after, taken } = step(state, sample);
-    state = { ...after, takenMs: [...after.takenMs, ...taken.map(({ ms }) => ms)].slice(-2) };
-    fixes.push(...taken.map(toFix));
-    if (state.motion?.last.ms === time) latest = state.motion.last;
+    state.mayBeMoving = stirred ||= mayBeMoving(state.motion, sample);
+    fixes.push(...step(state, sample).map(toFix));
+    state.fromMs = time + 1;
+    const isBelieved = !state.stray && !isCoarse(sample);
+    if (state.motion && isBelieved) latest = { ...state.motion.last, ms: time };
   }
-  return { state: { ...state, clock }, fixes, latest: latest && toFix(latest) };
+  return { state, fixes, latest: latest && toFix(latest) };
 }
+
+/** What is still held when tracking ends, so that the line reaches the place where it did. */
+export const finishSampling = (state: SamplerState) => takeLine({ ...state }).map(toFix);

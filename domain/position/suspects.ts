@@ -2,6 +2,8 @@ import { bearing, distanceM } from './geometry';
 import {
   errorBetweenM,
   isGap,
+  isRepeat,
+  LEAP_M,
   outOfReach,
   paceMps,
   SILENCE,
@@ -20,6 +22,10 @@ const CONVINCING_FIXES = 3;
 const reaches = (a?: Sample, b?: Sample) => !!a && !!b && withinReach(a, b);
 
 const believablePace = (a?: Sample, b?: Sample) => (reaches(a, b) ? paceMps(a, b) : 0);
+
+/** Fixes at turns are seconds apart, and in so short a time noise alone can pass for a surge. */
+const isJump = (a: Sample, b: Sample, mps: number) =>
+  unexplainedM(a, b, mps) > Math.max(surgeM(a, b), withinReach(a, b) ? 1.5 * LEAP_M : 0);
 
 /** One fix away from a standing vehicle. Had it really driven off, more would have followed. */
 function isBlip(samples: Sample[], index: number) {
@@ -42,7 +48,7 @@ function detourLength(samples: Sample[], start: number) {
   if (!from || !first) return 0;
   const paceBefore = paceMps(samples[start - 2], from);
   const jumpM = unexplainedM(from, first, paceBefore);
-  if (jumpM <= surgeM(from, first)) return 0;
+  if (!isJump(from, first, paceBefore)) return 0;
 
   let last = first;
   let paceWithin = 0;
@@ -52,13 +58,11 @@ function detourLength(samples: Sample[], start: number) {
     const undone =
       unexplainedM(last, to, Math.max(pace, paceAfter)) > jumpM / 2 &&
       Math.cos(bearing(last, to) - bearing(from, first)) < 0;
-    if (undone && withinReach(from, to)) {
-      return unexplainedM(from, first, pace) > surgeM(from, first) ? passed + 1 : 0;
-    }
+    if (undone && withinReach(from, to)) return isJump(from, first, pace) ? passed + 1 : 0;
     if (isGap(last, to)) return 0;
     paceWithin = believablePace(last, to);
     // It kept up the pace of the "jump", so that was only a brisk start.
-    if (passed === 0 && unexplainedM(from, first, paceWithin) <= surgeM(from, first)) return 0;
+    if (passed === 0 && !isJump(from, first, paceWithin)) return 0;
     last = to;
   }
   return 0;
@@ -70,14 +74,17 @@ function withoutDetours<T extends Sample>(samples: T[]): T[] {
   return kept;
 }
 
-/** In a tunnel some phones repeat their last position, then leap to where the vehicle has got to. */
+/** Some phones repeat their last position, as in a tunnel, then leap to where the vehicle is. */
 function withoutFrozen<T extends Sample>(samples: T[]): T[] {
-  const places = splitWhere(samples, (a, b) => a.lat !== b.lat || a.lng !== b.lng);
+  const places = splitWhere(samples, (a, b) => !isRepeat(a, b));
   return places.flatMap(({ first, last, items }, index) => {
     const exit = places[index + 1]?.first;
-    if (!exit || first === last || withinReach(last, exit) || outOfReach(first, exit)) return items;
-    const drivesOn = believablePace(exit, places[index + 2]?.first) > paceMps(first, exit) / 2;
-    return drivesOn ? [first] : items;
+    if (!exit || first === last || outOfReach(first, exit)) return items;
+    const mps = believablePace(exit, places[index + 2]?.first);
+    const leaps = outOfReach(last, exit) || unexplainedM(last, exit, mps) > surgeM(last, exit);
+    if (!leaps || (last.ms - first.ms > 60000 && mps <= paceMps(first, exit) / 2)) return items;
+    // It may really have stood there until it had to leave.
+    return items.filter((sample) => sample === first || paceMps(sample, exit) < mps / 2);
   });
 }
 
@@ -120,8 +127,8 @@ function withoutStrandedRuns<T extends Sample>(samples: T[]): T[] {
 
 /** The fixes, in time order, that tell one story of where a vehicle went. */
 export function withoutJumps<T extends Sample>(samples: T[]): T[] {
-  const steady = samples.filter((_, index) => !isBlip(samples, index));
+  const steady = withoutFrozen(samples.filter((_, index) => !isBlip(samples, index)));
   // Either end of a detour may be the sudden one.
   const direct = withoutDetours(withoutDetours(steady).reverse()).reverse();
-  return withoutLooseEnds(withoutStrandedRuns(withoutFrozen(direct)));
+  return withoutLooseEnds(withoutStrandedRuns(direct));
 }

@@ -1,11 +1,8 @@
-import type { PositionFix } from '../records';
-import { type Instant, toEpochMs } from '../time';
-import { drivenM } from './length';
-import { isCoarse, isGap, outOfReach } from './reach';
-import { findRests } from './rests';
+import type { Coordinates, PositionFix } from '../records';
+import { type Instant, toEpochMs, toInstant } from '../time';
+import { findLegs, type Leg } from './legs';
+import { isCoarse, isGap, outOfReach, STANDSTILL } from './reach';
 import { splitWhere } from './runs';
-import { withScatter } from './scatter';
-import { type Stop, findStops } from './stops';
 import { withoutJumps } from './suspects';
 
 export const SUSPECT_REASONS = ['future', 'inaccurate', 'jump'] as const;
@@ -14,11 +11,18 @@ export interface TrackFix extends PositionFix {
   suspect: (typeof SUSPECT_REASONS)[number] | null;
 }
 
+export interface Span {
+  start: Instant;
+  end: Instant;
+}
+
+export type Stop = Span & Coordinates;
+
 export interface Track {
   distanceM: number;
   fixes: TrackFix[];
   stops: Stop[];
-  gaps: { start: Instant; end: Instant }[];
+  gaps: Span[];
 }
 
 type GivenFix = PositionFix & Partial<TrackFix>;
@@ -46,16 +50,28 @@ export function judgeFixes(given: readonly GivenFix[]) {
   return { fixes, samples };
 }
 
+/** Makes one leg of each halt, and one of each drive between them. */
+export const joinLegs = (legs: readonly Leg[]): Leg[] =>
+  splitWhere(legs, (a, b) => a.kind !== b.kind || a.kind === 'gap' || a.to.ms !== b.from.ms).map(
+    ({ first, last, items }) => ({ ...first, to: last.to, metres: metresOf(items) }),
+  );
+
+export const metresOf = (legs: readonly Leg[]) => legs.reduce((sum, { metres }) => sum + metres, 0);
+
+const spanOf = ({ from, to }: Leg): Span => ({ start: toInstant(from.ms), end: toInstant(to.ms) });
+
+export const haltsOf = (legs: readonly Leg[], leastMs = STANDSTILL) =>
+  joinLegs(legs).filter(({ kind, from, to }) => kind === 'halted' && to.ms - from.ms >= leastMs);
+
+export const summarise = (legs: readonly Leg[]): Omit<Track, 'fixes'> => ({
+  distanceM: Math.round(metresOf(legs)),
+  stops: haltsOf(legs).map((halt) => ({ ...spanOf(halt), ...halt.place! })),
+  gaps: legs.filter(({ kind }) => kind === 'gap').map(spanOf),
+});
+
 export function buildTrack(given: readonly GivenFix[]): Track {
   const { fixes, samples } = judgeFixes(given);
-  const scattered = withScatter(samples);
-  const rests = findRests(scattered);
-  const gaps = samples.flatMap((sample, index) => {
-    const next = samples[index + 1];
-    return next && isGap(sample, next) ? [{ start: sample.fix.at, end: next.fix.at }] : [];
-  });
-  const distanceM = Math.round(drivenM(scattered, rests));
-  return { distanceM, fixes, stops: findStops(rests, samples), gaps };
+  return { fixes, ...summarise(findLegs(samples).flat()) };
 }
 
 /** The stretches of a track that can be drawn as roads. */

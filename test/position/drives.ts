@@ -2,7 +2,12 @@ import { drive, type Leg, moved } from '../../dev/routes/drive';
 import { receive, type Receiver } from '../../dev/routes/receiver';
 import type { Reading } from '../../domain/position/reading';
 import type { Delivery } from '../../domain/position/readingTime';
-import { sampleReadings, type SamplerState, startSampling } from '../../domain/position/sampler';
+import {
+  finishSampling,
+  sampleReadings,
+  type SamplerState,
+  startSampling,
+} from '../../domain/position/sampler';
 import { buildTrack } from '../../domain/position/track';
 import type { PositionFix } from '../../domain/records';
 import { SECOND, toEpochMs, toInstant } from '../../domain/time';
@@ -59,17 +64,24 @@ interface Run {
 export function sample(readings: Reading[], run: Run = {}) {
   const { batch = 1, clocks = onTime, dated = (time: number) => time } = run;
   let state = run.state ?? startSampling(START);
-  const fixes: PositionFix[] = [];
+  const uploads: PositionFix[][] = [];
   for (let index = 0; index < readings.length; index += batch) {
     const due = readings.slice(index, index + batch);
     const delivered = due.map((reading) => ({ ...reading, time: dated(reading.time) }));
     const result = sampleReadings(state, delivered, clocks(due[due.length - 1].time));
     state = JSON.parse(JSON.stringify(result.state));
-    fixes.push(...result.fixes);
+    if (result.fixes.length > 0) uploads.push(result.fixes);
   }
-  return { state, fixes };
+  // Each upload ends with the fix that was due.
+  return { state, fixes: uploads.flat(), due: uploads.map((upload) => upload[upload.length - 1]) };
 }
 
-export const trackOf = (readings: Reading[]) => buildTrack(sample(readings).fixes);
+/** All that a phone records from the scan to the end of the session. */
+export function fixesOf(readings: Reading[]) {
+  const { state, fixes } = sample(readings, { state: startSampling(readings[0].time), batch: 50 });
+  return [...fixes, ...finishSampling(state)];
+}
+
+export const trackOf = (readings: Reading[]) => buildTrack(fixesOf(readings));
 
 export const errorOf = (metres: number, trueMetres: number) => Math.abs(metres / trueMetres - 1);

@@ -88,7 +88,7 @@ test.each([2 * HOUR, -2 * HOUR])(
   (step) => {
     const clocks = (now: number) => ({ phoneNow: now, stampNow: now + step });
     const { state } = sample(driving.slice(0, 60));
-    const { fixes } = sample(driving.slice(60, 70), { state, clocks });
-    expect(fixes.map((fix) => secondOf(fix) - step / SECOND)).toEqual([300, 315, 330, 345]);
+    const { due } = sample(driving.slice(60, 70), { state, clocks });
+    expect(due.map((fix) => secondOf(fix) - step / SECOND)).toEqual([300, 315, 330, 345]);
   },
 );

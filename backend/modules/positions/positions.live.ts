@@ -1,29 +1,30 @@
 import { LIVE_WINDOW, liveTrail } from '../../../domain/position/livePosition';
 import type { PositionFix } from '../../../domain/records';
-import { laterOf, toEpochMs, toInstant } from '../../../domain/time';
-import type { LiveState } from '../../core/trackedSession';
+import { laterOf } from '../../../domain/time';
 import type { Sql } from '../../core/database';
+import type { LiveState, TrackedSession } from '../../core/trackedSession';
 import { newestFixesOf } from './positions.model';
-import type { Upload } from './positions.store';
+import type { ReceivedFix } from './positions.store';
 
 /** Of two fixes with one time the first stands, as it does in the table. */
 const distinct = (fixes: PositionFix[]) => [
   ...new Map(fixes.reverse().map((fix) => [fix.at, fix])).values(),
 ];
 
-function candidatesIn({ session, fixes, shiftMs, futureMs }: Upload): PositionFix[] {
-  const startMs = toEpochMs(session.startAt);
-  return fixes
-    .filter(({ phoneMs }) => phoneMs + shiftMs >= startMs && phoneMs + shiftMs <= futureMs)
+const candidatesAmong = (fixes: ReceivedFix[], { startAt }: TrackedSession): PositionFix[] =>
+  fixes
+    .filter(({ at, future }) => at >= startAt && !future)
     .slice(-LIVE_WINDOW)
-    .map(({ phoneMs, ...values }) => ({ at: toInstant(phoneMs + shiftMs), ...values }));
-}
+    .map(({ sessionId, phoneAt, future, ...fix }) => fix);
 
 /** Stored fixes are read only around a jump, so the usual upload costs no query here. */
-export async function liveStateAfter(sql: Sql, upload: Upload): Promise<LiveState> {
-  const { session } = upload;
+export async function liveStateAfter(
+  sql: Sql,
+  session: TrackedSession,
+  fixes: ReceivedFix[],
+): Promise<LiveState> {
   const { trail, doubted, newestAt } = session;
-  const candidates = session.endAt === null ? candidatesIn(upload) : [];
+  const candidates = session.endAt === null ? candidatesAmong(fixes, session) : [];
   const newest = candidates.at(-1);
   if (!newest) return { trail, doubted, newestAt };
 

@@ -1,8 +1,9 @@
 import { Semaphore } from 'async-mutex';
 
+import { sortedBy } from '../../../domain/collections';
 import type { FlagName } from '../../../domain/flags';
 import { Refusal } from '../../../domain/refusal';
-import { CLOCK_TOLERANCE, toInstant } from '../../../domain/time';
+import { CLOCK_TOLERANCE, toEpochMs, toInstant } from '../../../domain/time';
 import type { FixesAnswer } from '../../../domain/wire';
 import { batched } from '../../core/batched';
 import type { Context, Driver } from '../../core/context';
@@ -15,8 +16,8 @@ import { clockShiftFor } from '../uploads/uploads.clock';
 import { refuseIfAfterCutOff } from '../uploads/uploads.cutOff';
 import { liveStateAfter } from './positions.live';
 import { findTrackedSession } from './positions.model';
-import { type JudgedUpload, storeUploads } from './positions.store';
-import { checkedFix, type FixBatch, type SentFix } from './positions.validation';
+import { type ReceivedFix, storeUploads, type Upload } from './positions.store';
+import { checkedFix, type FixBatch } from './positions.validation';
 
 type UploadCall = Call<'uploader', FixBatch>;
 
@@ -24,20 +25,29 @@ type UploadCall = Call<'uploader', FixBatch>;
 const LARGEST_LIVE_UPLOAD = 20;
 const BACKLOGS_AT_ONCE = 3;
 
-function sortOut(items: unknown[], driver: Driver, shiftMs: number) {
-  const fixes: SentFix[] = [];
+function sortOut({ body, driver, context }: UploadCall, shiftMs: number) {
+  const futureMs = context.now() + CLOCK_TOLERANCE;
+  const fixes: ReceivedFix[] = [];
   const refused: FixesAnswer['refused'] = [];
-  items.forEach((item, index) => {
+  body.fixes.forEach((item, index) => {
     try {
       const fix = checkedFix(item);
-      if (driver.cutOffAt) refuseIfAfterCutOff(driver, toInstant(fix.phoneMs + shiftMs));
-      fixes.push(fix);
+      const ms = toEpochMs(fix.at) + shiftMs;
+      const at = shiftMs === 0 ? fix.at : toInstant(ms);
+      refuseIfAfterCutOff(driver, at);
+      fixes.push({
+        sessionId: body.vehicleSessionId,
+        phoneAt: fix.at,
+        future: ms > futureMs,
+        ...fix,
+        at,
+      });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refused.push({ index, error: toWireError(error) });
     }
   });
-  return { fixes: fixes.sort((a, b) => a.phoneMs - b.phoneMs), refused };
+  return { fixes: sortedBy(fixes, ({ at }) => at), refused };
 }
 
 /** Looks first, so that only the first such upload waits for the company's write lock. */
@@ -47,10 +57,10 @@ async function flagSession({ scope, write, body }: UploadCall, name: FlagName) {
 }
 
 export function createFixIntake(context: Context) {
-  const store = (uploads: readonly JudgedUpload[]) => storeUploads(context.sql, uploads);
+  const store = (uploads: readonly Upload[]) => storeUploads(context.sql, uploads);
   const storeLive = batched(store);
   const backlogs = new Semaphore(BACKLOGS_AT_ONCE);
-  const storeBacklog = (upload: JudgedUpload) => backlogs.runExclusive(() => store([upload]));
+  const storeBacklog = (upload: Upload) => backlogs.runExclusive(() => store([upload]));
 
   return async (call: UploadCall): Promise<FixesAnswer> => {
     const { driver, body } = call;
@@ -62,28 +72,22 @@ export function createFixIntake(context: Context) {
         ? openSession
         : await findTrackedSession(context.sql, operatorId, vehicleSessionId);
     if (!session) throw notFound('session');
-    const { fixes, refused } = sortOut(body.fixes, driver, shiftMs);
+    const { fixes, refused } = sortOut(call, shiftMs);
     if (fixes.length === 0) return { refused };
 
     if (shiftMs !== 0) await flagSession(call, 'clock');
     if (driver.cutOffAt) await flagSession(call, 'after_cut_off');
     if (fixes.some(({ mocked }) => mocked)) await flagSession(call, 'mocked');
 
-    const upload = {
-      companyId,
-      session,
-      fixes,
-      shiftMs,
-      futureMs: Math.round(context.now()) + CLOCK_TOLERANCE,
-    };
-    const live = await liveStateAfter(context.sql, upload);
-    await (fixes.length > LARGEST_LIVE_UPLOAD ? storeBacklog : storeLive)({ ...upload, live });
+    const live = await liveStateAfter(context.sql, session, fixes);
+    const upload = { companyId, sessionId: session.id, receivedAt: call.scope.now, fixes, ...live };
+    await (fixes.length > LARGEST_LIVE_UPLOAD ? storeBacklog : storeLive)(upload);
 
     const position = live.trail.at(-1);
     if (position && position.at !== session.trail.at(-1)?.at) {
       context.live.positionToOffice(companyId, {
         vehicleId: session.vehicleId,
-        operatorId,
+        operatorId: session.operatorId,
         vehicleSessionId,
         ...position,
       });

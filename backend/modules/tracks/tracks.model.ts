@@ -1,0 +1,41 @@
+import type { VehicleSession } from '../../../domain/records';
+import type { Scope } from '../../core/context';
+import type { Period } from '../../core/period';
+import type { SessionSpan } from '../positions/positions.model';
+
+export interface NamedSession
+  extends SessionSpan, Pick<VehicleSession, 'vehicleId' | 'operatorId'> {
+  operatorName: string;
+  registration: string;
+}
+
+export type SessionSearch = Partial<Period> & { vehicleId?: string };
+
+/** SQL for the sessions `s` that ran in a period. A void scan runs for no time, so it is in none. */
+export const DURING = `s.company_id = $1 and tstzrange(s.start_at, s.end_at) && tstzrange($2, $3)
+  and ($4::uuid is null or s.vehicle_id = $4)`;
+
+export const valuesOfDuring = ({ companyId }: Scope, { from, to, vehicleId }: SessionSearch) => [
+  companyId,
+  from,
+  to,
+  vehicleId,
+];
+
+export const sessionsDuring = (scope: Scope, search: SessionSearch) =>
+  scope.sql.rows<NamedSession>(
+    `select s.id, s.vehicle_id as "vehicleId", registration, s.operator_id as "operatorId",
+       o.name as "operatorName", iso(start_at) as "startAt", iso(end_at) as "endAt"
+     from vehicle_sessions s
+       join vehicles v on v.id = s.vehicle_id join operators o on o.id = s.operator_id
+     where ${DURING} order by start_at, s.id`,
+    valuesOfDuring(scope, search),
+  );
+
+/** SQL for the sum of a column of the `track_totals` rows `t`, up to a moment. */
+const sumUntil = (column: string, moment: string) =>
+  `coalesce(sum(t.${column} * share_passed(t.start_at, t.end_at, ${moment})), 0)`;
+
+/** The same between two moments. Each end is rounded, so that periods add up exactly. */
+export const sumBetween = (column: string, from: string, to: string) =>
+  `round(${sumUntil(column, to)}) - round(${sumUntil(column, from)})`;
