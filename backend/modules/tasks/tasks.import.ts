@@ -42,6 +42,8 @@ async function importSome(write: Write, items: unknown[]): Promise<ImportResult[
     'r.external_id = any(?::text[])': valid.map(({ externalId }) => externalId),
   });
   const before = new Map(stored.map((task) => [task.externalId, task]));
+  // Tasks added at one instant are listed by id, and should keep the order that they were sent in.
+  const newIds = valid.map(() => randomUUID()).sort();
   const changed = new Map<string, Task>();
 
   function take(fields: (typeof valid)[number]): ImportResult {
@@ -49,7 +51,7 @@ async function importSome(write: Write, items: unknown[]): Promise<ImportResult[
     const known = changed.get(externalId) ?? before.get(externalId);
     checkVehicle(fields, known);
     if (!known) {
-      const identity = { id: randomUUID(), companyId, source: 'office' as const };
+      const identity = { id: newIds.shift()!, companyId, source: 'office' as const };
       changed.set(externalId, newTask({ ...checked(neededByNewTask, fields), ...identity }, now));
       return { externalId, id: identity.id, status: 'added' };
     }
