@@ -1,6 +1,6 @@
 import type { OfAttempt, Task, TaskProgress } from '../records';
 import type { Instant } from '../time';
-import { isOpen, NOT_STARTED } from './task';
+import { NOT_STARTED } from './task';
 
 export const attemptOf = ({ attempt = 1 }: OfAttempt) => attempt;
 
@@ -31,15 +31,4 @@ export function anotherAttempt(task: Task, endedAt: Instant): Partial<Task> {
   const { assignedVehicleId, scheduledDate, earlierAttempts: earlier = [] } = task;
   const earlierAttempts = [...earlier, { ...progress, assignedVehicleId, scheduledDate, endedAt }];
   return { ...NOT_STARTED, earlierAttempts, attempt: earlierAttempts.length + 1 };
-}
-
-/** A driver who was on site when the task went to another vehicle keeps their own attempt at it. */
-export function asSeenFrom(task: Task, vehicleId: string | undefined): Task {
-  const { earlierAttempts = [], assignedVehicleId } = task;
-  const last = earlierAttempts.at(-1);
-  if (!last || last.assignedVehicleId !== vehicleId || assignedVehicleId === vehicleId) return task;
-  const { status, noOneOnSite } = last;
-  return isOpen(task) && status === 'on_site'
-    ? { ...task, status, noOneOnSite, attempt: earlierAttempts.length }
-    : task;
 }

@@ -52,10 +52,15 @@ export interface ProofHeld {
   signature: boolean;
 }
 
-export const proofHeld = (records: RecordSet, task: Task): ProofHeld => ({
+type ProofRecords = Pick<RecordSet, 'photos' | 'signatures'>;
+
+export const proofHeld = (records: ProofRecords, task: Task): ProofHeld => ({
   photo: photosOf(records, task).length > 0,
   signature: signatureOf(records, task) !== undefined,
 });
+
+export const hasProof = (records: ProofRecords, task: Task) =>
+  Object.values(proofHeld(records, task)).includes(true);
 
 /** What stands between a task and Complete, in words, or null if nothing does. */
 export function missingProof(task: Task, has: ProofHeld) {

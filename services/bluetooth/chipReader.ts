@@ -1,10 +1,12 @@
+import { z } from 'zod';
+
 import { SECOND } from '../../domain/time';
 import type { ChipReader } from '../../stores/readerStore';
 import type { Core } from '../core';
 import type { Advert, ReaderProfile } from '../device/bluetooth/bluetooth';
 import type { Unsubscribe } from '../device/unsubscribe';
 import { KEYS } from '../store/format';
-import { readOrNull, writeJson } from '../store/json';
+import { readStored, writeJson } from '../store/json';
 import { assembleCodes } from './chipFrames';
 import type { Radio } from './radio';
 
@@ -14,14 +16,17 @@ export const NORDIC_UART: ReaderProfile = {
 };
 
 const RECONNECT_AFTER = 2 * SECOND;
+const storedReader = z.object({ deviceId: z.string(), name: z.string() });
 
 /** Finds, remembers and listens to the Bluetooth RFID reader. */
 export function createChipReader(
-  { device, stores: { reader: store } }: Core,
+  { device, errors, stores: { reader: store } }: Core,
   radio: Radio,
   profile: ReaderProfile,
 ) {
   const { bluetooth, clock, storage } = device;
+  const listeners = new Set<(code: string) => void>();
+  let stop: Unsubscribe | undefined;
 
   function noteAdvert({ deviceId, name, serviceUuids }: Advert) {
     const { found } = store.getState();
@@ -63,9 +68,43 @@ export function createChipReader(
     };
   }
 
+  /** Connects to the remembered reader, or searches for one. */
+  function start(onCode: (code: string) => void): Unsubscribe {
+    const share = radio.join({
+      onAdvert: noteAdvert,
+      onProblem: (unavailable) => store.setState({ unavailable }),
+    });
+    let target: string | null | undefined;
+    let disconnect: Unsubscribe | undefined;
+
+    function follow() {
+      const { remembered, unavailable } = store.getState();
+      const radioIsOn = unavailable === null || unavailable === 'scan_failed';
+      const next = radioIsOn && remembered ? remembered.deviceId : null;
+      share.wantScan(!remembered);
+      if (next === target) return;
+      target = next;
+      disconnect?.();
+      disconnect = next ? stayConnected(next, onCode) : undefined;
+      store.setState({ link: next ? 'connecting' : 'searching', found: [] });
+    }
+
+    const unsubscribe = store.subscribe(follow);
+    follow();
+    return () => {
+      unsubscribe();
+      disconnect?.();
+      share.leave();
+    };
+  }
+
   return {
     async load() {
-      store.setState({ remembered: await readOrNull<ChipReader>(storage, KEYS.chipReader) });
+      store.setState({
+        remembered: await readStored(storage, KEYS.chipReader, storedReader).catch(
+          errors.noting('chipReader.load'),
+        ),
+      });
     },
 
     /** Null forgets the reader, and the search starts again. */
@@ -74,33 +113,15 @@ export function createChipReader(
       store.setState({ remembered });
     },
 
-    /** Connects to the remembered reader, or searches for one, until the result is called. */
+    /** Passes on each code until the result is called. Screens that overlap share one link. */
     open(onCode: (code: string) => void): Unsubscribe {
-      const share = radio.join({
-        onAdvert: noteAdvert,
-        onProblem: (unavailable) => store.setState({ unavailable }),
-      });
-      let target: string | null | undefined;
-      let disconnect: Unsubscribe | undefined;
-
-      function follow() {
-        const { remembered, unavailable } = store.getState();
-        const radioIsOn = unavailable === null || unavailable === 'scan_failed';
-        const next = radioIsOn && remembered ? remembered.deviceId : null;
-        share.wantScan(!remembered);
-        if (next === target) return;
-        target = next;
-        disconnect?.();
-        disconnect = next ? stayConnected(next, onCode) : undefined;
-        store.setState({ link: next ? 'connecting' : 'searching', found: [] });
-      }
-
-      const unsubscribe = store.subscribe(follow);
-      follow();
+      listeners.add(onCode);
+      stop ??= start((code) => listeners.forEach((listener) => listener(code)));
       return () => {
-        unsubscribe();
-        disconnect?.();
-        share.leave();
+        listeners.delete(onCode);
+        if (listeners.size > 0) return;
+        stop?.();
+        stop = undefined;
       };
     },
   };

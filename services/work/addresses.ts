@@ -1,4 +1,6 @@
-import { matching, searchKey } from '../../domain/input/search';
+import { sortedBy } from '../../domain/collections';
+import { matching, numbersIn, searchKey } from '../../domain/input/search';
+import type { Task } from '../../domain/records';
 import { SECOND } from '../../domain/time';
 import type { AddressSuggestion } from '../../domain/wire';
 import { resultWithin } from '../time/timers';
@@ -9,6 +11,17 @@ const SUGGESTIONS = 5;
 
 const textOf = ({ customerName, address }: AddressSuggestion) => `${customerName} ${address}`;
 
+/** The best match first, and of two alike the one with the office's pin. */
+function amongTasks(tasks: Task[], query: string) {
+  const found = sortedBy(matching(tasks, query, textOf), ({ lat, pinnedByDriver }) =>
+    lat === null ? 2 : Number(pinnedByDriver ?? false),
+  );
+  return sortedBy(found, ({ address }) => {
+    const held = numbersIn(address);
+    return numbersIn(query).filter((number) => !held.includes(number)).length;
+  });
+}
+
 /** The company's addresses from the server, or offline those of the tasks on this phone. */
 export const createAddressSearch =
   ({ api, device, records, token }: WorkContext) =>
@@ -16,9 +29,10 @@ export const createAddressSearch =
     const ask = async () => api.findAddresses(await token(), query);
     const found =
       (await resultWithin(device.clock, SEARCH_LIMIT, ask())) ??
-      matching([...records().tasks.values()], query, textOf);
-    const distinct = new Map(found.map((site) => [searchKey(textOf(site)), site]));
-    return [...distinct.values()]
+      amongTasks([...records().tasks.values()], query);
+    const keys = found.map((site) => searchKey(textOf(site)));
+    return [...new Set(keys)]
       .slice(0, SUGGESTIONS)
+      .map((key) => found[keys.indexOf(key)]!)
       .map(({ customerName, address, lat, lng }) => ({ customerName, address, lat, lng }));
   };

@@ -1,18 +1,64 @@
-import { where } from '../../domain/collections';
+import type { Action } from '../../domain/changes';
 import { typedChipCode } from '../../domain/input/codes';
 import { typedText } from '../../domain/input/text';
 import { LIMITS } from '../../domain/limits';
+import type { Task } from '../../domain/records';
+import { Refusal } from '../../domain/refusal';
 import { signaturePath, type Stroke } from '../../domain/signature';
-import { chipMatches } from '../../domain/tasks';
-import { attachPhotos } from './photos';
+import {
+  attemptOf,
+  chipMatches,
+  isFinished,
+  photosOf,
+  scansOf,
+  tasksOfTheDay,
+} from '../../domain/tasks';
+import { hereOnTask } from './taskActions';
 import type { WorkContext } from './workContext';
 
+export interface ChipRead {
+  taskId: string;
+  chipCode: string;
+  matched: boolean;
+  isRepeat: boolean;
+}
+
 export function createProofActions(context: WorkContext) {
-  const { commit, device, records, task, whereabouts } = context;
+  const { commit, device, records, task, workingDay } = context;
+
+  function unfinished(taskId: string) {
+    const current = task(taskId);
+    if (isFinished(current))
+      throw new Refusal('task_closed', `${current.customerName} is already finished.`);
+    return current;
+  }
+
+  /** Reading one of a task's own chips also shows that the driver has arrived. */
+  async function scanBin(taskId: string, code: string): Promise<ChipRead> {
+    const [current, chipCode] = [unfinished(taskId), typedChipCode(code)];
+    const here = hereOnTask(context, taskId);
+    const isRepeat = scansOf(records(), current).some((scan) => scan.chipCode === chipCode);
+    const actions: Action<'task.arrive' | 'bin.scan'>[] = [];
+    if (current.status !== 'on_site' && current.expectedBinChips.includes(chipCode))
+      actions.push({ type: 'task.arrive', data: here });
+    if (!isRepeat)
+      actions.push({ type: 'bin.scan', data: { ...here, scanId: device.newId(), chipCode } });
+    if (actions.length > 0) await commit(...actions);
+    return { taskId, chipCode, matched: chipMatches(current, chipCode), isRepeat };
+  }
 
   return {
-    async addPhoto(taskId: string, photoId: string) {
-      await commit(...attachPhotos(context, { parentType: 'task', parentId: taskId }, [photoId]));
+    async addPhoto(parentId: string, photoId: string) {
+      const most = LIMITS.photosPerParent.task;
+      if (photosOf(records(), task(parentId)).length >= most)
+        throw new Refusal('too_many_photos', `A task takes up to ${most} photos.`);
+      const { attempt, lat, lng } = hereOnTask(context, parentId);
+      const data = { photoId, parentType: 'task', parentId, attempt, lat, lng } as const;
+      await commit({ type: 'photo.add', data });
+    },
+
+    async removePhoto(taskId: string, photoId: string) {
+      await commit({ type: 'photo.remove', data: { taskId: unfinished(taskId).id, photoId } });
     },
 
     async addSignature(taskId: string, typedName: string, strokes: Stroke[]) {
@@ -24,23 +70,26 @@ export function createProofActions(context: WorkContext) {
       const data = {
         signatureId: device.newId(),
         taskId,
+        attempt: attemptOf(task(taskId)),
         signerName,
         svgPath: signaturePath(strokes),
       };
       await commit({ type: 'signature.add', data });
     },
 
-    async scanBin(taskId: string, code: string) {
+    scanBin,
+
+    /** Scans a chip for the first open task of the day that expects it. */
+    async scanBinOnRound(code: string) {
       const chipCode = typedChipCode(code);
-      const matched = chipMatches(task(taskId), chipCode);
-      const earlier = where(
-        records().binScans,
-        (scan) => scan.taskId === taskId && scan.chipCode === chipCode,
-      );
-      const isRepeat = earlier.length > 0;
-      const data = { scanId: device.newId(), taskId, chipCode, ...whereabouts.lately() };
-      if (!isRepeat) await commit({ type: 'bin.scan', data });
-      return { chipCode, matched, isRepeat };
+      const { open, done } = tasksOfTheDay(records(), workingDay());
+      const owner = [...open, ...done].find((each) => each.expectedBinChips.includes(chipCode));
+      if (!owner) throw new Refusal('no_task', `None of today’s tasks expects bin ${chipCode}.`);
+      return scanBin(owner.id, chipCode);
+    },
+
+    async removeScan(taskId: string, scanId: string) {
+      await commit({ type: 'bin.remove', data: { taskId: unfinished(taskId).id, scanId } });
     },
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '../../domain/refusal';
+import { asSeenOn, daysLater, daysSince, workingDayOf } from '../../domain/tasks';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
 import type { Workspace } from '../sync/workspace';
@@ -9,8 +10,14 @@ export function createWorkContext(core: Core, accounts: Accounts) {
   const records = core.stores.records.getState;
   const commit: Workspace['commit'] = (...actions) => accounts.signedIn().commit(...actions);
 
+  function workingDay() {
+    const { workday, day } = records();
+    return workingDayOf(workday, day && daysLater(day, daysSince(day, core.time.now())));
+  }
+
   return {
     ...core,
+    workingDay,
     records,
     commit,
     whereabouts: createWhereabouts(core),
@@ -20,7 +27,7 @@ export function createWorkContext(core: Core, accounts: Accounts) {
     task(taskId: string) {
       const task = records().tasks.get(taskId);
       if (!task) throw new Refusal('no_task', 'This task is no longer on your list.');
-      return task;
+      return asSeenOn(task, workingDay());
     },
 
     /** A driver who has just lost the vehicle can still finish the form they were filling in. */

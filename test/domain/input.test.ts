@@ -109,6 +109,10 @@ test('a chip code keeps its zeros and loses its framing', () => {
   expect(() => typedChipCode(' - ')).toThrow('Enter the chip code.');
 });
 
+test.each(['àà&é"(-è_ç', '&"\'(', '00ФИ12'])('%s is a chip typed on the wrong layout', (typed) => {
+  expect(() => typedChipCode(typed)).toThrow('keyboard layout');
+});
+
 test('a worker tag id is 32 hex digits', () => {
   expect(registrableWorkerTagId('0xedd1ebeac04e5defa017 0x0000000000a1')).toBe(
     'EDD1EBEAC04E5DEFA0170000000000A1',
