@@ -35,12 +35,13 @@ export function NewTaskScreen() {
   });
 
   function pick(suggestion: AddressSuggestion) {
+    const typedName = text.customerName === picked?.customerName ? '' : text.customerName.trim();
     setPicked(suggestion);
     setHere(null);
     setText({
       ...text,
       address: suggestion.address,
-      customerName: text.customerName || suggestion.customerName,
+      customerName: typedName || suggestion.customerName,
     });
   }
 
@@ -53,7 +54,7 @@ export function NewTaskScreen() {
   async function save() {
     const { lat = null, lng = null } = here ?? site ?? {};
     const address = text.address.trim() || (here ? degrees(here) : '');
-    await tasks.create({ ...text, type, address, lat, lng });
+    await tasks.create({ ...text, type, address, lat, lng, pinnedByDriver: here !== null });
     stores.toast.setState({
       toast: { tone: 'success', text: 'Task added to the end of your list.' },
     });

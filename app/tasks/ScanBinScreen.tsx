@@ -1,83 +1,76 @@
-import { useCallback, useEffect, useRef, useState, type ComponentProps } from 'react';
-import type { TextInput } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { Screen } from '../../components/shell/Screen';
-import { BinList } from '../../components/tasks/BinList';
+import { BinList, useBinScans } from '../../components/tasks/BinList';
 import { ReaderPanel } from '../../components/tasks/ReaderPanel';
+import {
+  useChipReads,
+  useScanFeedback,
+  type ScanOutcome,
+} from '../../components/tasks/useChipReads';
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { Notice } from '../../components/ui/Notice';
 import { useServices } from '../../contexts/ServicesContext';
+import type { Task } from '../../domain/records';
+import { isMatched } from '../../domain/tasks';
 import { useAction } from '../../hooks/useAction';
-import { useTask } from '../../hooks/useAppStore';
-import { messageOf } from '../../utils/errors';
+import { useTaskInHand } from '../../hooks/useTodaysTasks';
 import type { ScreenProps } from '../routes';
 
-type Verdict = ComponentProps<typeof Notice>;
-
-function verdictOn({
-  chipCode,
-  matched,
-  isRepeat,
-}: {
-  chipCode: string;
-  matched: boolean;
-  isRepeat: boolean;
-}): Verdict {
-  if (matched)
-    return {
-      tone: 'success',
-      title: isRepeat ? 'Already scanned' : 'Bin scanned',
-      detail: chipCode,
-    };
-  return {
-    tone: 'warning',
-    title: 'This bin is not expected here',
-    detail: `${chipCode} is recorded for the office. You can still complete the task.`,
-  };
+/** Judged afresh, since the office may change the chips, or the driver remove the scan. */
+function Verdict({ task, read, problem }: ScanOutcome & { task?: Task }) {
+  const scan = useBinScans(task).find(({ chipCode }) => chipCode === read?.chipCode);
+  if (problem) return <Notice tone="danger" title={problem} />;
+  if (!task || !scan) return null;
+  if (isMatched(task, scan)) {
+    const title = read?.isRepeat ? 'Already scanned' : 'Bin scanned';
+    return <Notice tone="success" title={title} detail={scan.chipCode} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title="This bin is not expected here"
+      detail={`${scan.chipCode} is recorded for the office. You can still complete the task.`}
+    />
+  );
 }
 
 export function ScanBinScreen({ route, navigation }: ScreenProps<'ScanBin'>) {
   const { taskId } = route.params;
-  const { proof, chipReader, device } = useServices();
-  const task = useTask(taskId);
+  const { proof } = useServices();
+  const task = useTaskInHand(taskId);
   const action = useAction();
+  const withFeedback = useScanFeedback();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
-  const [verdict, setVerdict] = useState<Verdict>();
+  const [last, setLast] = useState<ScanOutcome>({});
 
-  /** Resolves to whether the code was taken. */
-  const scan = useCallback(
-    async (code: string) => {
-      try {
-        const result = await proof.scanBin(taskId, code);
-        if (!result.isRepeat) device.alerts.haptic(result.matched ? 'success' : 'error');
-        // A reader held to one chip repeats it, which is no news.
-        setVerdict((shown) =>
-          result.isRepeat && shown?.detail === result.chipCode ? shown : verdictOn(result),
-        );
-        return true;
-      } catch (error) {
-        setVerdict({ tone: 'danger', title: messageOf(error) });
-        return false;
-      }
-    },
-    [proof, device, taskId],
-  );
-  useEffect(() => chipReader.open(scan), [chipReader, scan]);
+  async function scan(code: string) {
+    const { read, problem } = await withFeedback(proof.scanBin(taskId, code));
+    // A reader held to one chip repeats it, which is no news.
+    setLast((shown) =>
+      read?.isRepeat && shown.read?.chipCode === read.chipCode ? shown : { read, problem },
+    );
+    return read;
+  }
+  useChipReads(true, scan);
 
   // The field is emptied first, since a keyboard-mode reader may already be typing the next code.
   async function add(code: string) {
     input.current?.clear();
     setTyped('');
-    const taken = await scan(code);
-    if (!taken) setTyped((current) => current || code);
-    return taken;
+    const read = await scan(code);
+    if (!read) setTyped((current) => current || code);
+    return read;
   }
 
+  /** A code still in the field is taken too, and the screen stays if there is a warning about it. */
   const finish = () =>
     action.run(async () => {
-      if (typed.trim() === '' || (await add(typed))) navigation.goBack();
+      Keyboard.dismiss();
+      if (typed.trim() === '' || (await add(typed))?.matched) navigation.goBack();
     });
 
   return (
@@ -87,7 +80,7 @@ export function ScanBinScreen({ route, navigation }: ScreenProps<'ScanBin'>) {
       subtitle={task?.customerName}
       footer={<Button label="Done" onPress={finish} />}
     >
-      {verdict && <Notice {...verdict} />}
+      <Verdict task={task} {...last} />
       <ReaderPanel />
       <Field
         ref={input}

@@ -1,77 +1,64 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
 
-import { PhotoStrip, usePhotoIds } from '../../components/photos/PhotoStrip';
 import { Screen } from '../../components/shell/Screen';
 import { SyncBadge } from '../../components/sync/SyncBadge';
 import { BinList } from '../../components/tasks/BinList';
 import { ProofTiles } from '../../components/tasks/ProofTiles';
-import { SignatureCard } from '../../components/tasks/SignatureCard';
-import { jobOf, TASK_STATUS_CHIPS, taskIcon } from '../../components/tasks/taskLook';
+import { TaskBrief } from '../../components/tasks/TaskBrief';
+import { TaskPhotos, TaskSignature } from '../../components/tasks/TaskProof';
 import { TaskSteps } from '../../components/tasks/TaskSteps';
+import { useChipReads, useHasReader, useScanFeedback } from '../../components/tasks/useChipReads';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
-import { Text } from '../../components/ui/Text';
-import { colours, inRow, space } from '../../components/ui/theme/tokens';
-import { Toggle } from '../../components/ui/Toggle';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Task } from '../../domain/records';
-import { isFinished, needsSignature } from '../../domain/tasks';
-import { useAction } from '../../hooks/useAction';
-import { useTask, useWorkday } from '../../hooks/useAppStore';
+import { isFinished, mayBeDone, withdrawalOf } from '../../domain/tasks';
+import { useAppStore, useWorkday } from '../../hooks/useAppStore';
+import { useTaskInHand, useWorkingDay } from '../../hooks/useTodaysTasks';
+import type { Toast } from '../../stores/toastStore';
 import type { ScreenProps } from '../routes';
 
-function Brief({ task }: { task: Task }) {
-  return (
-    <Card>
-      <View style={{ ...inRow, gap: space.sm }}>
-        <Icon name={taskIcon(task.type)} colour={colours.accent} />
-        <Text variant="label" colour={colours.accent} style={{ flex: 1 }}>
-          {jobOf(task)}
-        </Text>
-        <Chip {...TASK_STATUS_CHIPS[task.status]} />
-      </View>
-      <View>
-        <Text role="heading" variant="heading">
-          {task.customerName}
-        </Text>
-        <Text selectable>{task.address}</Text>
-        {task.orderRef ? (
-          <Text variant="small" muted>
-            Order {task.orderRef}
-          </Text>
-        ) : null}
-      </View>
-      {task.instructions ? (
-        <Notice tone="info" title="Instructions" detail={task.instructions} />
-      ) : null}
-      {task.failReason ? (
-        <Notice tone="danger" title="Could not be done" detail={task.failReason} />
-      ) : null}
-      {isFinished(task) && task.noOneOnSite && <Notice tone="neutral" title="No one was on site" />}
-    </Card>
-  );
+const WITHDRAWALS = {
+  cancelled: 'The office cancelled this task',
+  postponed: 'The office moved this task to a later day',
+  reassigned: 'This task is no longer on your list',
+};
+
+/** Why the task is off the driver's list, and whether they may have done the work all the same. */
+function useWithdrawal(task: Task | undefined) {
+  const [{ session }, day] = [useWorkday(), useWorkingDay()];
+  const canFinish = useAppStore('records', (all) => !!task && mayBeDone(all, task, day));
+  if (task && isFinished(task)) return null;
+  const why = task && session && day ? withdrawalOf(task, day) : 'reassigned';
+  return why && { title: WITHDRAWALS[why], canFinish };
+}
+
+/** The other bins of a stop are read with no tap. */
+function useBinsAtStop(task: Task | undefined) {
+  const { proof, stores } = useServices();
+  const withFeedback = useScanFeedback();
+  const say = (toast: Toast) => stores.toast.setState({ toast });
+  const expectsBins = !!task && !isFinished(task) && task.expectedBinChips.length > 0;
+  useChipReads(useHasReader() && expectsBins, async (code) => {
+    const { read, problem } = await withFeedback(proof.scanBin(task!.id, code));
+    if (problem) say({ tone: 'danger', text: problem });
+    if (read?.matched === false)
+      say({ tone: 'warning', text: `Bin ${read.chipCode} is not expected here.` });
+  });
 }
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { taskId } = route.params;
-  const { tasks } = useServices();
-  const action = useAction();
-  const task = useTask(taskId);
-  const photoIds = usePhotoIds(taskId);
-  const { vehicle } = useWorkday();
-  const isWithdrawn =
-    !task ||
-    (!isFinished(task) && (task.cancelledAt !== null || task.assignedVehicleId !== vehicle?.id));
-  const whyWithdrawn = task?.cancelledAt
-    ? 'The office cancelled this task'
-    : 'This task is no longer on your list';
+  const { taskMarks } = useServices();
+  const task = useTaskInHand(taskId);
+  const withdrawal = useWithdrawal(task);
+  const isGone = withdrawal?.canFinish === false;
+  const isChanged = useAppStore('taskMarks', ({ marks }) => marks[taskId] === 'changed');
+  useEffect(() => taskMarks.open(taskId), [taskMarks, taskId]);
+  useBinsAtStop(isGone ? undefined : task);
 
-  // A driver already on site may have done the work, and must still be able to record it.
-  if (!task || (isWithdrawn && task.status !== 'on_site')) {
+  if (!task || isGone) {
     return (
       <Screen
         back
@@ -82,7 +69,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
         <EmptyState
           picture="close-circle"
           tone="warning"
-          title={whyWithdrawn}
+          title={withdrawal!.title}
           text="Anything you recorded for it is kept."
         />
       </Screen>
@@ -96,27 +83,19 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
       action={<SyncBadge />}
       footer={!isFinished(task) && <TaskSteps task={task} onFinished={navigation.goBack} />}
     >
-      {isWithdrawn && (
+      {withdrawal ? (
         <Notice
           tone="warning"
-          title={whyWithdrawn}
+          title={withdrawal.title}
           detail="Complete it only if the work is already done."
         />
+      ) : (
+        isChanged && <Notice tone="warning" title="The office has changed this task" />
       )}
-      <Brief task={task} />
+      <TaskBrief task={task} />
       <ProofTiles task={task} onOpen={(screen) => navigation.navigate(screen, { taskId })} />
-      <PhotoStrip photoIds={photoIds} />
-      <SignatureCard taskId={taskId} />
-      {!isFinished(task) && needsSignature(task) && (
-        <Card>
-          <Toggle
-            title="No one on site"
-            detail="A photo stands in for the signature"
-            on={task.noOneOnSite}
-            onChange={(on) => action.run(() => tasks.markNoOneOnSite(taskId, on))}
-          />
-        </Card>
-      )}
+      <TaskPhotos task={task} />
+      <TaskSignature task={task} />
       <BinList task={task} />
       <Button
         kind="link"

@@ -40,9 +40,12 @@ function Picture({ photoId, ...image }: ImageProps & { photoId: string }) {
 
 export function PhotoStrip({
   photoIds,
+  fixedIds = [],
   onRemove,
 }: {
   photoIds: string[];
+  /** Those that cannot be removed. */
+  fixedIds?: string[];
   onRemove?(photoId: string): void;
 }) {
   const overlay = useOverlay();
@@ -57,7 +60,10 @@ export function PhotoStrip({
       <Sheet
         title={title}
         actions={
-          onRemove && <Button kind="danger" icon="trash" label="Remove photo" onPress={remove} />
+          onRemove &&
+          !fixedIds.includes(photoId) && (
+            <Button kind="danger" icon="trash" label="Remove photo" onPress={remove} />
+          )
         }
       >
         <View style={[styles.frame, styles.large]}>

@@ -4,18 +4,17 @@ import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { LIMITS } from '../../domain/limits';
 import type { Task } from '../../domain/records';
-import { isFinished, needsSignature } from '../../domain/tasks';
+import { isFinished, isMatched, needsSignature, photosOf, signatureOf } from '../../domain/tasks';
 import { netWeight } from '../../domain/weighing';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { CameraOverlay } from '../photos/CameraOverlay';
-import { usePhotoIds } from '../photos/PhotoStrip';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { colours, inRow, space, tones } from '../ui/theme/tokens';
 import { useWeighs } from '../weighing/useWeighs';
 import { useBinScans } from './BinList';
-import { useSignature } from './SignatureCard';
 
 function Tile(props: {
   icon: IconName;
@@ -49,9 +48,9 @@ export function ProofTiles({ task, onOpen }: Props) {
   const { proof } = useServices();
   const overlay = useOverlay();
   const format = useFormat();
-  const photos = usePhotoIds(task.id).length;
-  const isSigned = useSignature(task.id) !== undefined;
-  const matched = useBinScans(task.id).filter((scan) => scan.matched).length;
+  const photos = useAppStore('records', (records) => photosOf(records, task).length);
+  const isSigned = useAppStore('records', (records) => signatureOf(records, task) !== undefined);
+  const matched = useBinScans(task).filter((scan) => isMatched(task, scan)).length;
   const expected = task.expectedBinChips.length;
   const { grossKg, tareKg, netKg, needsReweigh } = netWeight(useWeighs(task.id));
 

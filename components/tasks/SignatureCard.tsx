@@ -1,25 +1,13 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { sortedBy, where } from '../../domain/collections';
+import type { Signature } from '../../domain/records';
 import { SIGNATURE_BOX } from '../../domain/signature';
-import { useAppStore } from '../../hooks/useAppStore';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { colours, corners } from '../ui/theme/tokens';
 
-/** The latest, if the customer signed again. */
-export const useSignature = (taskId: string) =>
-  useAppStore('records', ({ signatures }) =>
-    sortedBy(
-      where(signatures, (each) => each.taskId === taskId),
-      ({ signedAt }) => signedAt,
-    ).at(-1),
-  );
-
-export function SignatureCard({ taskId }: { taskId: string }) {
-  const signature = useSignature(taskId);
-  if (!signature) return null;
+export function SignatureCard({ signature }: { signature: Signature }) {
   return (
     <Card>
       <Row

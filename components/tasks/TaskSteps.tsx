@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Task } from '../../domain/records';
-import { missingProof } from '../../domain/tasks';
+import { missingProof, proofHeld } from '../../domain/tasks';
 import { useAction } from '../../hooks/useAction';
-import { usePhotoIds } from '../photos/PhotoStrip';
+import { useAppStore } from '../../hooks/useAppStore';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { space } from '../ui/theme/tokens';
 import { FailSheet } from './FailSheet';
-import { useSignature } from './SignatureCard';
 
 const NEXT_STEP = {
   assigned: { label: 'Start', icon: 'play', step: 'start' },
@@ -21,12 +20,11 @@ const NEXT_STEP = {
 export function TaskSteps({ task, onFinished }: { task: Task; onFinished(): void }) {
   const { tasks, device, stores } = useServices();
   const overlay = useOverlay();
-  const action = useAction({ showsOwnErrors: true, changesItsButton: true });
-  const has = {
-    photo: usePhotoIds(task.id).length > 0,
-    signature: useSignature(task.id) !== undefined,
-  };
-  const { label, icon, step } = NEXT_STEP[task.status as keyof typeof NEXT_STEP];
+  const action = useAction({ showsOwnErrors: true });
+  const has = useAppStore('records', (records) => proofHeld(records, task));
+  const next = NEXT_STEP[task.status as keyof typeof NEXT_STEP];
+  if (!next) return <Notice tone="warning" title="Update the app to work on this task." />;
+  const { label, icon, step } = next;
   // What is missing shrinks as the driver adds it.
   const problem =
     action.refusal?.code === 'proof_missing' ? missingProof(task, has) : action.refusal?.message;

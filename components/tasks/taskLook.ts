@@ -4,6 +4,8 @@ import { TASK_TYPE_LABELS } from '../../utils/labels';
 import type { ChipProps } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
 
+// A newer server may send a status or a type that this app has never heard of.
+
 export const TASK_STATUS_CHIPS: Record<TaskStatus, ChipProps> = {
   assigned: { label: 'Assigned', tone: 'neutral' },
   en_route: { label: 'En route', tone: 'info' },
@@ -12,8 +14,14 @@ export const TASK_STATUS_CHIPS: Record<TaskStatus, ChipProps> = {
   failed: { label: 'Failed', tone: 'danger' },
 };
 
+const spelledOut = (name: string) =>
+  name.replace(/^./, (first) => first.toUpperCase()).replaceAll('_', ' ');
+
+export const statusChip = (status: TaskStatus): ChipProps =>
+  TASK_STATUS_CHIPS[status] ?? { label: spelledOut(status), tone: 'neutral' };
+
 export const taskIcon = (type: TaskType): IconName =>
   type === 'bin_collection' ? 'trash' : 'skip';
 
 export const jobOf = ({ type, containerSize }: Task) =>
-  dotted(TASK_TYPE_LABELS[type], containerSize);
+  dotted(TASK_TYPE_LABELS[type] ?? spelledOut(type), containerSize);

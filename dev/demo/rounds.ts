@@ -39,7 +39,8 @@ export const DEMO_ROUNDS: Record<string, Order[]> = {
     {
       ...skip('CG-1043', 'delivery', 12),
       ...site('Moorside Builders', 'Plot 7, Holbeck Moor Road, Leeds LS11', 53.7809, -1.5576),
-      instructions: 'Ask for the site manager. Hard hat and boots. Keep clear of the scaffold.',
+      instructions:
+        'Ring the site manager on 07700 900461. Hard hat and boots. Keep clear of the scaffold.',
     },
     {
       ...skip('CG-1044', 'collection', 6),

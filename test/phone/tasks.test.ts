@@ -88,7 +88,7 @@ describe('proof', () => {
     expect(phone.hardware.photos.size).toBe(10);
   });
 
-  test('a photo is shown from the phone until the server has it', async () => {
+  test('a photo is shown from the phone while it has the file, and then from the server', async () => {
     const { phone, photograph } = await onSite();
     const source = () => {
       const [{ id, remoteUrl }] = listOf(phone.records().photos);
@@ -98,6 +98,7 @@ describe('proof', () => {
     await photograph();
     expect(await source()).toEqual({ uri: expect.stringMatching(/^memory:/) });
     await phone.set({ online: true });
+    phone.hardware.photos.clear();
     expect(await source()).toMatchObject({ uri: expect.stringMatching(/file$/), headers: {} });
   });
 

@@ -54,7 +54,7 @@ export const taskRoutes = [
     status: 201,
     answer: taskRecord,
     handle: ({ write, body: { id = randomUUID(), ...fields } }) =>
-      write((tx) => addTask(tx, { ...fields, id, companyId: tx.companyId }, tx.now)),
+      write((tx) => addTask(tx, { ...fields, id, companyId: tx.companyId })),
   }),
   officeRoute('PUT /v1/office/tasks', {
     summary: 'Add or update tasks by your own ids. An update leaves out what it does not change.',

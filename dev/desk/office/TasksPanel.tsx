@@ -1,53 +1,23 @@
+import dayjs from 'dayjs';
 import { useState } from 'react';
 
+import type { TaskWithSteps } from '../../../backend/modules/tasks/tasks.model';
+import type { Step } from '../../../backend/modules/tasks/tasks.steps';
 import type { Task } from '../../../domain/records';
 import { isOpen } from '../../../domain/tasks';
 import { DAY, toEpochMs } from '../../../domain/time';
+import { dotted } from '../../../utils/format';
 import { TASK_TYPE_LABELS } from '../../../utils/labels';
-import { Action, Field, Form, Select } from '../parts/controls';
+import { Action } from '../parts/controls';
 import { Panel } from '../parts/Panel';
 import { useDeskTime } from '../parts/useDeskTime';
 import { inWords } from '../parts/words';
 import { useOffice, useOfficeList, useVehicles } from './officeContext';
+import { TaskForm } from './TaskForm';
 import { VehicleSelect } from './VehicleSelect';
 
-const TEXT_FIELDS = [
-  { name: 'customerName', label: 'Customer', required: true },
-  { name: 'address', label: 'Address', required: true },
-  { name: 'containerSize', label: 'Container size' },
-  { name: 'instructions', label: 'Instructions' },
-] as const;
-const FIELD_NAMES = ['type', 'assignedVehicleId', ...TEXT_FIELDS.map(({ name }) => name)];
-
-/** Adds a task, or edits the one given. */
-function TaskForm({
-  task,
-  vehicleId,
-  onSaved,
-}: {
-  task?: Task;
-  vehicleId?: string;
-  onSaved(): void;
-}) {
-  const { client } = useOffice();
-
-  async function save(field: (name: string) => string) {
-    const fields = Object.fromEntries(FIELD_NAMES.map((name) => [name, field(name)]));
-    await (task ? client.patch(`/tasks/${task.id}`, fields) : client.post('/tasks', fields));
-    onSaved();
-    return `${task ? 'Saved' : 'Added'} ${fields.customerName}.`;
-  }
-
-  return (
-    <Form submit={task ? 'Save task' : 'Add task'} run={save}>
-      {TEXT_FIELDS.map((input) => (
-        <Field key={input.name} {...input} defaultValue={task?.[input.name]} />
-      ))}
-      <Select name="type" label="Type" options={TASK_TYPE_LABELS} defaultValue={task?.type} />
-      <VehicleSelect name="assignedVehicleId" label="Assign to" defaultValue={vehicleId} />
-    </Form>
-  );
-}
+const stepInWords = ({ type, at, distanceM }: Step) =>
+  `${inWords(type)} ${dayjs(at).format('HH:mm')}${distanceM === null ? '' : `, ${distanceM} m away`}`;
 
 export function TasksPanel() {
   const { client } = useOffice();
@@ -56,7 +26,7 @@ export function TasksPanel() {
   const [editing, setEditing] = useState<Task>();
   const vehicleId = chosenVehicleId ?? firstVehicle?.id;
   const now = useDeskTime();
-  const tasks = useOfficeList<Task>('/tasks?cancelled=false')
+  const tasks = useOfficeList<TaskWithSteps>('/tasks?cancelled=false')
     .filter((task) => task.assignedVehicleId === vehicleId)
     .filter((task) => isOpen(task) || now - toEpochMs(task.updatedAt) < DAY);
   const edited = tasks.find(({ id }) => id === editing?.id);
@@ -64,6 +34,11 @@ export function TasksPanel() {
   async function cancel({ id, customerName }: Task) {
     await client.post(`/tasks/${id}/cancel`);
     return `Cancelled ${customerName}.`;
+  }
+
+  async function reopen({ id, customerName }: Task) {
+    await client.post(`/tasks/${id}/reopen`);
+    return `Reopened ${customerName}.`;
   }
 
   return (
@@ -82,13 +57,16 @@ export function TasksPanel() {
               <small>
                 {inWords(task.status)} · {TASK_TYPE_LABELS[task.type]} · {task.address}
               </small>
+              <small>{dotted(...task.steps.map(stepInWords))}</small>
             </span>
             <button onClick={() => setEditing(task === edited ? undefined : task)}>
               {task === edited ? 'Stop editing' : 'Edit or reassign'}
             </button>
-            <Action disabled={!isOpen(task)} run={() => cancel(task)}>
-              Cancel task
-            </Action>
+            {isOpen(task) ? (
+              <Action run={() => cancel(task)}>Cancel task</Action>
+            ) : (
+              <Action run={() => reopen(task)}>Reopen</Action>
+            )}
           </li>
         ))}
       </ul>

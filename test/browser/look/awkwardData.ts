@@ -15,7 +15,7 @@ export async function addAwkwardData({ office, driver, vehicle, workerTags, addT
       type: 'skip_exchange',
       customerName: LONG_CUSTOMER,
       address: 'Unit 14b, Knowsthorpe Gate Industrial Estate, Cross Green Approach, Leeds LS9 0NP',
-      instructions: 'Gate code 4471. Ring Zoë on arrival, and mind the low canopy.',
+      instructions: 'Gate code 4471. Ring Zoë on +44 7700 900123, and mind the low canopy.',
       orderRef: 'PO-2027-000481',
       lat: 53.7771,
       lng: -1.5009,

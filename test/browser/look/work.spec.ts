@@ -18,7 +18,7 @@ for (const viewport of SIZES) {
       await inspect('tasks', ARABIC_CUSTOMER);
       await phone.set({ offline: true });
 
-      await tap(/^Société/);
+      await tap(/Société/);
       await inspect('task', 'Instructions');
       for (const step of ['Start', 'Arrive', 'Complete']) await tap(step);
       await inspect('proof-missing', /take at least one photo/);
