@@ -4,12 +4,16 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { isPlaced } from '../../domain/nearest';
 import type { PositionFix, Task } from '../../domain/records';
+import { isFinished } from '../../domain/tasks';
 import { MINUTE, toEpochMs } from '../../domain/time';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { MapPin, MapViewProps } from '../../services/device/views/views';
-import { TASK_STATUS_CHIPS, taskIcon } from '../tasks/taskLook';
+import { counted } from '../../utils/format';
+import { statusChip, taskIcon } from '../tasks/taskLook';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { Icon, type IconName } from '../ui/Icon';
+import { Pinned } from '../ui/Pinned';
 import { useDockClearance } from '../ui/TabDock';
 import { centred, colours, corners, covering, space, tones } from '../ui/theme/tokens';
 
@@ -26,7 +30,7 @@ function renderPin({ status, type }: MapPin) {
   const icon =
     status === 'completed' ? 'checkmark' : status === 'failed' ? 'close' : taskIcon(type);
   return (
-    <View style={[styles.pin, { backgroundColor: tones[TASK_STATUS_CHIPS[status].tone].ink }]}>
+    <View style={[styles.pin, { backgroundColor: tones[statusChip(status).tone].ink }]}>
       <Icon name={icon} size={20} colour={colours.onAccent} />
     </View>
   );
@@ -45,11 +49,12 @@ export function LiveMap({ Map, tasks, lines, children, onPinPress }: Props) {
   const [camera, setCamera] = useState<MapViewProps['camera']>('follow');
   const [cardHeight, setCardHeight] = useState(0);
   const bottom = useDockClearance();
+  const unpinned = tasks.filter((task) => !isPlaced(task) && !isFinished(task)).length;
   const pins = useMemo(
     () =>
       tasks.filter(isPlaced).map(({ id, customerName, type, status, lat, lng }) => ({
         taskId: id,
-        label: `${customerName}, ${TASK_STATUS_CHIPS[status].label}`,
+        label: `${customerName}, ${statusChip(status).label}`,
         type,
         status,
         lat,
@@ -97,6 +102,14 @@ export function LiveMap({ Map, tasks, lines, children, onPinPress }: Props) {
           onPan={() => setCamera('free')}
         />
       </View>
+      {unpinned > 0 && (
+        <Pinned style={styles.unpinned}>
+          <Chip
+            tone="warning"
+            label={`${counted(unpinned, 'task')} ${unpinned > 1 ? 'have' : 'has'} no pin`}
+          />
+        </Pinned>
+      )}
       <View role="radiogroup" aria-label="Map view" style={styles.controls}>
         {cameraButton('follow', 'locate', 'Follow the vehicle')}
         {cameraButton('fit', 'scan', 'Show everything')}
@@ -119,6 +132,13 @@ const styles = StyleSheet.create({
     top: corners.header + space.snug,
     right: space.md,
     gap: space.sm,
+  },
+  unpinned: {
+    position: 'absolute',
+    top: corners.header + space.snug,
+    left: space.md,
+    borderRadius: corners.round,
+    backgroundColor: colours.ground,
   },
   chosen: { borderWidth: 2, borderColor: colours.accent },
   card: { position: 'absolute', left: space.md, right: space.md },
