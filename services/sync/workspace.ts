@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Action, RecordChangeType, TelemetryType } from '../../domain/changes';
 import type { Operator } from '../../domain/records';
 import { replayChanges } from '../../domain/replay/replayChanges';
@@ -5,16 +7,15 @@ import { shiftedChange } from '../../domain/replay/shiftedChange';
 import { toInstant } from '../../domain/time';
 import type { RecordLists } from '../../domain/wire';
 import { workdayOf } from '../../domain/workday';
-import type { SyncTrouble } from '../../stores/syncStore';
 import type { Core } from '../core';
 import { createReceiver } from '../pull/receiver';
 import { openSnapshot } from '../pull/snapshot';
 import { KEYS } from '../store/format';
-import { readOrNull, writeJson } from '../store/json';
+import { readStored, writeJson } from '../store/json';
 import type { Outbox } from './outbox';
-import type { QueuedChange } from './recordQueue';
+import type { QueuedChange } from './queuedChange';
+import { worstTrouble } from './trouble';
 
-const WORST_TROUBLE_FIRST: SyncTrouble[] = ['needs_password', 'phone_storage', 'offline', 'server'];
 const SCANS_REMEMBERED = 20;
 
 /** The signed-in operator's records: pulled, overlaid with their queue, and shown in the stores. */
@@ -27,7 +28,7 @@ export async function openWorkspace(
   const { device, stores, time } = core;
   const keys = KEYS.of(operator.id);
   const snapshot = await openSnapshot(device.storage, keys.snapshot);
-  let scannedHere = (await readOrNull<string[]>(device.storage, keys.scannedHere)) ?? [];
+  let scannedHere = (await readStored(device.storage, keys.scannedHere, z.array(z.string()))) ?? [];
   let { records } = snapshot.read();
   let networkIsUp = true;
   let closed = false;
@@ -42,8 +43,7 @@ export async function openWorkspace(
   }
 
   function showStatus() {
-    const troubles = [...loops.map((loop) => loop.trouble), networkIsUp ? null : 'offline'];
-    const trouble = WORST_TROUBLE_FIRST.find((each) => troubles.includes(each)) ?? null;
+    const trouble = worstTrouble(loops, networkIsUp);
     const lastPullAt = snapshot.read().lastPull?.serverTime ?? null;
     if (!closed) stores.sync.setState({ ...outbox.status(), trouble, lastPullAt });
   }
@@ -64,7 +64,7 @@ export async function openWorkspace(
     showStatus();
   }
 
-  outbox.listen({ onChange: showStatus, onRecordsAnswered: () => void pullLoop.hurry() });
+  outbox.listen({ onChange: showStatus, onRecordsAnswered: () => void pullLoop.runNow() });
   const stopWatchingNetwork = device.network.watch((connected) => {
     networkIsUp = connected;
     showStatus();

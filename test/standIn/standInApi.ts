@@ -18,6 +18,7 @@ import type { SignIn, Tables } from './tables';
 
 const NOT_FOUND = { code: 'not_found', message: 'There is no such record.' };
 const NOT_A_PLACE = { code: 'invalid_input', message: 'That is not a place on Earth.' };
+const WRONG_PASSWORD = { code: 'wrong_password', message: 'The current password is wrong.' };
 const CUT_OFF = { code: SIGN_IN_AGAIN, message: 'Sign in again to send this.' };
 
 const tokenFailure = (code: TokenProblem) =>
@@ -29,10 +30,17 @@ interface Surroundings {
   now(): number;
   /** A test's own reason to refuse a change. */
   objectionTo(change: Change): string | false;
+  abortRequests(): void;
 }
 
 /** The driver's API in memory. Its rules are those of domain/, and its company keeps UTC. */
-export function createStandInApi({ tables, emitter, now, objectionTo }: Surroundings): Api {
+export function createStandInApi({
+  tables,
+  emitter,
+  now,
+  objectionTo,
+  abortRequests,
+}: Surroundings): Api {
   const pull = createStandInPull(tables, now);
 
   function identify(token: string, access: 'reader' | 'uploader') {
@@ -63,7 +71,8 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
 
   function apply(change: Change, signIn: SignIn): ChangeResult {
     const { id } = change;
-    if (tables.applied.has(id)) return { id, status: 'duplicate' };
+    const hasFile = change.type === 'photo.add' && tables.photoFiles.has(change.data.photoId);
+    if (tables.applied.has(id)) return { id, status: 'duplicate', ...(hasFile && { hasFile }) };
     const error = refusalOf(change, signIn);
     if (error) return { id, status: 'refused', error };
     tables.applied.set(id, change);
@@ -72,7 +81,7 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
   }
 
   return {
-    readTime: async () => ({ serverTime: toInstant(now()) }),
+    readTime: async () => ({ serverTime: toInstant(now()), databaseId: tables.databaseId }),
 
     async signIn({ email, password }) {
       const [driver] = where(tables.drivers, (each) => each.email === normaliseEmail(email));
@@ -89,8 +98,15 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
       emitter.turnAwayStrangers();
     },
 
-    async sendChanges(token, { changes, sentAt }) {
+    async changePassword(token, { currentPassword, newPassword }) {
+      const { driver } = identify(token, 'reader');
+      if (driver.password !== currentPassword) throw new ApiFailure('refused', WRONG_PASSWORD);
+      tables.drivers.set(driver.id, { ...driver, password: newPassword });
+    },
+
+    async sendChanges(token, { changes, sentAt, databaseId }) {
       const signIn = identify(token, 'uploader');
+      if (databaseId && databaseId !== tables.databaseId) throw new ApiFailure('restored');
       if (JSON.stringify(changes).length > LIMITS.jsonBytes) throw new ApiFailure('too_large');
       const { sessions } = tables.records;
       const shiftMs = clockShiftFor(sentAt);
@@ -124,6 +140,11 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
       tables.put('photos', { ...photo, remoteUrl, uploadState: 'uploaded' });
     },
 
+    async leaveWork(token, work, jpeg) {
+      const operatorId = identify(token, 'uploader').driver.id;
+      tables.leftWork.set(JSON.stringify(work.change), { ...work, operatorId, jpeg });
+    },
+
     async pull(token, cursor) {
       const { password: _password, ...operator } = identify(token, 'reader').driver;
       return pull(operator, cursor);
@@ -137,6 +158,7 @@ export function createStandInApi({ tables, emitter, now, objectionTo }: Surround
       return matching(sites, text, (site) => `${site.customerName} ${site.address}`);
     },
 
+    abortRequests,
     photoSource: (token, uri) => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
   };
 }

@@ -1,6 +1,6 @@
 import type { VirtualClock } from '../../dev/node/virtualClock';
 import type { Change } from '../../domain/changes';
-import type { ApiFailure } from '../../services/api/api';
+import { ApiFailure } from '../../services/api/api';
 import { createEmitter } from './emitter';
 import { intercept, type RequestName } from './intercept';
 import { createStandInApi } from './standInApi';
@@ -24,7 +24,10 @@ export function createStandInServer(clock: VirtualClock) {
     return signIn && !signIn.cutOffAt ? signIn.driver.id : null;
   });
   const objectionTo = (change: Change): string | false => server.trouble.refuse?.(change) ?? false;
-  const api = createStandInApi({ tables, emitter, now: clock.now, objectionTo });
+  const heldBack: ((failure: ApiFailure) => void)[] = [];
+  const abortRequests = () =>
+    heldBack.splice(0).forEach((fail) => fail(new ApiFailure('unreachable')));
+  const api = createStandInApi({ tables, emitter, now: clock.now, objectionTo, abortRequests });
 
   const server = {
     tables,
@@ -45,7 +48,8 @@ export function createStandInServer(clock: VirtualClock) {
       if (failure) throw failure;
       const delayMs = server.trouble.delay?.(name);
       const answer = await proceed();
-      if (delayMs) await clock.sleep(delayMs);
+      if (delayMs)
+        await Promise.race([clock.sleep(delayMs), new Promise((_, fail) => heldBack.push(fail))]);
       return answer;
     }),
   };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { TokenProblem } from '../../domain/access';
 import type { Change } from '../../domain/changes';
 import type { PositionFix, RecordKind, RecordTypes } from '../../domain/records';
+import type { LeftWork } from '../../domain/refusedWork';
 import {
   NO_RECORDS,
   RECORD_KINDS,
@@ -35,6 +36,7 @@ export function createTables() {
     applied: new Map<string, Change>(),
     fixes: new Map<string, { sessionId: string; fix: PositionFix }>(),
     photoFiles: new Map<string, Uint8Array>(),
+    leftWork: new Map<string, LeftWork & { operatorId: string; jpeg: Uint8Array | null }>(),
 
     replace(next: RecordSet) {
       tables.version += 1;
