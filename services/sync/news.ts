@@ -1,13 +1,12 @@
 import type { RecordState } from '../../stores/recordStore';
 import type { Core } from '../core';
-import { lostTasks } from '../work/taskNews';
+import { taskNews } from '../work/taskNews';
 import { officeReply } from '../work/ticketNews';
 import { lostVehicle } from '../workday/workdayNews';
 
 /** Tells the driver what a pull changed, so that news from an hour offline is heard as well. */
 export function announceNews({ stores, device }: Core, before: RecordState, after: RecordState) {
-  const toast =
-    lostVehicle(before, after) ?? lostTasks(before, after) ?? officeReply(before, after);
+  const toast = lostVehicle(before, after) ?? taskNews(before, after) ?? officeReply(before, after);
   if (!toast) return;
   stores.toast.setState({ toast });
   if (toast.tone === 'warning') device.alerts.chime();

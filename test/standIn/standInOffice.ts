@@ -3,7 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { sortedBy, where } from '../../domain/collections';
 import { ticketStatusAfter } from '../../domain/tickets';
 import type { Task, Vehicle, YardWorkerTag } from '../../domain/records';
-import { newTask } from '../../domain/tasks';
+import { editedTask, newTask } from '../../domain/tasks';
 import { toInstant } from '../../domain/time';
 import { bridgeResultEffect } from '../../domain/weighing';
 import type { TestDriver } from '../support/company';
@@ -30,7 +30,14 @@ export function createStandInOffice(tables: Tables, emitter: Emitter, now: () =>
   }
 
   const editTask = async (id: string, fields: Partial<Task>) =>
-    saveTask({ ...tables.records.tasks.get(id)!, ...fields, updatedAt: at() });
+    saveTask(
+      editedTask(
+        tables.records.tasks.get(id)!,
+        { ...fields, updatedAt: at() },
+        at(),
+        at().slice(0, 10),
+      ),
+    );
 
   return {
     async addDriver(name = 'Driver One'): Promise<TestDriver> {
