@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { sortedBy, where } from '../../domain/collections';
-import { ticketStatusAfter } from '../../domain/tickets';
+import { messageEffect } from '../../domain/tickets';
 import type { Task, Vehicle, YardWorkerTag } from '../../domain/records';
 import { editedTask, newTask } from '../../domain/tasks';
 import { toInstant } from '../../domain/time';
@@ -93,7 +93,7 @@ export function createStandInOffice(tables: Tables, emitter: Emitter, now: () =>
       const fields = { id: randomUUID(), ticketId, body, sentAt: at() };
       const message = tables.put('messages', { ...fields, author: 'office' });
       const ticket = tables.records.tickets.get(ticketId)!;
-      tables.put('tickets', { ...ticket, status: ticketStatusAfter(message) });
+      tables.put('tickets', { ...ticket, ...messageEffect(ticket, message) });
       emitter.fire('ticket:message', message, ticket.operatorId);
       return message;
     },
