@@ -5,8 +5,8 @@ import type { Table } from '../../core/table';
 import { photos } from '../photos/photos.model';
 import { binScans, signatures } from '../proof/proof.model';
 import { workerTags } from '../proximity/proximity.model';
-import { sessions } from '../sessions/sessions.model';
-import { shifts } from '../shifts/shifts.model';
+import { phoneSessions } from '../sessions/sessions.model';
+import { phoneShifts } from '../shifts/shifts.model';
 import { tasks } from '../tasks/tasks.model';
 import { messages, tickets } from '../tickets/tickets.model';
 import { vehicles } from '../vehicles/vehicles.model';
@@ -15,8 +15,8 @@ import type { FeedEntry } from './sync.model';
 
 const TABLES: { [K in RecordKind]: Pick<Table<RecordTypes[K]>, 'withIds'> } = {
   vehicles,
-  sessions,
-  shifts,
+  sessions: phoneSessions,
+  shifts: phoneShifts,
   tasks,
   binScans,
   photos,

@@ -7,8 +7,8 @@ import { operatorRecord } from '../operators/operators.validation';
 import { photoRecord } from '../photos/photos.validation';
 import { binScanRecord, signatureRecord } from '../proof/proof.validation';
 import { workerTagRecord } from '../proximity/proximity.validation';
-import { sessionRecord } from '../sessions/sessions.validation';
-import { shiftRecord } from '../shifts/shifts.validation';
+import { phoneSessionRecord } from '../sessions/sessions.validation';
+import { phoneShiftRecord } from '../shifts/shifts.validation';
 import { taskRecord } from '../tasks/tasks.validation';
 import { messageRecord, ticketRecord } from '../tickets/tickets.validation';
 import { vehicleRecord } from '../vehicles/vehicles.validation';
@@ -20,8 +20,8 @@ const listOf = (record: Joi.Schema) => Joi.array().items(record).optional();
 export const syncPage = shape<SyncPage>({
   changed: shape<RecordLists>({
     vehicles: listOf(vehicleRecord),
-    sessions: listOf(sessionRecord),
-    shifts: listOf(shiftRecord),
+    sessions: listOf(phoneSessionRecord),
+    shifts: listOf(phoneShiftRecord),
     tasks: listOf(taskRecord),
     binScans: listOf(binScanRecord),
     photos: listOf(photoRecord),
