@@ -26,7 +26,9 @@ export function useNow(intervalMs = USUAL_TICK): number {
 }
 
 /** Something that follows from the time. The component redraws only when it changes. */
-export function useFromTime<T extends boolean | number>(derive: (now: number) => T): T {
+export function useFromTime<T extends boolean | number | string | null>(
+  derive: (now: number) => T,
+): T {
   const { now } = useServices();
   return useSyncExternalStore(useTicks(USUAL_TICK), () => derive(now()));
 }
