@@ -93,7 +93,10 @@ export class RetryLoop {
 
   private fail(error: unknown) {
     this.onError?.(error);
-    this.trouble = troubleOf(error);
+    const trouble = troubleOf(error);
+    // Hours with no signal say nothing about how long the server's trouble will last.
+    if (trouble !== this.trouble) this.failures = 0;
+    this.trouble = trouble;
     const since = this.clock.now();
     // The clock's last digits spread a fleet's retries apart.
     const spread = 0.75 + (since % 500) / 1000;

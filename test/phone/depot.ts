@@ -6,7 +6,7 @@ import { createVirtualClock, type VirtualClock } from '../../dev/node/virtualClo
 import { SECOND } from '../../domain/time';
 import { ApiFailure } from '../../services/api/api';
 import { intercept } from '../standIn/intercept';
-import { cameraUri, MONDAY_MORNING, readingAt } from '../standIn/samples';
+import { cameraUri, MONDAY_MORNING, newJpeg, readingAt, STROKES } from '../standIn/samples';
 import type { Office } from '../standIn/standInOffice';
 import { createStandInServer } from '../standIn/standInServer';
 
@@ -53,6 +53,7 @@ export async function openDepot<Server extends Link & { office: Office }>(
       records: stores.records.getState,
       workday: () => stores.records.getState().workday,
       status: stores.sync.getState,
+      account: stores.account.getState,
       tracking: stores.tracking.getState,
       badge: () => stores.sync.getState().unsynced.length,
       toast: () => stores.toast.getState().toast?.text,
@@ -62,6 +63,17 @@ export async function openDepot<Server extends Link & { office: Office }>(
           { category: 'access', notes, taskId: null, photoIds },
           Promise.resolve({ lat: null, lng: null, accuracyM: null }),
         ),
+      /** From Start to Complete. Resolves to the photo that it took. */
+      async doTask(taskId: string) {
+        const jpeg = newJpeg();
+        await app.tasks.start(taskId);
+        await app.tasks.arrive(taskId);
+        const photoId = await app.photos.keep(cameraUri(jpeg));
+        await app.proof.addPhoto(taskId, photoId);
+        await app.proof.addSignature(taskId, 'Site manager', STROKES);
+        await app.tasks.complete(taskId);
+        return { photoId, jpeg };
+      },
       async set(switches: Partial<ReturnType<typeof hardware.get>>) {
         hardware.set(switches);
         await pass();

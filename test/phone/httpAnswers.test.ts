@@ -21,6 +21,8 @@ test.each([
   [400, OURS, 'refused'],
   [404, OURS, 'refused'],
   [401, OURS, 'unauthorised'],
+  [409, { error: { code: 'database_restored' } }, 'restored'],
+  [426, { error: { code: 'update_required' } }, 'outdated'],
   [408, OURS, 'unreachable'],
   [413, PORTAL, 'too_large'],
   [429, OURS, 'throttled'],
@@ -57,6 +59,10 @@ test.each(
     api.signIn({ email: 'e', password: 'p' }),
     api.signOut('token'),
     api.readTime(),
+    api.changePassword('token', { currentPassword: 'a', newPassword: 'b' }),
+    api.leaveWork('token', { change, error: OURS.error }, null),
+    api.sendErrors('token', []),
+    api.findVehicle('token', { id: 'v' }),
     api.findAddresses('token', 'q'),
   ]);
   for (const outcome of outcomes)

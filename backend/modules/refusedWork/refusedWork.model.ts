@@ -79,7 +79,7 @@ export async function storeFile({ sql }: Write, operatorId: string, id: string, 
   const stored = await sql.rows(
     `update refused_work set file = coalesce(file, $3) from (${HELD}) held
      where operator_id = $1 and id = $2
-       and (file is not null or held.bytes + octet_length($3) <= ${REFUSED_WORK_LIMITS.bytes})
+       and (file is not null or held.bytes + octet_length($3::bytea) <= ${REFUSED_WORK_LIMITS.bytes})
      returning id`,
     [operatorId, id, file],
   );
