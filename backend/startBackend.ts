@@ -15,7 +15,7 @@ import { createRelay } from './core/relay';
 import { repeat } from './core/repeat';
 import { createSocketServer } from './core/socketServer';
 import { createIdentify } from './modules/auth/auth.identity';
-import { housekeeping, routes } from './modules/registry';
+import { frequentJobs, housekeeping, routes } from './modules/registry';
 import { admitSockets } from './modules/sockets/sockets.service';
 
 const POOL_SIZE = 10;
@@ -57,6 +57,7 @@ export async function startBackend(options: BackendOptions) {
   io.attach(server);
   const jobs = [
     repeat(SOCKET_REVIEW_INTERVAL, log, reviewSockets),
+    ...frequentJobs.map((job) => repeat(5 * SECOND, log, () => job(context))),
     ...housekeeping.map((job) => repeat(HOUR, log, () => job(context))),
   ];
 

@@ -13,19 +13,23 @@ import { fleetRoutes } from './fleet/fleet.routes';
 import { healthRoutes } from './health/health.routes';
 import { officeKeyRoutes } from './officeKeys/officeKeys.routes';
 import { photoRoutes } from './photos/photos.routes';
-import { maintainPositions } from './positions/positions.housekeeping';
 import { positionRoutes } from './positions/positions.routes';
 import { proofRoutes } from './proof/proof.routes';
 import { proximityRoutes } from './proximity/proximity.routes';
 import { trimRefusedWork } from './refusedWork/refusedWork.model';
 import { refusedWorkRoutes } from './refusedWork/refusedWork.routes';
-import { sessionRoutes } from './sessions/sessions.routes';
+import { reportRoutes } from './reports/reports.routes';
 import { shiftRoutes } from './shifts/shifts.routes';
 import { trimFeed } from './feed/feed.model';
 import { syncRoutes } from './sync/sync.routes';
 import { taskRoutes } from './tasks/tasks.routes';
 import { ticketRoutes } from './tickets/tickets.routes';
+import { measureDueTracks } from './tracks/tracks.measure';
+import { forgetOldPositions } from './tracks/tracks.retention';
+import { trackRoutes } from './tracks/tracks.routes';
+import { sessionRoutes } from './tracks/tracks.sessions';
 import { vehicleRoutes } from './vehicles/vehicles.routes';
+import { visitRoutes } from './visits/visits.routes';
 import { weighingRoutes } from './weighing/weighing.routes';
 
 /** Express tries routes in order, so the busiest come first. */
@@ -43,6 +47,9 @@ export const routes = (context: Context): Route[] => [
   ...vehicleRoutes,
   ...fleetRoutes,
   ...sessionRoutes,
+  ...trackRoutes,
+  ...visitRoutes,
+  ...reportRoutes,
   ...shiftRoutes,
   ...correctionRoutes,
   ...flagRoutes,
@@ -57,8 +64,11 @@ export const routes = (context: Context): Route[] => [
 
 /** Run at start and every hour, by every server process. */
 export const housekeeping: ((context: Context) => Promise<unknown>)[] = [
-  maintainPositions,
+  forgetOldPositions,
   trimFeed,
   trimRefusedWork,
   forgetOldAttempts,
 ];
+
+/** Run at start and every few seconds, by every server process. */
+export const frequentJobs: typeof housekeeping = [measureDueTracks];

@@ -15,6 +15,8 @@ import {
 } from './samples';
 import { today, type TestBackend } from './testBackend';
 
+const TODAY = { from: '2027-06-14', to: '2027-06-15' };
+
 const SITE = {
   type: 'bin_collection',
   customerName: 'Wharf Café',
@@ -143,7 +145,10 @@ export async function workingDay(backend: TestBackend) {
     } as Record<string, string>,
     /** For the routes that need one. */
     queries: {
-      'get /v1/office/reports/hours': { from: '2027-06-14', to: '2027-06-15' },
+      'get /v1/office/reports/hours': TODAY,
+      'get /v1/office/reports/vehicle-days': TODAY,
+      'get /v1/office/vehicles/{id}/track': TODAY,
+      'get /v1/office/visits': { ...TODAY, ...LEEDS },
       'get /v1/vehicles': { id: vehicle.id },
     } as Record<string, object>,
     bodies: {
