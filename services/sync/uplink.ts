@@ -19,7 +19,9 @@ export function createUplink({ api, device, time }: Core, credential: Credential
 
     sendChanges: (changes: Change[], era: number, databaseId?: string) =>
       credential.use(async (token) => {
-        const request = { sentAt: await time.sendingTime(era), databaseId, changes };
+        const sentAt = await time.sendingTime(era);
+        const clockUnchecked = time.isUnchecked(era) || undefined;
+        const request = { sentAt, clockUnchecked, databaseId, changes };
         return (await api.sendChanges(token, request)).results;
       }),
 

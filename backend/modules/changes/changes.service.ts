@@ -1,16 +1,13 @@
-import { linksOf, type Change, type ChangeType } from '../../../domain/changes';
+import type { Change, ChangeType } from '../../../domain/changes';
 import { Refusal } from '../../../domain/refusal';
-import { shiftedChange } from '../../../domain/replay/shiftedChange';
-import { CLOCK_TOLERANCE, toEpochMs } from '../../../domain/time';
 import type { ChangeResult, ChangesAnswer } from '../../../domain/wire';
 import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
 import { toWireError } from '../../core/errors';
 import type { Call } from '../../core/route';
-import { raiseFlag } from '../flags/flags.model';
 import { keepRefused, type Refused } from '../refusedWork/refusedWork.service';
 import { clockShiftFor } from '../uploads/uploads.clock';
-import { refuseIfAfterCutOff } from '../uploads/uploads.cutOff';
+import { timedChange, type UploadClock } from '../uploads/uploads.timing';
 import { markingHeldFiles, refuseIfRestored } from './changes.repeats';
 import { CHANGE_TYPES } from './changes.types';
 import { checkedChange, type Batch } from './changes.validation';
@@ -33,18 +30,9 @@ async function claimChangeId(write: Write, operatorId: string, change: Change, s
 const runHandler = <T extends ChangeType>(write: Write, change: Change<T>, driver: Driver) =>
   CHANGE_TYPES[change.type].apply(write, change, driver);
 
-async function applyChange(write: Write, driver: Driver, asSent: Change, shiftMs: number) {
-  if (!(await claimChangeId(write, driver.operatorId, asSent, shiftMs))) return 'duplicate';
-  const change = shiftedChange(asSent, shiftMs);
-  refuseIfAfterCutOff(driver, change.at);
-
-  // Flags come first, so that the events which the handler sends carry them.
-  const { kind, id } = linksOf(change);
-  const inFuture = toEpochMs(change.at) - toEpochMs(write.now) > CLOCK_TOLERANCE;
-  if (shiftMs !== 0) await raiseFlag(write, kind, id, 'clock');
-  if (inFuture) await raiseFlag(write, kind, id, 'future');
-  if (driver.cutOffAt !== null) await raiseFlag(write, kind, id, 'after_cut_off');
-  await runHandler(write, change, driver);
+async function applyChange(write: Write, driver: Driver, asSent: Change, clock: UploadClock) {
+  if (!(await claimChangeId(write, driver.operatorId, asSent, clock.shiftMs))) return 'duplicate';
+  await runHandler(write, await timedChange(write, driver, asSent, clock), driver);
   return 'applied';
 }
 
@@ -52,20 +40,20 @@ async function resultFor(
   write: Write,
   driver: Driver,
   item: unknown,
-  shiftMs: number,
+  clock: UploadClock,
 ): Promise<ChangeResult> {
   const sentId = (item as { id?: unknown } | null)?.id;
   const id = typeof sentId === 'string' ? sentId : '';
   try {
     const change = checkedChange(item);
-    return { id, status: await write.attempt(() => applyChange(write, driver, change, shiftMs)) };
+    return { id, status: await write.attempt(() => applyChange(write, driver, change, clock)) };
   } catch (error) {
     if (error instanceof Refusal) return { id, status: 'refused', error: toWireError(error) };
     throw error;
   }
 }
 
-async function applyInOneWrite(call: Call<'uploader'>, items: unknown[], shiftMs: number) {
+async function applyInOneWrite(call: Call<'uploader'>, items: unknown[], clock: UploadClock) {
   const { operatorId } = call.driver;
   const results: ChangeResult[] = [];
   let underWay: Refused[] = [];
@@ -73,7 +61,7 @@ async function applyInOneWrite(call: Call<'uploader'>, items: unknown[], shiftMs
     await call.write(async (write) => {
       for (const change of items) {
         underWay = [{ change, error: SERVER_ERROR }];
-        results.push(await resultFor(write, call.driver, change, shiftMs));
+        results.push(await resultFor(write, call.driver, change, clock));
       }
       underWay = [];
       const refused = results.flatMap(({ error }, at) =>
@@ -94,10 +82,11 @@ export async function applyChanges(call: Call<'uploader', Batch>): Promise<Chang
   const { context, driver, body } = call;
   await refuseIfRestored(context.sql, body.databaseId);
   const shiftMs = await clockShiftFor(context, driver, body.sentAt);
+  const clock = { shiftMs, unchecked: body.clockUnchecked };
   const results: ChangeResult[] = [];
   while (results.length < body.changes.length) {
     const items = body.changes.slice(results.length, results.length + CHANGES_PER_TRANSACTION);
-    results.push(...(await applyInOneWrite(call, items, shiftMs)));
+    results.push(...(await applyInOneWrite(call, items, clock)));
   }
   return { results: await markingHeldFiles(call, results) };
 }

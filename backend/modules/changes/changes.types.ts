@@ -4,16 +4,14 @@ import { fleetChanges } from '../fleet/fleet.changes';
 import { photoChanges } from '../photos/photos.changes';
 import { proofChanges } from '../proof/proof.changes';
 import { proximityChanges } from '../proximity/proximity.changes';
-import { sessionChanges } from '../sessions/sessions.changes';
-import { shiftChanges } from '../shifts/shifts.changes';
 import { taskChanges } from '../tasks/tasks.changes';
 import { ticketChanges } from '../tickets/tickets.changes';
 import { vehicleChanges } from '../vehicles/vehicles.changes';
 import { weighingChanges } from '../weighing/weighing.changes';
+import { workdayChanges } from '../workdays/workdays.changes';
 
 export const CHANGE_TYPES: ChangeHandlers<ChangeType> = {
-  ...sessionChanges,
-  ...shiftChanges,
+  ...workdayChanges,
   ...taskChanges,
   ...proofChanges,
   ...photoChanges,

@@ -9,6 +9,7 @@ import { CHANGE_TYPES } from './changes.types';
 
 export interface Batch {
   sentAt?: Instant;
+  clockUnchecked?: boolean;
   databaseId?: string;
   changes: unknown[];
 }
@@ -18,6 +19,9 @@ const batchOf = (change: Joi.Schema) =>
     sentAt: instant
       .optional()
       .description('The time of sending, on the clock that stamped the changes'),
+    clockUnchecked: Joi.boolean()
+      .optional()
+      .description("That clock was never compared with the server's"),
     databaseId: name
       .optional()
       .description(
