@@ -59,10 +59,7 @@ export async function openDepot<Server extends Link & { office: Office }>(
       toast: () => stores.toast.getState().toast?.text,
       takePhoto: (jpeg?: Uint8Array) => app.photos.keep(cameraUri(jpeg)),
       raiseTicket: (notes = 'Gate locked', photoIds: string[] = []) =>
-        app.tickets.raise(
-          { category: 'access', notes, taskId: null, photoIds },
-          Promise.resolve({ lat: null, lng: null, accuracyM: null }),
-        ),
+        app.tickets.raise({ category: 'access', notes, taskId: null, photoIds }),
       /** From Start to Complete. Resolves to the photo that it took. */
       async doTask(taskId: string) {
         const jpeg = newJpeg();

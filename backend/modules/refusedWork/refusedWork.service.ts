@@ -8,9 +8,6 @@ import { ownedBy } from '../../core/table';
 import { sha256 } from '../../core/tokens';
 import { refusedWork, storeFile, storeRefused, type RefusedRow } from './refusedWork.model';
 
-/** Deeper than any change. Without a limit, one item could overflow the stack of each listing. */
-const DEEPEST = 8;
-
 export interface Refused {
   change: unknown;
   error: WireError;
@@ -23,18 +20,9 @@ const noRoom = () =>
     'The office holds as much of your refused work as it can. This stays on the phone.',
   );
 
-function withinDepth(value: unknown, depth: number): unknown {
-  if (typeof value !== 'object' || value === null) return value;
-  if (depth === 0) return null;
-  if (Array.isArray(value)) return value.map((each) => withinDepth(each, depth - 1));
-  return Object.fromEntries(
-    Object.entries(value).map(([name, each]) => [name, withinDepth(each, depth - 1)]),
-  );
-}
-
 function rowOf({ change, error }: Refused): RefusedRow {
   const { charactersPerItem } = REFUSED_WORK_LIMITS;
-  const text = JSON.stringify(withinDepth(change, DEEPEST));
+  const text = JSON.stringify(change);
   const sentId = uuid.required().validate((change as { id?: unknown } | null)?.id);
   return {
     changeId: sentId.error ? sha256(text).toString('hex', 0, 16) : sentId.value,
