@@ -54,6 +54,3 @@ export const readEffect = (ticket: Ticket, { data }: Change<'ticket.read'>): Par
 /** Only a reply that its ticket knows of can be marked as read. */
 export const isUnread = ({ author, sentAt }: TicketMessage, ticket: Ticket | undefined) =>
   author === 'office' && sentAt > (ticket?.readUpTo ?? '') && sentAt <= (ticket?.handledAt ?? '');
-
-export const ticketStatusAfter = ({ author }: TicketMessage): Ticket['status'] =>
-  author === 'office' ? 'answered' : 'open';
