@@ -1,44 +1,55 @@
-import { parseInstant } from '../../backend/core/schemas';
+import { invalid } from '../../backend/core/errors';
 import { withPlainDigits } from '../../domain/input/text';
-import { SECOND } from '../../domain/time';
 
-/** How to read one kind of cell. `parse` gives NaN for text that is not of that kind. */
-export interface CellKind {
-  parse(text: string): number;
-  expected: string;
+export const KMH_IN = { speed_kmh: 1, speed_mps: 3.6, speed_mph: 1.609344, speed_knots: 1.852 };
+
+export type Column =
+  keyof typeof KMH_IN | ('date' | 'time' | 'phone_time' | 'lat' | 'lng' | 'heading' | 'accuracy_m');
+
+/** A CSV row or a GPX point, still as text. */
+export interface TextRow {
+  /** How a message names it, such as "Line 3". */
+  label: string;
+  cells: Partial<Record<Column, string>>;
 }
 
 const UNKNOWN = /^(?:|-|#?n\/?a|nan|null|none)$/i;
 const DECIMAL = /^[+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?$/i;
-const EPOCH_SECONDS = /^\d{9,10}(?:\.\d+)?$/;
-const EPOCH_MS = /^\d{12,13}$/;
-const YEAR_FIRST = /^(\d{4})[-/](\d\d)[-/](\d\d)[T ]([\d:.,]+) ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
-
-function parseTime(text: string) {
-  if (EPOCH_SECONDS.test(text)) return Math.round(Number(text) * SECOND);
-  if (EPOCH_MS.test(text)) return Number(text);
-  const [, year, month, day, time = '', hours = '+00', minutes = '00'] =
-    YEAR_FIRST.exec(text) ?? [];
-  return parseInstant(`${year}-${month}-${day}T${time.replace(',', '.')}${hours}:${minutes}`);
-}
-
-export const TIME: CellKind = {
-  parse: parseTime,
-  expected: 'a time with the year first, like 2027-01-07T05:30:00Z',
-};
-
-export const NUMBER: CellKind = {
-  parse: (text) => (DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN),
-  expected: 'a number',
-};
-
-export const degreesUpTo = (most: number): CellKind => ({
-  parse: (text) => (Math.abs(NUMBER.parse(text)) <= most ? NUMBER.parse(text) : NaN),
-  expected: `decimal degrees from -${most} to ${most}`,
-});
 
 /** Null for a cell that says "unknown". */
-export function readCell(cell: string, kind: CellKind): number | null {
-  const text = withPlainDigits(cell).replace('−', '-');
-  return UNKNOWN.test(text) ? null : kind.parse(text);
+export function textIn({ cells }: TextRow, column: Column) {
+  const text = withPlainDigits(cells[column] ?? '').replace('−', '-');
+  return UNKNOWN.test(text) ? null : text;
+}
+
+export const badCell = ({ label, cells }: TextRow, column: Column, advice: string) =>
+  invalid(`${label}: ${column} is "${cells[column]?.slice(0, 40)}". ${advice}`);
+
+const toNumber = (text: string) => (DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN);
+
+export function numberIn(row: TextRow, column: Column) {
+  const text = textIn(row, column);
+  if (text === null) return null;
+  // The coordinates show which mark is the decimal one, and so what 1,200 means.
+  const hasDecimalComma = `${row.cells.lat}${row.cells.lng}`.includes(',');
+  const groupMark = hasDecimalComma
+    ? /(?<=^[1-9]\d{0,2})[. ](?=\d{3}\b)/
+    : /(?<=^[1-9]\d{0,2})[, ](?=\d{3}\b)/;
+  const value = toNumber(text.replace(groupMark, ''));
+  if (Number.isNaN(value)) throw badCell(row, column, 'Give a number.');
+  return value;
+}
+
+const AXES = {
+  lat: { most: 90, positive: /^([\d.,]+) ?N$/i, negative: /^([\d.,]+) ?S$/i },
+  lng: { most: 180, positive: /^([\d.,]+) ?E$/i, negative: /^([\d.,]+) ?W$/i },
+};
+
+export function degreesIn(row: TextRow, column: keyof typeof AXES) {
+  const { most, positive, negative } = AXES[column];
+  const text = textIn(row, column);
+  if (text === null) return null;
+  const degrees = toNumber(text.replace('°', '').replace(positive, '$1').replace(negative, '-$1'));
+  if (Math.abs(degrees) <= most) return degrees;
+  throw badCell(row, column, `Give decimal degrees from -${most} to ${most}.`);
 }

@@ -18,7 +18,7 @@ async function driveSession(phone: NodePhone, clock: VirtualClock, timetable: Ha
   // A request still under way when time leaps would look to both sides like a wrong clock.
   const waitUntil = async (time: number) => {
     await nextTurn();
-    await phone.sync.settled();
+    await phone.sync.idle();
     clock.advanceTo(time);
   };
 

@@ -14,9 +14,10 @@ export interface Handover {
 const LONGEST_PAUSE_DAYS = 7;
 
 /** For a row with no `phone_time`: its own time, unless the rows around it show that to be wrong. */
-function likelyPhoneTime({ line, time }: TraceRow, rows: TraceRow[], phoneNow: number) {
-  const carriesOnFromBefore = (row: TraceRow) =>
-    row.line > line && row.time > phoneNow && row.time < time - CLOCK_TOLERANCE;
+function likelyPhoneTime(rows: TraceRow[], index: number, phoneNow: number) {
+  const { time } = rows[index]!;
+  const carriesOnFromBefore = (row: TraceRow, place: number) =>
+    place > index && row.time > phoneNow && row.time < time - CLOCK_TOLERANCE;
   const misdated = time - phoneNow > CLOCK_TOLERANCE && rows.some(carriesOnFromBefore);
   return misdated ? phoneNow : Math.max(phoneNow, time);
 }
@@ -25,12 +26,12 @@ export function timetableOf(rows: TraceRow[]): Handover[] {
   const [first, last] = [rows[0]!, rows.at(-1)!];
   let current: Handover = { time: first.phoneTime ?? first.time, clockErrorMs: 0, readings: [] };
   const timetable = [current];
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const phoneNow = current.time + current.clockErrorMs;
-    const stepMs = (row.phoneTime ?? likelyPhoneTime(row, rows, phoneNow)) - phoneNow;
+    const stepMs = (row.phoneTime ?? likelyPhoneTime(rows, index, phoneNow)) - phoneNow;
     if (stepMs > LONGEST_PAUSE_DAYS * DAY) {
       throw invalid(
-        `Line ${row.line} is over ${LONGEST_PAUSE_DAYS} days after the one before. Split the file there, or give phone_time.`,
+        `${row.label} is over ${LONGEST_PAUSE_DAYS} days after the one before. Split the file there, or give phone_time.`,
       );
     }
     if (stepMs !== 0) {
@@ -44,9 +45,7 @@ export function timetableOf(rows: TraceRow[]): Handover[] {
     if (row.reading) current.readings.push(row.reading);
   }
   if (timetable.length === 1 && last.time < first.time) {
-    throw invalid(
-      `Line ${first.line} is the newest row. Put the oldest first, or give phone_time.`,
-    );
+    throw invalid(`${first.label} is the newest row. Put the oldest first, or give phone_time.`);
   }
   return timetable;
 }
