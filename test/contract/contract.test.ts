@@ -120,6 +120,52 @@ describe.each([
     expect((await api.pull(token, 'nonsense')).reset).toBe(true);
   });
 
+  test('another vehicle’s tasks come in a full copy, and then only while none is held', async () => {
+    const { api, token, office, vehicle, send, sessionId } = await arrange();
+    const spare = await office.addVehicle();
+    const first = await office.addTask(spare);
+    const full = await api.pull(token, null);
+    const second = await office.addTask(spare);
+    const inCab = await api.pull(token, full.cursor);
+    clock.advance(10 * MINUTE);
+    await send(aMinuteOn({ type: 'session.end', data: { sessionId } }));
+    const onFoot = await api.pull(token, inCab.cursor);
+
+    const pages = [full, inCab, onFoot];
+    const standby = [vehicle.id, spare.id].sort();
+    expect(pages.map(({ changed }) => changed.tasks?.map(({ id }) => id))).toEqual([
+      [first.id],
+      undefined,
+      [second.id],
+    ]);
+    expect(pages.map(({ holdings }) => holdings.standby?.vehicleIds)).toEqual([
+      standby,
+      undefined,
+      standby,
+    ]);
+    expect(onFoot.holdings).toMatchObject({ vehiclesAt: instant(), heldVehicleIds: [vehicle.id] });
+  });
+
+  test('a pull brings the driver’s new name, once', async () => {
+    const { api, token, office, driver } = await arrange();
+    const { cursor } = await api.pull(token, null);
+    await office.changeAccount(driver.id, { name: 'Sam Okafor' });
+    const page = await api.pull(token, cursor);
+    expect(page.operator).toMatchObject({ id: driver.id, name: 'Sam Okafor' });
+    expect((await api.pull(token, page.cursor)).operator).toBeUndefined();
+  });
+
+  test('a 401 says why', async () => {
+    const { api, office, driver, copy } = await arrange();
+    await expect(api.pull('bnd_unheard-of', null)).rejects.toMatchObject({ code: 'token_unknown' });
+    await office.changeAccount(driver.id, { password: randomUUID() });
+    await expect(copy()).rejects.toMatchObject({ code: 'password_changed' });
+    await office.changeAccount(driver.id, { active: false });
+    await expect(copy()).rejects.toMatchObject({ code: 'account_deactivated' });
+    await office.revokeSignIns(driver.id);
+    await expect(copy()).rejects.toMatchObject({ code: 'token_revoked' });
+  });
+
   test('ending a shift closes its break and its session, and frees the vehicle', async () => {
     const { send, copy, shiftId, scan } = await arrange();
     const pause = aMinuteOn({ type: 'break.start', data: { shiftId, breakId: randomUUID() } });

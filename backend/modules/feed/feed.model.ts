@@ -101,6 +101,16 @@ export async function publishToCompany<T extends { id: string }>(
 export const isPublished = async (scope: Scope, id: string) =>
   (await audiencesOf(scope, id)).length > 0;
 
+/** By operator or vehicle: the position of the latest change that was published to it. */
+export async function latestPositions({ sql }: Context, audienceIds: string[]) {
+  const rows = await sql.rows<{ id: string; position: number | null }>(
+    `select id, (select max(position) from feed where audience_id = id) as position
+     from unnest($1::uuid[]) id`,
+    [audienceIds],
+  );
+  return new Map(rows.map(({ id, position }) => [id, position]));
+}
+
 export const trimFeed = ({ sql, now }: Context) =>
   sql.rows(
     `delete from feed where (record_id, kind, position) in (

@@ -1,14 +1,19 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Server, Socket } from 'socket.io';
 
+import { sortedBy } from '../../../domain/collections';
 import { Refusal } from '../../../domain/refusal';
 import type { Context } from '../../core/context';
 import { unauthorised } from '../../core/errors';
 import { rooms } from '../../core/live';
 import { holderOf, type Caller, type Identify } from '../../core/middleware/identifyCaller';
 import { TOKEN_PREFIX } from '../../core/tokens';
+import { latestPositions } from '../feed/feed.model';
 
 /** Their tokens are checked in the same queries as those of requests, which wait meanwhile. */
 const REVIEWED_AT_ONCE = 20;
+/** Each hint brings a pull, and all at once they would hold up new work for many seconds. */
+const BETWEEN_HINTED_GROUPS_MS = 200;
 
 /** On each server process. A phone needs one, but those that it lost linger for up to 45 s. */
 const MOST_SOCKETS = { driver: 10, key: 100 };
@@ -28,11 +33,26 @@ const roomsOf = (caller: Caller) =>
         (caller.role === 'weighbridge' ? rooms.weighbridges : rooms.office)(caller.companyId),
       ];
 
+const audiencesOf = (caller: Caller) =>
+  'operatorId' in caller ? [caller.operatorId, caller.openSession?.vehicleId ?? []].flat() : [];
+
+/** Offices, then the phones whose records changed last. */
+async function likeliestToHaveNewsFirst(context: Context, sockets: Socket[]) {
+  const idsOf = (socket: Socket) => audiencesOf(socket.data.caller);
+  // If the database has gone again, its return will call for another round.
+  const positions = await latestPositions(context, sockets.flatMap(idsOf)).catch(() => null);
+  const ranked = sockets.map((socket) => {
+    const latest = idsOf(socket).map((id) => positions?.get(id) ?? 0);
+    return { socket, rank: latest.length > 0 ? -Math.max(...latest) : -Infinity };
+  });
+  return sortedBy(ranked, ({ rank }) => rank).map(({ socket }) => socket);
+}
+
 /**
  * The server alone decides a socket's rooms, from its token and the vehicle its operator holds.
  * The result reviews every socket, which mends whatever a lost message between servers left wrong.
  */
-export function admitSockets(io: Server, { live }: Context, identify: Identify) {
+export function admitSockets(io: Server, context: Context, identify: Identify) {
   const { sockets, adapter } = io.sockets;
 
   async function callerOf({ handshake }: Socket) {
@@ -44,7 +64,8 @@ export function admitSockets(io: Server, { live }: Context, identify: Identify) 
 
   async function review(socket: Socket) {
     try {
-      const allowed = roomsOf(await callerOf(socket));
+      socket.data.caller = await callerOf(socket);
+      const allowed = roomsOf(socket.data.caller);
       if (!socket.connected) return;
       for (const room of socket.rooms)
         if (room !== socket.id && !allowed.includes(room)) void socket.leave(room);
@@ -58,7 +79,7 @@ export function admitSockets(io: Server, { live }: Context, identify: Identify) 
   // Counted from the handshake, since a rush of them would all be checked before any had joined.
   const socketsByHolder = new Map<string, number>();
   async function takeSeat(socket: Socket) {
-    const caller = await callerOf(socket);
+    const caller = (socket.data.caller = await callerOf(socket));
     const [holder, kind] = [holderOf(caller), 'keyId' in caller ? 'key' : 'driver'] as const;
     const held = socketsByHolder.get(holder) ?? 0;
     if (held >= MOST_SOCKETS[kind]) {
@@ -67,7 +88,6 @@ export function admitSockets(io: Server, { live }: Context, identify: Identify) 
     if (socket.conn.readyState !== 'open') return;
     socketsByHolder.set(holder, held + 1);
     socket.conn.once('close', () => socketsByHolder.set(holder, socketsByHolder.get(holder)! - 1));
-    socket.data.firstRooms = roomsOf(caller);
   }
 
   io.use((socket, admit) => {
@@ -78,22 +98,30 @@ export function admitSockets(io: Server, { live }: Context, identify: Identify) 
   });
 
   io.on('connection', (socket) => {
-    void socket.join(socket.data.firstRooms);
+    void socket.join(roomsOf(socket.data.caller));
     // A scan or a revocation may have fallen between the handshake's check and this moment.
     void review(socket);
   });
 
-  live.onOperatorMoved(async (operatorId) => {
+  async function reviewAndHint(socket: Socket) {
+    await review(socket);
+    // Only now, so that the pull it prompts covers the time before a room was joined.
+    socket.emit('sync:hint', {});
+  }
+
+  context.live.onOperatorMoved(async (operatorId) => {
     const socketIds = [...(adapter.rooms.get(rooms.operator(operatorId)) ?? [])];
-    for (const socket of socketIds.flatMap((id) => sockets.get(id) ?? [])) {
-      await review(socket);
-      // Only now, so that the pull it prompts covers the time before the room was joined.
-      socket.emit('sync:hint', {});
-    }
+    for (const socket of socketIds.flatMap((id) => sockets.get(id) ?? []))
+      await reviewAndHint(socket);
   });
 
-  return async () => {
-    const waiting = [...sockets.values()];
-    while (waiting.length > 0) await Promise.all(waiting.splice(0, REVIEWED_AT_ONCE).map(review));
+  return async ({ eventsMissed = false } = {}) => {
+    const all = [...sockets.values()];
+    const waiting = eventsMissed ? await likeliestToHaveNewsFirst(context, all) : all;
+    while (waiting.length > 0) {
+      const group = waiting.splice(0, REVIEWED_AT_ONCE).filter(({ connected }) => connected);
+      await Promise.all(group.map(eventsMissed ? reviewAndHint : review));
+      if (eventsMissed) await pause(BETWEEN_HINTED_GROUPS_MS, null, { ref: false });
+    }
   };
 }
