@@ -11,8 +11,8 @@ import {
   type RecordUpdate,
 } from '../../domain/replay/recordSet';
 import type { RecordLists, SyncPage } from '../../domain/wire';
-import type { Storage } from '../device/storage/storage';
-import { readOrNull, removeKeys, writeJson } from '../store/json';
+import type { Core } from '../core';
+import { readStored, removeKeys, writeJson } from '../store/json';
 import { isWholePart, splitIntoParts } from './snapshotParts';
 
 const ADDITIONS_BEFORE_REWRITE = 100;
@@ -97,11 +97,13 @@ function updateFrom({ changed, removed }: SyncPage, before: Contents, holdings: 
  * those parts is what commits a page. New records can be read at once, and stay readable even if
  * storing them fails.
  */
-export async function openSnapshot(storage: Storage, key: string) {
+export async function openSnapshot({ device: { storage }, errors }: Core, key: string) {
+  const read = (name: string) =>
+    readStored(storage, name, z.unknown()).catch(errors.noting('snapshot.read'));
   const partKey = (number: number) => `${key}/${number}`;
   const writing = new Mutex();
-  let manifest = manifestShape.catch(NO_MANIFEST).parse(await readOrNull(storage, key));
-  let contents = await readContents(manifest, (part) => readOrNull(storage, partKey(part)));
+  let manifest = manifestShape.catch(NO_MANIFEST).parse(await read(key));
+  let contents = await readContents(manifest, (part) => read(partKey(part)));
   let nextPart = Math.max(0, ...manifest.outgoingParts, ...manifest.parts) + 1;
   let storedIsCurrent = true;
 

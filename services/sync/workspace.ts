@@ -27,7 +27,7 @@ export async function openWorkspace(
 ) {
   const { device, stores, time } = core;
   const keys = KEYS.of(operator.id);
-  const snapshot = await openSnapshot(device.storage, keys.snapshot);
+  const snapshot = await openSnapshot(core, keys.snapshot);
   let scannedHere = (await readStored(device.storage, keys.scannedHere, z.array(z.string()))) ?? [];
   let { records } = snapshot.read();
   let networkIsUp = true;

@@ -10,6 +10,7 @@ import { isRealPlace } from '../../domain/position/reading';
 import { replayChanges } from '../../domain/replay/replayChanges';
 import { shiftedChange } from '../../domain/replay/shiftedChange';
 import { CLOCK_TOLERANCE, toEpochMs, toInstant, type Instant } from '../../domain/time';
+import { findVehicle } from '../../domain/vehicles';
 import { SIGN_IN_AGAIN, type ChangeResult } from '../../domain/wire';
 import { ApiFailure, type Api } from '../../services/api/api';
 import type { Emitter } from './emitter';
@@ -140,6 +141,11 @@ export function createStandInApi({
       tables.put('photos', { ...photo, remoteUrl, uploadState: 'uploaded' });
     },
 
+    async sendErrors(token, errors) {
+      identify(token, 'uploader');
+      tables.phoneErrors = [...tables.phoneErrors, ...errors];
+    },
+
     async leaveWork(token, work, jpeg) {
       const operatorId = identify(token, 'uploader').driver.id;
       tables.leftWork.set(JSON.stringify(work.change), { ...work, operatorId, jpeg });
@@ -156,6 +162,11 @@ export function createStandInApi({
         ({ customerName, address, lat, lng }) => ({ customerName, address, lat, lng }),
       );
       return matching(sites, text, (site) => `${site.customerName} ${site.address}`);
+    },
+
+    async findVehicle(token, query) {
+      identify(token, 'reader');
+      return findVehicle(tables.records.vehicles, query) ?? null;
     },
 
     abortRequests,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { TokenProblem } from '../../domain/access';
 import type { Change } from '../../domain/changes';
 import type { PositionFix, RecordKind, RecordTypes } from '../../domain/records';
+import type { PhoneError } from '../../domain/records/diagnostics';
 import type { LeftWork } from '../../domain/refusedWork';
 import {
   NO_RECORDS,
@@ -36,6 +37,7 @@ export function createTables() {
     applied: new Map<string, Change>(),
     fixes: new Map<string, { sessionId: string; fix: PositionFix }>(),
     photoFiles: new Map<string, Uint8Array>(),
+    phoneErrors: [] as PhoneError[],
     leftWork: new Map<string, LeftWork & { operatorId: string; jpeg: Uint8Array | null }>(),
 
     replace(next: RecordSet) {

@@ -40,9 +40,8 @@ export async function beginPull({ sql, now }: Scope, driver: Driver, pullsCounte
        array(
          select distinct vehicle_id from vehicle_sessions
          where shift_id = any(array(
-             select id from shifts
-             where operator_id = $1 and coalesce(clock_out, 'infinity') = 'infinity'))
-           and coalesce(end_at, $2) > $2 - interval '24 hours'
+             select id from shifts where operator_id = $1 and clock_out is null))
+           and not void and coalesce(end_at, $2) > $2 - interval '24 hours'
          order by 1) as "heldVehicleIds"
      from operators o join companies c on c.id = o.company_id,
        date_trunc('day', $2::timestamptz at time zone time_zone) midnight
@@ -59,10 +58,11 @@ export async function chooseStandbyVehicles({ sql, companyId }: Scope, operatorI
        select planned_vehicle_id as id, 1 as rank, 0 as place from operators where id = $2
        union all (
          select vehicle_id, 2, row_number() over (order by start_at desc) from vehicle_sessions
-         where operator_id = $2 order by start_at desc limit 200)
+         where operator_id = $2 and not void order by start_at desc limit 200)
        union all (
          select id, 3, row_number() over (order by created_at, id) from vehicles
-         where company_id = $1 and not off_road order by created_at, id limit $3)) candidate
+         where company_id = $1 and not off_road and retired_at is null
+         order by created_at, id limit $3)) candidate
      where id is not null order by rank, place`,
     [companyId, operatorId, STANDBY_VEHICLES],
   );
