@@ -22,7 +22,9 @@ create index on session_positions (changed_at) where changed_at is not null;
 -- Apart from session_positions, so that no upload waits for a measurement or a correction.
 create table track_summaries (
   session_id uuid primary key references vehicle_sessions,
-  -- The session's start or end has moved, which changes the track from this time on.
+  -- When the phone said that it could not use its location.
+  lost_at timestamptz[] not null default '{}',
+  -- That, or a move of the session's start or end, has changed the track from this time on.
   corrected_from timestamptz,
   -- When an end that it already had was last brought forward.
   shortened_at timestamptz,

@@ -30,23 +30,12 @@ export const unwrapLongitudes = <T extends Coordinates>(
   aroundLng: number,
 ): T[] => points.map((point) => ({ ...point, lng: nearestTurn(point.lng, aroundLng) }));
 
-/** The smallest box that holds every point, which may lie across the date line. */
+/** The box that holds points from one side of the world, which may lie across the date line. */
 export function regionAround(points: readonly Coordinates[]): Region | null {
-  if (points.length === 0) return null;
-  const { minLat, maxLat, minLng, maxLng } = getBounds([...points]);
-  let west = minLng;
-  let lngSpan = maxLng - minLng;
-  let previous = minLng;
-  for (const lng of points.map((point) => point.lng).sort((a, b) => a - b)) {
-    const spanFromHere = 360 - (lng - previous);
-    if (spanFromHere < lngSpan) [west, lngSpan] = [lng, spanFromHere];
-    previous = lng;
-  }
-  return {
-    centre: { lat: (minLat + maxLat) / 2, lng: nearestTurn(west + lngSpan / 2, 0) },
-    latSpan: maxLat - minLat,
-    lngSpan,
-  };
+  if (!points[0]) return null;
+  const { minLat, maxLat, minLng, maxLng } = getBounds(unwrapLongitudes(points, points[0].lng));
+  const centre = { lat: (minLat + maxLat) / 2, lng: nearestTurn((minLng + maxLng) / 2, 0) };
+  return { centre, latSpan: maxLat - minLat, lngSpan: maxLng - minLng };
 }
 
 /** The point that lies this share of the way between two nearby points. */

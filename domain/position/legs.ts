@@ -1,15 +1,14 @@
 import type { Coordinates } from '../records';
-import { SECOND } from '../time';
 import { distanceM, turnAt } from './geometry';
 import {
   isDriven,
   isGap,
   isLeap,
+  LEAP_M,
   outOfReach,
   paceMps,
   PLACE_M,
   secondsBetween,
-  STANDSTILL,
   UNDER_WAY_MPS,
   unexplainedM,
 } from './reach';
@@ -17,9 +16,7 @@ import type { Sample } from './reading';
 import { findRests } from './rests';
 import { type ScatteredSample, withScatter } from './scatter';
 
-export interface Waypoint extends Coordinates {
-  ms: number;
-}
+export type Waypoint = Coordinates & { ms: number };
 
 /** A straight piece of a track. No vehicle could have made a `leap`. */
 export interface Leg {
@@ -33,16 +30,18 @@ export interface Leg {
 
 /** Zigzags add about 1% to legs this many times longer than the scatter, and far more to shorter. */
 const SCATTERS_A_LEG = 6;
-const AMPLE_LEG_M = 50;
 /** A receiver may lag for this many fixes, while the vehicle goes this much faster than after. */
 const LAG = { fixes: 20, paceFactor: 1.25 };
+/** Legs this long may hide a corner: a held position, or a phone that keeps only the cadence. */
+const UNSEEN_S = { least: 13, most: 45 };
+const SHUNTING_MPS = 3;
 
 /** A rest stands for all its fixes, and a crawl is measured in strides. */
 function pathThrough(samples: ScatteredSample[], places: (Coordinates | undefined)[]): Sample[] {
   const path: Sample[] = [];
   for (const [index, sample] of samples.entries()) {
     const [last, place] = [path.at(-1), places[index]];
-    const strideM = Math.min(AMPLE_LEG_M, SCATTERS_A_LEG * sample.scatterM);
+    const strideM = Math.min(LEAP_M, SCATTERS_A_LEG * sample.scatterM);
     const needed = !last || sample === samples.at(-1) || isDriven(last, sample);
     if (place) path.push({ ...sample, ...place });
     else if (needed || distanceM(last, sample) > strideM) path.push(sample);
@@ -57,13 +56,16 @@ function catchesUp(earlier: Sample[], from: Sample, to: Sample, after: Sample | 
   return earlier.some((sample) => !isGap(sample, to) && paceMps(sample, to) < LAG.paceFactor * mps);
 }
 
-/** Where no turn was recorded, turns the same way at both ends of a leg show a cut corner. */
+/** Turns the same way at both ends show a cut corner. It counts as far as the speed allows. */
 function cornerM(before: Sample, from: Sample, to: Sample, after: Sample, paceAround: number) {
   const shortestM = Math.min(distanceM(before, from), distanceM(to, after));
-  if (to.ms - from.ms >= STANDSTILL || shortestM < PLACE_M) return 0;
+  const seconds = secondsBetween(from, to);
+  if (seconds < UNSEEN_S.least || seconds > UNSEEN_S.most || shortestM < PLACE_M) return 0;
   const bend = Math.min(2, turnAt(before, from, to) * turnAt(from, to, after));
-  const spareM = -unexplainedM(from, to, from.speedKmh || to.speedKmh ? 0 : paceAround);
-  return Math.max(0, Math.min((distanceM(from, to) * bend) / 4, spareM));
+  return Math.max(
+    0,
+    Math.min((distanceM(from, to) * bend) / 4, -unexplainedM(from, to, paceAround)),
+  );
 }
 
 function metresTo(path: Sample[], at: number) {
@@ -79,30 +81,27 @@ function metresTo(path: Sample[], at: number) {
   return distanceM(from, to) + (before && after ? cornerM(before, from, to, after, paceAround) : 0);
 }
 
-/** For each fix, the way to the next. That of the last has no length. */
-export function findLegs(samples: Sample[]): Leg[][] {
+/** The way from each fix to the next, and from the last to itself. `lostMs` makes a leg a gap. */
+export function findLegs(samples: Sample[], lostMs: readonly number[] = []): Leg[] {
   const scattered = withScatter(samples);
-  const places = Array<Coordinates | undefined>(samples.length);
-  for (const { place, from, to } of findRests(scattered)) places.fill(place, from, to);
+  const places = findRests(scattered);
   const path = pathThrough(scattered, places);
   const metresAt = new Map(path.map(({ ms }, at) => [ms, metresTo(path, at)]));
 
-  return samples.map((from, at): Leg[] => {
+  return samples.flatMap((from, at): Leg | Leg[] => {
     const to = samples[at + 1] ?? from;
-    const leg = { from, to, metres: to === from ? 0 : (metresAt.get(to.ms) ?? 0) };
-    const place = places[at] ?? places[at + 1];
-    if (isGap(from, to)) return [{ kind: 'gap', ...leg }];
-    if (place && places[at] === places[at + 1]) return [{ kind: 'halted', ...leg, place }];
-    // Time that the way to or from a rest did not need was spent standing there.
-    const waitMs = Math.floor((to.ms - from.ms) * (1 - paceMps(from, to) / UNDER_WAY_MPS));
-    if (!place || waitMs <= 0) return [{ kind: outOfReach(from, to) ? 'leap' : 'driven', ...leg }];
-    const halt = { kind: 'halted', ...leg, metres: 0, place } as const;
-    const drive = { kind: 'driven', ...leg } as const;
-    const [first, then] = places[at] ? [halt, drive] : [drive, halt];
-    const edge = places[at] ? { ...from, ms: from.ms + waitMs } : { ...to, ms: to.ms - waitMs };
-    return [
-      { ...first, to: edge },
-      { ...then, from: edge },
-    ];
+    const metres = to === from ? 0 : (metresAt.get(to.ms) ?? 0);
+    const isLost = isGap(from, to) || lostMs.some((ms) => from.ms <= ms && ms < to.ms);
+    if (isLost || outOfReach(from, to)) return { kind: isLost ? 'gap' : 'leap', from, to, metres };
+    const [here, there] = [places[at], places[at + 1]];
+    const halt: Leg = { kind: 'halted', from, to, metres: 0, place: here ?? there };
+    const drive: Leg = { kind: 'driven', from, to, metres };
+    if (here === there) return here ? halt : drive;
+    // Time that the way into or out of a rest did not need was spent standing there.
+    const waitMs = Math.floor(secondsBetween(from, to) - distanceM(from, to) / SHUNTING_MPS) * 1000;
+    if (waitMs <= 0) return drive;
+    if (here) halt.to = drive.from = { ...from, ms: from.ms + waitMs };
+    else drive.to = halt.from = { ...to, ms: to.ms - waitMs };
+    return here ? [halt, drive] : [drive, halt];
   });
 }

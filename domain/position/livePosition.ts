@@ -15,14 +15,8 @@ const TRAIL_LENGTH = 2;
 
 /** `hadJumps` tells that a verdict on a few fixes should be checked against a full window. */
 export function liveTrail(fixes: PositionFix[]): LiveTrail & { hadJumps: boolean } {
-  const trail: PositionFix[] = [];
-  let doubted = false;
-  let hadJumps = false;
-  for (const { suspect, ...fix } of judgeFixes(fixes).fixes) {
-    if (suspect === 'jump') doubted = hadJumps = true;
-    if (suspect) continue;
-    trail.push(fix);
-    doubted = false;
-  }
-  return { trail: trail.slice(-TRAIL_LENGTH), doubted, hadJumps };
+  const judged = judgeFixes(fixes).fixes.filter(({ suspect }) => !suspect || suspect === 'jump');
+  const plausible = judged.filter(({ suspect }) => !suspect);
+  const trail = plausible.slice(-TRAIL_LENGTH).map(({ suspect, ...fix }) => fix);
+  return { trail, doubted: !!judged.at(-1)?.suspect, hadJumps: plausible.length < judged.length };
 }

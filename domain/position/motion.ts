@@ -1,7 +1,7 @@
 import type { Coordinates } from '../records';
 import { MINUTE, SECOND } from '../time';
 import { distanceM, partWay } from './geometry';
-import { paceMps, PLACE_M, reportedMps, STANDSTILL } from './reach';
+import { paceMps, PLACE_M, reportedMps, STANDSTILL, WALKING_MPS } from './reach';
 import type { Sample } from './reading';
 
 /** What the readings so far say about whether the vehicle is going anywhere. */
@@ -39,9 +39,8 @@ const PARKED = { widerM: 35, from: 90 * SECOND, to: 4 * MINUTE };
 /** Readings further apart than this cannot wait for one another's agreement. */
 const SPARSE = 8 * SECOND;
 
-const ROLLING_MPS = 1;
 /** A parked receiver reports bursts of speed, but not this fast and seldom for this long. */
-const DRIVING_MPS = 4.5;
+export const DRIVING_MPS = 4.5;
 const ROLLING_READINGS = 3;
 
 export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
@@ -50,7 +49,7 @@ export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
 /** The first sign of movement, which comes long before `isMoving` is sure and may be false. */
 export const mayBeMoving = (motion: Motion | null, sample: Sample): boolean =>
   isMoving(motion, sample.ms) ||
-  reportedMps(sample) >= ROLLING_MPS ||
+  reportedMps(sample) >= WALKING_MPS ||
   (motion !== null && distanceM(motion.centre, sample) > 2 * (motion.drift.metres + 1));
 
 const isDriving = (sample: Sample) => reportedMps(sample) >= DRIVING_MPS;
@@ -98,7 +97,7 @@ function hasLeft(motion: Motion, sample: Sample, hasSpeed: boolean) {
 }
 
 export function followMotion(motion: Motion | null, sample: Sample): Motion {
-  const rolling = reportedMps(sample) >= ROLLING_MPS ? (motion?.rolling ?? 0) + 1 : 0;
+  const rolling = reportedMps(sample) >= WALKING_MPS ? (motion?.rolling ?? 0) + 1 : 0;
   const hasSpeed = rolling >= ROLLING_READINGS || isDriving(sample);
   const drift = motion?.drift ?? { metres: FIRST_DRIFT_M, marks: [], markedMs: 0 };
   const next: Motion = {

@@ -6,8 +6,11 @@ import type { CleanReading, Sample } from './reading';
 export const SILENCE = 5 * MINUTE;
 /** This long in one place is a stop, and slows the cadence. */
 export const STANDSTILL = MINUTE;
+/** Anything shorter is not counted as standing. */
+export const SHORTEST_HALT = 20 * SECOND;
 /** However steady the receiver, positions closer than this are one place. */
 export const PLACE_M = 15;
+export const WALKING_MPS = 1;
 export const UNDER_WAY_MPS = 2;
 /** Reflections between tall buildings throw readings about by less than this. */
 export const LEAP_M = 100;

@@ -1,16 +1,9 @@
 import type { Coordinates } from '../records';
-import { type Cluster, findClusters } from './clusters';
+import { findClusters } from './clusters';
 import { distanceM, median, middleOf, pathLengthM } from './geometry';
-import { paceMps, PLACE_M, reportedMps, UNDER_WAY_MPS } from './reach';
+import { paceMps, PLACE_M, reportedMps, SHORTEST_HALT, UNDER_WAY_MPS } from './reach';
 import type { Sample } from './reading';
 import type { ScatteredSample } from './scatter';
-
-/** Fixes `from` up to but not including `to` were all taken in one place. */
-export interface Rest {
-  from: number;
-  to: number;
-  place: Coordinates;
-}
 
 const HALTED_M = 7;
 const CRAWL_MPS = 0.3;
@@ -25,25 +18,28 @@ function isCrawl(samples: Sample[]) {
   return distanceM(first, last) > Math.max(leastM, STRAIGHT * pathLengthM(samples));
 }
 
-/** Leaves out the fixes at either end that were taken while drawing up or pulling away. */
-function restWithin(samples: Sample[], { from, to, scatterM }: Cluster): Rest[] {
-  // A session starts on the slow cadence, so its first halt may have only one fix.
-  const fewest = from === 0 && samples[0] && reportedMps(samples[0]) < UNDER_WAY_MPS ? 1 : 2;
-  if (to - from < fewest) return [];
-  const members = samples.slice(from, to);
-  const place = middleOf(members);
-  const spreadM = Math.max(scatterM, median(members.map((fix) => distanceM(place, fix))));
-  const radiusM = Math.max(HALTED_M, 4 * spreadM);
-  const ends = [samples[0], samples.at(-1)];
-  const halted = members.map((fix) => ends.includes(fix) || distanceM(place, fix) <= radiusM);
-  const rest = {
-    from: from + halted.indexOf(true),
-    to: from + halted.lastIndexOf(true) + 1,
-    place,
-  };
-  return rest.to - rest.from >= fewest && !isCrawl(samples.slice(rest.from, rest.to)) ? [rest] : [];
-}
+/** A session starts on the slow cadence, and a pinned position is sent once, so one fix may do. */
+const standsAlone = (fix: Sample, before?: Sample, after = fix) =>
+  before
+    ? fix.speedKmh === 0 && after.ms - fix.ms >= SHORTEST_HALT
+    : reportedMps(fix) < UNDER_WAY_MPS;
 
-/** Every place where the vehicle stood, however briefly. */
-export const findRests = (samples: ScatteredSample[]): Rest[] =>
-  findClusters(samples).flatMap((cluster) => restWithin(samples, cluster));
+/** For each fix, the place where the vehicle then stood, however briefly, if it did. */
+export function findRests(samples: ScatteredSample[]) {
+  const places = Array<Coordinates | undefined>(samples.length);
+  const ends = [samples[0], samples.at(-1)];
+  for (const { from, to, scatterM } of findClusters(samples)) {
+    const members = samples.slice(from, to);
+    const fewest = standsAlone(members[0]!, samples[from - 1], samples[from + 1]) ? 1 : 2;
+    if (members.length < fewest) continue;
+    const place = middleOf(members);
+    const spreadM = Math.max(scatterM, median(members.map((fix) => distanceM(place, fix))));
+    // Fixes at either end that lie further out were taken while drawing up or pulling away.
+    const radiusM = Math.max(HALTED_M, 4 * spreadM);
+    const halted = members.map((fix) => ends.includes(fix) || distanceM(place, fix) <= radiusM);
+    const [start, end] = [from + halted.indexOf(true), from + halted.lastIndexOf(true) + 1];
+    const stood = end - start >= fewest && !isCrawl(samples.slice(start, end));
+    if (stood) places.fill(place, start, end);
+  }
+  return places;
+}

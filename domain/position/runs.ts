@@ -1,12 +1,6 @@
-interface Run<T> {
-  first: T;
-  last: T;
-  items: T[];
-}
-
 /** Cuts a list wherever two neighbours do not belong together. */
-export function splitWhere<T>(items: readonly T[], apart: (a: T, b: T) => boolean): Run<T>[] {
-  const runs: Run<T>[] = [];
+export function splitWhere<T>(items: readonly T[], apart: (a: T, b: T) => boolean) {
+  const runs: { first: T; last: T; items: T[] }[] = [];
   for (const item of items) {
     const run = runs.at(-1);
     if (run && !apart(run.last, item)) {

@@ -1,17 +1,8 @@
 import type { PositionFix } from '../records';
 import { MINUTE, SECOND, toInstant } from '../time';
 import { distanceM } from './geometry';
-import { followMotion, isMoving, mayBeMoving, type Motion } from './motion';
-import {
-  isCoarse,
-  isGap,
-  isLeap,
-  isRepeat,
-  LEAP_M,
-  paceMps,
-  STANDSTILL,
-  withinReach,
-} from './reach';
+import { DRIVING_MPS, followMotion, isMoving, mayBeMoving, type Motion } from './motion';
+import { isCoarse, isGap, isLeap, isRepeat, paceMps, STANDSTILL, withinReach } from './reach';
 import { cleanReading, type Reading, type Sample } from './reading';
 import { type Delivery, FRESH, type ReceiverClock, stampReadings } from './readingTime';
 import { lineWith, turnsAndHalts } from './turns';
@@ -42,7 +33,6 @@ export interface SamplerState {
 const MOVING_INTERVAL = 15 * SECOND;
 const STATIONARY_INTERVAL = 2 * MINUTE;
 const CADENCE_TOLERANCE = 2 * SECOND;
-const CLEARLY_DRIVING_MPS = 5;
 
 const intervalWhen = (moving: boolean) => (moving ? MOVING_INTERVAL : STATIONARY_INTERVAL);
 
@@ -93,21 +83,12 @@ function stepDoubtful(state: SamplerState, sample: Sample): Sample[] {
 
 function stepGood(state: SamplerState, reading: Sample): Sample[] {
   // Android gives 0 for an unknown speed, which shows once the vehicle is plainly driving.
-  const driving = state.moving && paceMps(state.motion?.last, reading) > CLEARLY_DRIVING_MPS;
+  const driving = state.moving && paceMps(state.motion?.last, reading) > DRIVING_MPS;
   const sample = driving && !reading.speedKmh ? { ...reading, speedKmh: null } : reading;
   state.motion = followMotion(state.motion, sample);
   state.moving = isMoving(state.motion, sample.ms);
   state.line = lineWith(state.line, sample);
   return takeIfDue(state, sample.ms);
-}
-
-/** Both sides of the jump are recorded, or the track could take it for a brisk drive. */
-function stepAfterJump(state: SamplerState, motion: Motion, stray: Sample): Sample[] {
-  state.motion = { ...motion, last: stray };
-  if (distanceM(motion.last, stray) <= LEAP_M) return [];
-  const before = takeLine(state);
-  state.line = [stray];
-  return stray.ms === state.doubtfulMs ? before : [...before, stray];
 }
 
 /** Moves the state on by one reading, and gives the readings that are now to be recorded. */
@@ -126,7 +107,10 @@ function step(state: SamplerState, sample: Sample): Sample[] {
   if (!motion) return stepGood(state, sample);
   const { last } = motion;
   if (stray && withinReach(stray, sample) && distanceM(stray, sample) < distanceM(last, sample)) {
-    return [...stepAfterJump(state, motion, stray), ...stepGood(state, sample)];
+    // Both sides of a jump are recorded, or the track could take it for a brisk drive.
+    const sides = [...takeLine(state), stray].filter(({ ms }) => ms !== state.doubtfulMs);
+    [state.motion, state.line] = [{ ...motion, last: stray }, [stray]];
+    return [...sides, ...stepGood(state, sample)];
   }
   if (!withinReach(last, sample) || isLeap(last, sample, motion.paceMps)) {
     state.stray = sample;

@@ -3,9 +3,7 @@ import { isDriven, LEAP_M, secondsBetween } from './reach';
 import type { Sample } from './reading';
 
 /** A fix, with how far the fixes around it stray from where the vehicle was. */
-export interface ScatteredSample extends Sample {
-  scatterM: number;
-}
+export type ScatteredSample = Sample & { scatterM: number };
 
 const NEIGHBOURS = 15;
 const FEWEST_WITNESSES = 5;

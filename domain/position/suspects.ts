@@ -7,8 +7,10 @@ import {
   outOfReach,
   paceMps,
   SILENCE,
+  STANDSTILL,
   surgeM,
   unexplainedM,
+  WALKING_MPS,
   withinReach,
 } from './reach';
 import type { Sample } from './reading';
@@ -16,7 +18,6 @@ import { splitWhere } from './runs';
 
 /** The longest run of bad fixes that is recognised by its jump out and its jump back. */
 const LONGEST_DETOUR = 40;
-const STANDING_MPS = 1;
 const CONVINCING_FIXES = 3;
 
 const reaches = (a?: Sample, b?: Sample) => !!a && !!b && withinReach(a, b);
@@ -24,8 +25,8 @@ const reaches = (a?: Sample, b?: Sample) => !!a && !!b && withinReach(a, b);
 const believablePace = (a?: Sample, b?: Sample) => (reaches(a, b) ? paceMps(a, b) : 0);
 
 /** Fixes at turns are seconds apart, and in so short a time noise alone can pass for a surge. */
-const isJump = (a: Sample, b: Sample, mps: number) =>
-  unexplainedM(a, b, mps) > Math.max(surgeM(a, b), withinReach(a, b) ? 1.5 * LEAP_M : 0);
+const isJump = (a: Sample, b: Sample, mps: number, leastM = surgeM(a, b)) =>
+  unexplainedM(a, b, mps) > Math.max(leastM, withinReach(a, b) ? 1.5 * LEAP_M : 0);
 
 /** One fix away from a standing vehicle. Had it really driven off, more would have followed. */
 function isBlip(samples: Sample[], index: number) {
@@ -35,7 +36,7 @@ function isBlip(samples: Sample[], index: number) {
   return (
     distanceM(from, to) < errorM &&
     Math.min(unexplainedM(from, sample, 0), unexplainedM(sample, to, 0)) > 2 * errorM &&
-    Math.max(paceMps(samples[index - 2], from), paceMps(to, samples[index + 2])) < STANDING_MPS
+    Math.max(paceMps(samples[index - 2], from), paceMps(to, samples[index + 2])) < WALKING_MPS
   );
 }
 
@@ -56,7 +57,7 @@ function detourLength(samples: Sample[], start: number) {
     const pace = Math.max(paceWithin, paceMps(from, to));
     const paceAfter = believablePace(to, samples[start + passed + 2]);
     const undone =
-      unexplainedM(last, to, Math.max(pace, paceAfter)) > jumpM / 2 &&
+      isJump(last, to, Math.max(pace, paceAfter), jumpM / 2) &&
       Math.cos(bearing(last, to) - bearing(from, first)) < 0;
     if (undone && withinReach(from, to)) return isJump(from, first, pace) ? passed + 1 : 0;
     if (isGap(last, to)) return 0;
@@ -81,8 +82,8 @@ function withoutFrozen<T extends Sample>(samples: T[]): T[] {
     const exit = places[index + 1]?.first;
     if (!exit || first === last || outOfReach(first, exit)) return items;
     const mps = believablePace(exit, places[index + 2]?.first);
-    const leaps = outOfReach(last, exit) || unexplainedM(last, exit, mps) > surgeM(last, exit);
-    if (!leaps || (last.ms - first.ms > 60000 && mps <= paceMps(first, exit) / 2)) return items;
+    const drivesOn = last.ms - first.ms < STANDSTILL || mps > paceMps(first, exit) / 2;
+    if (!drivesOn || unexplainedM(last, exit, mps) <= surgeM(last, exit)) return items;
     // It may really have stood there until it had to leave.
     return items.filter((sample) => sample === first || paceMps(sample, exit) < mps / 2);
   });
@@ -93,12 +94,6 @@ function isLooseEnd(end?: Sample, next?: Sample, beyond?: Sample) {
   if (!end || !next || !beyond || isGap(end, next)) return false;
   return unexplainedM(end, next, paceMps(next, beyond)) > 2 * surgeM(end, next);
 }
-
-const withoutLooseEnds = <T extends Sample>(samples: T[]): T[] =>
-  samples.slice(
-    isLooseEnd(samples[0], samples[1], samples[2]) ? 1 : 0,
-    isLooseEnd(samples.at(-1), samples.at(-2), samples.at(-3)) ? -1 : undefined,
-  );
 
 /** Adds each run that joins on, misses by no more than a fix, or lasts too long to doubt. */
 function extended<T extends Sample>(trusted: T[], following: T[]): T[] {
@@ -125,10 +120,12 @@ function withoutStrandedRuns<T extends Sample>(samples: T[]): T[] {
   return extended(onwards.reverse(), earlier.reverse()).reverse();
 }
 
-/** The fixes, in time order, that tell one story of where a vehicle went. */
+/** The fixes, in time order, that agree on where a vehicle went. */
 export function withoutJumps<T extends Sample>(samples: T[]): T[] {
   const steady = withoutFrozen(samples.filter((_, index) => !isBlip(samples, index)));
   // Either end of a detour may be the sudden one.
   const direct = withoutDetours(withoutDetours(steady).reverse()).reverse();
-  return withoutLooseEnds(withoutStrandedRuns(direct));
+  const joined = withoutStrandedRuns(direct);
+  const [start, end] = [joined.slice(0, 3), joined.slice(-3).reverse()];
+  return joined.slice(isLooseEnd(...start) ? 1 : 0, isLooseEnd(...end) ? -1 : undefined);
 }

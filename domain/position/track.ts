@@ -1,7 +1,7 @@
 import type { Coordinates, PositionFix } from '../records';
 import { type Instant, toEpochMs, toInstant } from '../time';
 import { findLegs, type Leg } from './legs';
-import { isCoarse, isGap, outOfReach, STANDSTILL } from './reach';
+import { isCoarse, outOfReach, STANDSTILL } from './reach';
 import { splitWhere } from './runs';
 import { withoutJumps } from './suspects';
 
@@ -28,12 +28,7 @@ export interface Track {
 type GivenFix = PositionFix & Partial<TrackFix>;
 
 const plausibleSamples = (fixes: TrackFix[]) =>
-  fixes
-    .filter((fix) => !fix.suspect)
-    .map((fix) => {
-      const { lat, lng, speedKmh, heading, accuracyM } = fix;
-      return { lat, lng, speedKmh, heading, accuracyM, ms: toEpochMs(fix.at), fix };
-    });
+  fixes.filter((fix) => !fix.suspect).map((fix) => ({ ms: toEpochMs(fix.at), fix, ...fix }));
 
 /** Puts fixes in time order and gives each implausible one its reason. */
 export function judgeFixes(given: readonly GivenFix[]) {
@@ -69,13 +64,15 @@ export const summarise = (legs: readonly Leg[]): Omit<Track, 'fixes'> => ({
   gaps: legs.filter(({ kind }) => kind === 'gap').map(spanOf),
 });
 
-export function buildTrack(given: readonly GivenFix[]): Track {
+/** `lostAt` is each time that the phone said it could not use its location. */
+export function buildTrack(given: readonly GivenFix[], lostAt: readonly Instant[] = []): Track {
   const { fixes, samples } = judgeFixes(given);
-  return { fixes, ...summarise(findLegs(samples).flat()) };
+  return { fixes, ...summarise(findLegs(samples, lostAt.map(toEpochMs))) };
 }
 
 /** The stretches of a track that can be drawn as roads. */
-export const trackLines = (track: Track): TrackFix[][] =>
-  splitWhere(plausibleSamples(track.fixes), (a, b) => isGap(a, b) || outOfReach(a, b)).map(
-    ({ items }) => items.map(({ fix }) => fix),
-  );
+export const trackLines = ({ fixes, gaps }: Track): TrackFix[][] =>
+  splitWhere(
+    plausibleSamples(fixes),
+    (a, b) => gaps.some(({ start }) => start === a.fix.at) || outOfReach(a, b),
+  ).map(({ items }) => items.map(({ fix }) => fix));

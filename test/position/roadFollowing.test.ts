@@ -63,7 +63,7 @@ describe.each([FULL, BARE])('the line from a phone that gives %s', (_, values) =
 
   test('shows 9 in 10 halts of 30 s to within 6 s', () => {
     const fixes = fixesOf(readingsOf(binRound(12, { waitS: 30 }), { seed: 12 }, values));
-    const halts = haltsOf(findLegs(judgeFixes(fixes).samples).flat(), 24 * SECOND);
+    const halts = haltsOf(findLegs(judgeFixes(fixes).samples), 24 * SECOND);
     expect(
       halts.filter(({ from, to }) => to.ms - from.ms <= 36 * SECOND).length,
     ).toBeGreaterThanOrEqual(27);
@@ -81,6 +81,11 @@ describe.each([FULL, BARE])('the line from a phone that gives %s', (_, values) =
     expect(errorOf(distanceM, drive(DEPOT, town).lengthM)).toBeLessThan(0.02);
     expect(stops).toHaveLength(4);
   });
+});
+
+test('halts show on a phone that pins its position while it stands', () => {
+  const fixes = fixesOf(readingsOf(binRound(12, { waitS: 30 }), { everyS: 5, noiseM: 0 }));
+  expect(haltsOf(findLegs(judgeFixes(fixes).samples), 20 * SECOND)).toHaveLength(30);
 });
 
 test('endless circling costs at most twice the fixes', () => {

@@ -126,6 +126,26 @@ test.each([
   );
 });
 
+test('a leg on which the phone lost its location is a gap, however short', () => {
+  const track = buildTrack(
+    [0, 15, 255, 270].map((second) => fixAt(second)),
+    [fixAt(20).at],
+  );
+  expect(track).toMatchObject({
+    distanceM: 2700,
+    gaps: [{ start: fixAt(15).at, end: fixAt(255).at }],
+  });
+  expect(trackLines(track)).toHaveLength(2);
+});
+
+test('a position that was stored again before a leap is left out, and the leap counts', () => {
+  const fixes = [0, 9, 10, 15, 19, 20, 29, 30, 39, 40, 50].map((second) => ({
+    ...fixAt(second - (second % 10), { speedKmh: null }),
+    at: fixAt(second).at,
+  }));
+  expect(buildTrack(fixes).distanceM).toBe(500);
+});
+
 test('a stop does not span a gap', () => {
   const { stops } = buildTrack([0, 120, 4000, 4120].map(parkedAt));
   expect(stops.map(({ start, end }) => [start, end].map((at) => secondOf({ at })))).toEqual([

@@ -1,5 +1,7 @@
 import type { VehicleSession } from '../../../domain/records';
+import type { Instant } from '../../../domain/time';
 import type { Scope } from '../../core/context';
+import type { Sql } from '../../core/database';
 import type { Period } from '../../core/period';
 import type { SessionSpan } from '../positions/positions.model';
 
@@ -31,6 +33,24 @@ export const sessionsDuring = (scope: Scope, search: SessionSearch) =>
      where ${DURING} order by start_at, s.id`,
     valuesOfDuring(scope, search),
   );
+
+/** The phone could not use its location at this time, so the track has a gap there, however short. */
+export const noteLoss = (sql: Sql, sessionId: string, at: Instant) =>
+  sql.rows(
+    `insert into track_summaries as t (session_id, corrected_from, lost_at)
+     values ($1, $2::timestamptz, array[$2::timestamptz])
+     on conflict (session_id) do update
+     set corrected_from = least(t.corrected_from, $2), lost_at = t.lost_at || excluded.lost_at`,
+    [sessionId, at],
+  );
+
+export async function lossesOf(sql: Sql, sessionId: string) {
+  const losses = await sql.rows<{ at: Instant }>(
+    'select unnest(lost_at) as at from track_summaries where session_id = $1',
+    [sessionId],
+  );
+  return losses.map(({ at }) => at);
+}
 
 /** SQL for the sum of a column of the `track_totals` rows `t`, up to a moment. */
 const sumUntil = (column: string, moment: string) =>

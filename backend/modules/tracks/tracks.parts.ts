@@ -6,6 +6,7 @@ import { haltsOf, judgeFixes, type TrackFix } from '../../../domain/position/tra
 import { HOUR, type Instant, toEpochMs, toInstant } from '../../../domain/time';
 import type { Sql } from '../../core/database';
 import { fixesFrom, type SessionSpan, timeOfFixBefore } from '../positions/positions.model';
+import { lossesOf } from './tracks.model';
 
 /**
  * A track is judged an hour at a time, beside a fixed number of fixes from either side. So a long
@@ -31,20 +32,16 @@ const hourOf = (at: Instant) => toInstant(Math.floor(toEpochMs(at) / HOUR) * HOU
 
 const isPrecise = (fix: TrackFix) => !fix.suspect && !isCoarse(fix);
 
-function judgePart(
-  hour: Instant,
-  before: TrackFix[],
-  own: TrackFix[],
-  after: TrackFix[],
-): TrackPart {
-  const { fixes, samples } = judgeFixes([...before, ...own, ...after]);
-  const legsByFix = findLegs(samples);
+function judgePart(own: TrackFix[], neighbours: TrackFix[], lostAt: Instant[]) {
+  const { fixes, samples } = judgeFixes([...own, ...neighbours]);
+  const legs = findLegs(samples, lostAt.map(toEpochMs));
   const isOwn = ({ at }: TrackFix) => at >= own[0]!.at && at <= own.at(-1)!.at;
+  const startMs = samples.find(({ fix }) => isOwn(fix))?.ms ?? Infinity;
+  const endMs = samples.find(({ fix, ms }) => ms > startMs && !isOwn(fix))?.ms ?? Infinity;
   return {
-    hour,
     fixes: fixes.filter(isOwn),
-    legs: legsByFix.filter((_, index) => isOwn(samples[index]!.fix)).flat(),
-    stops: haltsOf(legsByFix.flat()),
+    legs: legs.filter(({ from }) => from.ms >= startMs && from.ms < endMs),
+    stops: haltsOf(legs),
   };
 }
 
@@ -53,6 +50,7 @@ export const firstHourTouchedBy = async (sql: Sql, session: SessionSpan, at: Ins
   hourOf(await timeOfFixBefore(sql, session, at, NEIGHBOURS));
 
 export async function* partsFrom(sql: Sql, session: SessionSpan, firstHour: Instant) {
+  const lostAt = await lossesOf(sql, session.id);
   let unreadFrom: Instant | null = await timeOfFixBefore(sql, session, firstHour, NEIGHBOURS);
   let before: TrackFix[] = [];
   const ahead: TrackFix[] = [];
@@ -70,7 +68,7 @@ export async function* partsFrom(sql: Sql, session: SessionSpan, firstHour: Inst
     ahead.splice(0, own.length);
     if (hour >= firstHour) {
       const after = ahead.slice(0, LOOK_AHEAD).filter(isPrecise).slice(0, NEIGHBOURS);
-      yield judgePart(hour, before, own, after);
+      yield { hour, ...judgePart(own, [...before, ...after], lostAt) } satisfies TrackPart;
       // Other requests get their turn.
       await setImmediate();
     }

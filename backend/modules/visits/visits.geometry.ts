@@ -1,5 +1,6 @@
 import { distanceM, offsetM } from '../../../domain/position/geometry';
 import type { Leg } from '../../../domain/position/legs';
+import { SHORTEST_HALT } from '../../../domain/position/reach';
 import { splitWhere } from '../../../domain/position/runs';
 import { haltsOf, type Span } from '../../../domain/position/track';
 import type { Coordinates } from '../../../domain/records';
@@ -17,7 +18,6 @@ export interface Stay extends Span {
 
 /** A vehicle has not left until it has driven this far beyond the edge. */
 const DRIFT_M = 50;
-const SHORTEST_HALT = 20 * SECOND;
 const METRES_A_DEGREE = 111_000;
 
 /** Boxes that hold all of the track that bears on a circle, on either side of the date line. */
