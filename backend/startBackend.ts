@@ -49,7 +49,7 @@ export async function startBackend(options: BackendOptions) {
   const reviewSockets = admitSockets(io, context, identify);
   await relay.ready;
   // Makes up for the revocations, moves and events that other servers sent meanwhile.
-  relay.onListening(() => void reviewSockets().then(() => io.local.emit('sync:hint', {})));
+  relay.onListening(() => void reviewSockets({ eventsMissed: true }));
 
   const app = createHttpApp(context, routes(context), identify, options);
   const server = options.createServer({ keepAliveTimeout: KEEP_ALIVE });
