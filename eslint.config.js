@@ -26,7 +26,7 @@ const moduleOrder = [
   ...['vehicles', 'sessions', 'shifts', 'workdays', 'corrections'],
   ...['positions', 'tracks', 'visits', 'outages', 'fleet', 'reports', 'proximity'],
   ...['addresses', 'tasks', 'proof', 'weighing', 'tickets', 'photos'],
-  ...['accounts', 'refusedWork', 'retention', 'changes', 'sync', 'sockets'],
+  ...['accounts', 'refusedWork', 'retention', 'driverData', 'changes', 'sync', 'sockets'],
 ];
 const modules = readdirSync(`${__dirname}/backend/modules`);
 const modulePath = (name) => `backend/modules/${name}`;

@@ -27,6 +27,7 @@ import { ticketRoutes } from './tickets/tickets.routes';
 import { measureDueTracks } from './tracks/tracks.measure';
 import { forgetOldPositions } from './tracks/tracks.retention';
 import { trackRoutes } from './tracks/tracks.routes';
+import { applyRetention } from './retention/retention.service';
 import { sessionRoutes } from './tracks/tracks.sessions';
 import { vehicleRoutes } from './vehicles/vehicles.routes';
 import { visitRoutes } from './visits/visits.routes';
@@ -65,6 +66,7 @@ export const routes = (context: Context): Route[] => [
 /** Run at start and every hour, by every server process. */
 export const housekeeping: ((context: Context) => Promise<unknown>)[] = [
   forgetOldPositions,
+  applyRetention,
   trimFeed,
   trimRefusedWork,
   forgetOldAttempts,
