@@ -1,9 +1,7 @@
 import Joi from 'joi';
 
-import { getRoute, listRoute, periodOf } from '../../core/readRoutes';
+import { periodOf } from '../../core/readRoutes';
 import { id, instant } from '../../core/schemas';
-import { sessions } from './sessions.model';
-import { sessionRecord } from './sessions.validation';
 
 export const sessionFilters: ReturnType<typeof periodOf> = {
   vehicleId: [id, 'r.vehicle_id = ?'],
@@ -17,12 +15,3 @@ export const sessionFilters: ReturnType<typeof periodOf> = {
   void: [Joi.boolean(), 'r.void = ?'],
   ...periodOf('start_at'),
 };
-
-export const sessionRoutes = [
-  listRoute('/v1/office/sessions', sessions, {
-    summary: 'List vehicle sessions, or find who had a vehicle at a time',
-    record: sessionRecord,
-    parameters: sessionFilters,
-  }),
-  getRoute('/v1/office/sessions/:id', sessions, sessionRecord),
-];
