@@ -1,6 +1,6 @@
 import type { WorkdayChanges } from '../changes';
 import { where } from '../collections';
-import { claimAsItStands, shareVehicles, voided, type Claim } from '../hours/claims';
+import { claimAsItStands, shareVehicles, type Claim } from '../hours/claims';
 import type { DerivedSession } from '../hours/deriveWorkdays';
 import { withChange, type WorkdayChange } from '../hours/driverFacts';
 import { factsOf } from '../hours/facts';
@@ -50,10 +50,7 @@ function showSessionsOf(draft: Draft, vehicleId: string, derived: DerivedSession
   const { sessions, vehicles } = draft.records;
   const holders = knownHolders(draft.records, vehicleId);
   const own = derived.filter(({ claim }) => claim.vehicleId === vehicleId);
-  // The server may have seen a colleague in the vehicle whom this phone no longer knows of.
-  const claims = own.map(({ id, claim }) =>
-    claim.yields && sessions.get(id)?.void ? voided(claim, 'driver') : claim,
-  );
+  const claims = own.map(({ claim }) => claim);
   const outcomes = shareVehicles([...claims, ...colleaguesClaims(draft.records, vehicleId)]);
   const outcomeOf = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
   const driverOf = (id: string) =>

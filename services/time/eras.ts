@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { sortedBy } from '../../domain/collections';
 import { CLOCK_TOLERANCE } from '../../domain/time';
 
@@ -7,18 +9,19 @@ const KEPT = 200;
  * An era is a stretch in which the app saw the phone's clock run without a break, so all of its
  * stamps are wrong by the same amount. Each queued item keeps the number of its era.
  */
-export const FIRST_ERA = {
-  current: 0,
+export const storedEras = z.object({
+  current: z.number(),
   /** The latest era in which the server's time was seen. */
-  checked: 0,
+  checked: z.number(),
   /** What began each era since then: the clock's step across the time that nobody watched it. */
-  breaks: [] as { era: number; stepMs: number }[],
-  corrections: [] as { from: number; to: number; byMs: number }[],
+  breaks: z.array(z.object({ era: z.number(), stepMs: z.number() })),
+  corrections: z.array(z.object({ from: z.number(), to: z.number(), byMs: z.number() })),
   /** Eras that never saw the server's time. A clock that was set and put right looks no different. */
-  unchecked: [] as number[],
-};
+  unchecked: z.array(z.number()).default([]),
+});
+type Eras = z.infer<typeof storedEras>;
 
-type Eras = typeof FIRST_ERA;
+export const FIRST_ERA = storedEras.parse({ current: 0, checked: 0, breaks: [], corrections: [] });
 
 export function afterBreak(eras: Eras, stepMs: number): Eras {
   const era = eras.current + 1;

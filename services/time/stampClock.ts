@@ -1,14 +1,19 @@
+import { z } from 'zod';
+
 import { CLOCK_TOLERANCE, MINUTE, SECOND, toEpochMs, toInstant } from '../../domain/time';
 import type { Instant } from '../../domain/time';
 import type { Api } from '../api/api';
 import type { Device } from '../device/device';
 import { KEYS } from '../store/format';
-import { readOrNull, writeJson } from '../store/json';
-import { afterBreak, afterCheck, errorOf, FIRST_ERA } from './eras';
+import { readStored, writeJson } from '../store/json';
+import { afterBreak, afterCheck, errorOf, FIRST_ERA, storedEras } from './eras';
 
 /** After a small correction backwards, time runs at this rate until it is right. */
 const CATCH_UP_RATE = 0.9;
 const SAVE_EVERY = MINUTE;
+
+const ms = z.number();
+const storedClock = z.object({ offsetMs: ms, phoneTime: ms, time: ms, eras: storedEras });
 
 /**
  * The time that the app stamps things with: the phone's clock plus its measured offset from the
@@ -69,8 +74,7 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
     isUnchecked: (era: number) => state.eras.unchecked.includes(era),
 
     async open() {
-      const stored = await readOrNull<typeof state>(storage, KEYS.clock);
-      saved = state = { ...state, ...stored, eras: { ...FIRST_ERA, ...stored?.eras } };
+      saved = state = (await readStored(storage, KEYS.clock, storedClock)) ?? state;
       lastStamp = state.time;
       // The latest stamps may not have been saved.
       advance(SAVE_EVERY);

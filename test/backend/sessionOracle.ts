@@ -1,92 +1,115 @@
-/** What drivers did, with times in whole minutes. */
+// Works out a day minute by minute. It shares no code with the rules that it checks.
+
 export interface Scan {
   id: string;
   shiftId: string;
   operatorId: string;
   vehicleId: string;
   minute: number;
-  manual: boolean;
-  left?: { minute: number; odometer: number };
+  leftAt?: number;
+  undone?: boolean;
+  /** The office's word on whether it counts. */
+  void?: boolean;
 }
 
-export interface ShiftEnd {
-  shiftId: string;
-  minute: number;
+/** What drivers and the office did, with times in whole minutes. */
+export interface Day {
+  scans: Scan[];
+  breaks: { shiftId: string; from: number; until?: number }[];
+  ends: { shiftId: string; pressedAt: number; finish: number }[];
+  officeEnds: Map<string, number>;
 }
 
-const LAST_MINUTE = 60;
+interface Shift {
+  scans: Scan[];
+  end?: number;
+  endedBy?: string;
+  /** Breaks begun after this minute are its own. */
+  previousEnd: number;
+}
+
+export const LAST_MINUTE = 60;
 const minutesFrom = (first: number, until = LAST_MINUTE) =>
   Array.from({ length: until - first }, (_, index) => first + index);
-const namesOf = (flags: Record<string, unknown>) =>
-  Object.keys(flags).filter((name) => flags[name]);
-const inOrder = <T extends { id: string; minute: number }>(items: T[]) =>
-  items.toSorted((a, b) => a.minute - b.minute || (a.id < b.id ? -1 : 1));
+const inOrder = (scans: Scan[]) =>
+  scans.toSorted((a, b) => a.minute - b.minute || (a.id < b.id ? -1 : 1));
+const counts = (scan: Scan) => !(scan.void ?? (scan.undone && scan.leftAt - scan.minute <= 2));
 
-/** Watches each session minute by minute until something ends it. Shares no code with the server. */
-export function expectedSessions(allScans: Scan[], shiftEnds: ShiftEnd[]) {
-  const scans = inOrder(allScans);
-  const ends = scans.map((scan, index) => {
-    for (const minute of minutesFrom(scan.minute)) {
-      const clockedOut = shiftEnds.some((e) => e.shiftId === scan.shiftId && e.minute === minute);
-      if (clockedOut || scan.left?.minute === minute) return { minute, by: 'driver' };
-      const scansNow = scans.slice(index + 1).filter((later) => later.minute === minute);
-      if (scansNow.some((later) => later.operatorId === scan.operatorId)) {
-        return { minute, by: 'next_scan' };
+function shiftsOf({ scans, ends, officeEnds }: Day): Shift[] {
+  return [...new Set(scans.map(({ shiftId }) => shiftId))].flatMap((id) => {
+    const own = inOrder(scans.filter(({ shiftId }) => shiftId === id));
+    const ownEnds = ends.filter(({ shiftId }) => shiftId === id);
+    const shifts: Shift[] = [];
+    let open: Shift | undefined;
+    for (const minute of minutesFrom(0)) {
+      for (const scan of own.filter((each) => each.minute === minute)) {
+        if (!open) shifts.push((open = { scans: [], previousEnd: shifts.at(-1)?.end ?? -1 }));
+        open.scans.push(scan);
       }
-      const taker = scansNow.find((later) => later.vehicleId === scan.vehicleId);
-      if (taker) return { minute, by: 'takeover', taker };
+      const isCorrected = shifts.length === 1 && officeEnds.has(id);
+      const endsNow = isCorrected
+        ? officeEnds.get(id) === minute
+        : ownEnds.some(({ finish }) => Math.max(finish, own[0].minute) === minute);
+      if (!open || !endsNow) continue;
+      Object.assign(open, { end: minute, endedBy: isCorrected ? 'office' : 'driver' });
+      open = undefined;
     }
-    return undefined;
-  });
-
-  return scans.map((scan, index) => {
-    const before = scans.slice(0, index).findLast((s) => s.vehicleId === scan.vehicleId && s.left);
-    return {
-      id: scan.id,
-      start: scan.minute,
-      end: ends[index]?.minute ?? null,
-      endedBy: ends[index]?.by ?? null,
-      flags: namesOf({
-        conflict: ends[index]?.taker ?? ends.some((end) => end?.taker === scan),
-        manual: scan.manual,
-        odometer_lower: scan.left && before && scan.left.odometer < before.left.odometer,
-      }),
-    };
+    const pressed = minutesFrom(own.at(-1).minute).find((minute) =>
+      ownEnds.some(({ pressedAt }) => pressedAt === minute),
+    );
+    if (open) Object.assign(open, { end: pressed, endedBy: 'driver' });
+    return shifts;
   });
 }
 
-export function expectedShifts(allScans: Scan[], shiftEnds: ShiftEnd[]) {
-  const shifts = [...new Set(allScans.map(({ shiftId }) => shiftId))].map((id) => {
-    const scans = inOrder(allScans.filter(({ shiftId }) => shiftId === id));
-    const [{ minute, operatorId }, last] = [scans[0], scans.at(-1)];
-    const ends = shiftEnds.filter(({ shiftId }) => shiftId === id).map((end) => end.minute);
-    const end = minutesFrom(last.minute).find((each) => ends.includes(each));
-    const reopened = ends.some((each) => each < last.minute);
-    const minutes = minutesFrom(minute, end).map((each) => `${operatorId} ${each}`);
-    const isPaused = (now: number) =>
-      ends.some(
-        (ended) => ended <= now && !scans.some((scan) => scan.minute > ended && scan.minute <= now),
-      );
-    return { id, operatorId, minute, end, reopened, minutes, isPaused, lastScanId: last.id };
-  });
+export function expectedSessions(day: Day) {
+  const shifts = shiftsOf(day);
+  const givenEndAt = (scan: Scan, minute: number) => {
+    const shift = shifts.find(({ scans }) => scans.includes(scan));
+    return scan.leftAt === minute ? 'driver' : shift.end === minute && shift.endedBy;
+  };
+  const real = inOrder(day.scans).filter(
+    (it) => counts(it) && givenEndAt(it, it.minute) !== 'office',
+  );
+  const ownEndOf = (scan: Scan) => {
+    const next = real.slice(real.indexOf(scan) + 1).find((it) => it.operatorId === scan.operatorId);
+    for (const end of minutesFrom(scan.minute)) {
+      const endedBy = givenEndAt(scan, end) || (next?.minute === end && 'next_scan');
+      if (endedBy) return { end, endedBy };
+    }
+    return { end: null, endedBy: null };
+  };
 
-  const paid = new Set<string>();
-  return inOrder(shifts).map((shift, place, ordered) => {
-    const { id, operatorId, minute, end, reopened, minutes, isPaused, lastScanId } = shift;
-    const next = ordered.slice(place + 1).find((other) => other.operatorId === operatorId);
-    const others = shifts.filter((other) => other.id !== id).flatMap((other) => other.minutes);
-    const unpaid = minutesFrom(minute, end ?? next?.minute)
-      .filter((each) => !isPaused(each))
-      .map((each) => `${operatorId} ${each}`)
-      .filter((each) => !paid.has(each));
-    unpaid.forEach((each) => paid.add(each));
-    return {
-      id,
-      start: minute,
-      end: end ?? null,
-      vehicleSessionId: lastScanId,
-      workedMinutes: unpaid.length,
-      flags: namesOf({ overlap: minutes.some((each) => others.includes(each)), reopened }),
-    };
+  const inCab = new Map<string, { end: number | null; endedBy: string | null }>();
+  return inOrder(day.scans).map((scan) => {
+    const { id, vehicleId, minute: start } = scan;
+    const session = { id, vehicleId, start, ...ownEndOf(scan), void: false };
+    const holder = inCab.get(vehicleId);
+    const takesOver = real.includes(scan) && holder && (holder.end ?? Infinity) > start;
+    const isBrief = session.endedBy !== 'office' && (session.end ?? Infinity) - start <= 2;
+    if (!counts(scan) || (takesOver && isBrief && scan.void !== false))
+      return { id, start, end: start, void: true };
+    if (takesOver) Object.assign(holder, { end: start, endedBy: 'takeover' });
+    if (real.includes(scan)) inCab.set(vehicleId, session);
+    return session;
   });
+}
+
+/** By the id of each shift's latest session. */
+export function expectedShifts(day: Day) {
+  const standing = shiftsOf(day).flatMap(({ scans, end, endedBy, previousEnd }) => {
+    const counted = scans.filter(counts);
+    if (counted.length === 0 && (endedBy !== 'office' || scans.every((it) => it.void))) return [];
+    const { minute: start, shiftId } = counted[0] ?? scans[0];
+    const isResting = (minute: number) =>
+      day.breaks.some(
+        ({ from, until = Infinity, ...rest }) =>
+          rest.shiftId === shiftId && previousEnd < from && from <= minute && minute < until,
+      );
+    const hours = end !== undefined && {
+      breakMinutes: minutesFrom(start, end).filter(isResting).length,
+    };
+    return [[(counted.at(-1) ?? scans[0]).id, { start, end: end ?? null, ...hours }]];
+  });
+  return Object.fromEntries(standing);
 }

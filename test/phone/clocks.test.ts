@@ -24,13 +24,17 @@ const ERRORS = [
   ['a year slow', -365 * DAY],
 ] as const;
 
-/** A shift begun at 07:00 on the real backend, and what the office should find of it. */
-async function clockIn(clockErrorMs = 0) {
+async function realDepot() {
   clock = createVirtualClock(MONDAY_MORNING);
-  const depot = await openDepot(clock, await createRealServer(backend), async (phones) => {
+  return openDepot(clock, await createRealServer(backend), async (phones) => {
     await nextTurn();
     for (const phone of phones) await phone.sync.settled();
   });
+}
+
+/** A shift begun at 07:00 on the real backend, and what the office should find of it. */
+async function clockIn(clockErrorMs = 0) {
+  const depot = await realDepot();
   const memory = createMemoryDevice(clock);
   memory.hardware.set({ clockErrorMs });
   const phone = await depot.atWork(depot.driver, memory);
@@ -129,6 +133,50 @@ describe.each(ERRORS)('a clock %s', (_name, clockErrorMs) => {
     await phone.shift.endShift({ typed: '1' });
     await day.pass();
     expect((await day.expectTrueRecords(clock.now())).flags).toEqual(['clock']);
+  });
+});
+
+describe('with no signal, a clock that is put right before the phone reconnects', () => {
+  async function workedOffline(errorAtScan: number, errorAtEnd: number, workedMs: number) {
+    const depot = await realDepot();
+    let phone = await depot.signedIn();
+    await phone.set({ online: false });
+    // The clock is set while the app is closed, so that it sees as little as it can.
+    async function reopen(afterMs: number, clockErrorMs: number) {
+      await phone.close();
+      phone.hardware.set({ clockErrorMs });
+      phone = await depot.restart(phone, afterMs);
+    }
+
+    await reopen(12 * HOUR, errorAtScan);
+    await phone.tapTag(depot.vehicle.nfcTagUid);
+    await reopen(workedMs, errorAtEnd);
+    await phone.shift.endShift({ typed: '1' });
+    if (errorAtEnd) await reopen(4 * HOUR, 0);
+    await phone.set({ online: true });
+    return (await depot.server.client.list<Shift>('/shifts'))[0];
+  }
+
+  test.each([
+    ['400 days back for the scan', -400 * DAY, 0, 12 * MINUTE],
+    ['1 h slow for the scan', -HOUR, 0, 12 * MINUTE],
+    ['3 h back for the scan', -3 * HOUR, 0, 8 * HOUR],
+    ['3 h on for End Shift', 0, 3 * HOUR, 8 * HOUR],
+  ])('is flagged, if it was %s', async (_name, atScan, atEnd, workedMs) => {
+    expect((await workedOffline(atScan, atEnd, workedMs)).flags).toContain('clock_unchecked');
+  });
+
+  test('is not suspected of a start with no signal that the app watched until there was', async () => {
+    const depot = await realDepot();
+    const lastNight = await depot.signedIn();
+    await lastNight.set({ online: false });
+    const phone = await depot.restart(lastNight, 12 * HOUR);
+    await phone.tapTag(depot.vehicle.nfcTagUid);
+    await phone.drive(20 * MINUTE, { everyMs: MINUTE });
+    await phone.set({ online: true });
+    expect(await depot.server.client.list('/shifts')).toMatchObject([
+      { workedMinutes: 20, flags: [] },
+    ]);
   });
 });
 

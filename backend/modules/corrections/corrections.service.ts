@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Facts } from '../../../domain/hours/facts';
-import { isSame } from '../../../domain/hours/revisions';
 import type { CorrectedFields, Correction } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
@@ -58,7 +59,7 @@ export async function logCorrection(write: Write, author: Author, corrected: Cor
   const { recordKind, shiftId, asked, before, after } = corrected;
   const fields = Object.keys(asked) as (keyof CorrectedFields)[];
   for (const field of fields) {
-    if (asked[field] === undefined || isSame(asked[field], after[field])) continue;
+    if (asked[field] === undefined || isDeepStrictEqual(asked[field], after[field])) continue;
     throw clash(
       `"${field}" would come out as ${JSON.stringify(after[field])}, because of the times of shift ` +
         `${shiftId}. Correct those first, with PATCH /shifts/:id.`,

@@ -12,7 +12,7 @@ import { invalid } from '../../core/errors';
 import { ANY_OWNER, ownedBy } from '../../core/table';
 import { raiseFlag } from '../flags/flags.model';
 import { operators } from '../operators/operators.model';
-import { shifts } from '../shifts/shifts.model';
+import { shifts, type ShiftRecord } from '../shifts/shifts.model';
 import { factsOfShift } from '../workdays/workdays.model';
 import {
   clash,
@@ -86,10 +86,27 @@ async function endNow(write: Write, id: string, by: 'office' | 'deactivation', a
   return after;
 }
 
+/** The caller may not know of the split, and joining the two would pay for the time between. */
+async function refuseIfSplitBefore(write: Write, shift: ShiftRecord, at: Instant) {
+  const [later] = await shifts.all(write, {
+    'r.split_from = ? and not r.void': shift.splitFrom ?? shift.id,
+    'r.clock_in > ?': shift.clockIn,
+    'r.clock_in <= ?': at,
+  });
+  if (!later) return;
+  throw clash(
+    `This shift ended at ${shift.clockOut}, and a scan at ${later.clockIn} began shift ${later.id}. ` +
+      'End that one, or join the two by giving this one a "clockOut" with PATCH /shifts/:id.',
+  );
+}
+
 export async function endShift(write: Write, id: string, at: Instant | undefined, author: Author) {
   refuseFutureTimes(write, { at });
-  if (at) return correctShift(write, id, { clockOut: at }, author, 'ended_by_office');
   const shift = await shifts.get(write, id, ANY_OWNER);
+  if (at) {
+    await refuseIfSplitBefore(write, shift, at);
+    return correctShift(write, id, { clockOut: at }, author, 'ended_by_office');
+  }
   if (shift.clockOut) return shift;
   await raiseFlag(write, 'shifts', id, 'ended_by_office');
   return endNow(write, id, 'office', author);

@@ -2,7 +2,6 @@ import Joi from 'joi';
 
 import { getRoute, listRoute, periodOf } from '../../core/readRoutes';
 import { id } from '../../core/schemas';
-import { correctionRoutes } from '../corrections/corrections.routes';
 import { shifts } from './shifts.model';
 import { hoursReport } from './shifts.report';
 import { shiftRecord } from './shifts.validation';
@@ -20,5 +19,4 @@ export const shiftRoutes = [
   }),
   getRoute('/v1/office/shifts/:id', shifts, shiftRecord),
   hoursReport,
-  ...correctionRoutes,
 ];

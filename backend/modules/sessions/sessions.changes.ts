@@ -1,1 +1,0 @@
-export { workdayChanges as sessionChanges } from '../workdays/workdays.changes';
