@@ -24,7 +24,11 @@ export interface Head {
  * Counts the pull, unless the phone has counted more than the database: then the count stays
  * behind, so that a phone which misses this answer is told of the restore again.
  */
-export async function beginPull({ sql, now }: Scope, driver: Driver, pullsCounted: number) {
+export async function beginPull(
+  { sql, now }: Scope,
+  driver: Pick<Driver, 'operatorId' | 'signInId'>,
+  pullsCounted: number,
+) {
   const [head] = await sql.rows<Head>(
     `with counted as (
        update sign_ins set pulls = pulls + (pulls >= $4)::int where id = $3 returning pulls)
