@@ -76,7 +76,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-monochrome.png',
     },
     permissions: [
-      // Shows the tracking notice.
+      // Shows the tracking notice, and the warning when tracking stops.
       'android.permission.POST_NOTIFICATIONS',
       // Readings arrive as persisted jobs, and without this the first one crashes the app.
       'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -86,6 +86,8 @@ const config: ExpoConfig = {
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Push, which expo-notifications brings with it.
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -93,7 +95,19 @@ const config: ExpoConfig = {
     './plugins/withBackgroundModes.ts',
     './plugins/withBeaconScanning.ts',
     './plugins/withCabTags.ts',
+    './plugins/withKeyboardReaders.ts',
     './plugins/withStorageCap.ts',
+    './plugins/withoutPush.ts',
+    [
+      'expo-build-properties',
+      {
+        // Below Android 8, expo-location starts no service, and tracking ends with the screen.
+        android: { minSdkVersion: 26 },
+        // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification.png', color: '#0369a1' }],
     // Android crops the splash picture to a circle 192 across, which this tile just fits.
     [
       'expo-splash-screen',

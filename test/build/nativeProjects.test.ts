@@ -69,6 +69,7 @@ describe('the Android project', () => {
       'RECORD_AUDIO',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ]);
   });
 
@@ -78,6 +79,17 @@ describe('the Android project', () => {
         'android:name': 'android.permission.BLUETOOTH_SCAN',
         'tools:remove': 'android:usesPermissionFlags',
       }),
+    );
+  });
+
+  test('requires Android 8, the first on which tracking gets its service', () => {
+    expect(read('android/gradle.properties')).toMatch(/^android.minSdkVersion=26$/m);
+  });
+
+  test('keeps its screen when a keyboard-mode reader wakes', () => {
+    const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest });
+    expect(activity['android:configChanges']!.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
     );
   });
 
@@ -136,6 +148,13 @@ describe('the iOS project', () => {
       UIBackgroundModes: ['audio', 'bluetooth-central', 'location', 'processing'],
       BGTaskSchedulerPermittedIdentifiers: ['com.expo.modules.backgroundtask.processing'],
     });
+  });
+
+  test('starts from a scene, as the iOS 27 SDK requires', () => {
+    expect(JSON.stringify(info().UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+    const appDelegate = read('ios/Binnacle/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
   });
 
   test('is entitled to read tags, and to nothing else', () => {
