@@ -1,5 +1,5 @@
-import type { ProximityBand } from './records';
-import { SECOND } from './time';
+import type { PositionFix, ProximityBand } from './records';
+import { SECOND, toEpochMs } from './time';
 
 export const EDDYSTONE_SERVICE = '0000feaa-0000-1000-8000-00805f9b34fb';
 /** Yard mode goes off by itself this far from where it was switched on. */
@@ -10,6 +10,26 @@ const NEAR_DBM = -75;
 const READS_TO_ALERT = 2;
 const SUPPRESSION = 20 * SECOND;
 const OUT_OF_RANGE_AFTER = 8 * SECOND;
+/** Long enough for the tracker to confirm that a vehicle at walking pace is moving. */
+const FIRST_SIGN_LASTS = 30 * SECOND;
+/** Two readings missed, at the slowest rate that a phone is asked for. */
+export const READING_IS_RECENT_FOR = 12 * SECOND;
+
+interface Movement {
+  moving: boolean;
+  stirredAt: number | null;
+  latest: PositionFix | null;
+}
+
+export const isRecent = ({ at }: PositionFix, now: number) =>
+  Math.abs(now - toEpochMs(at)) < READING_IS_RECENT_FOR;
+
+/** For alerts, a vehicle is moving unless it is known to be standing still. */
+export const isKnownToStand = ({ moving, stirredAt, latest }: Movement, now: number) =>
+  latest !== null &&
+  isRecent(latest, now) &&
+  !moving &&
+  (stirredAt === null || Math.abs(now - stirredAt) >= FIRST_SIGN_LASTS);
 
 /** The namespace and instance of an Eddystone-UID frame; null for any other frame. */
 export function eddystoneTagId(frame: Uint8Array | undefined): string | null {
@@ -49,7 +69,8 @@ const isInRange = (watch: TagWatch, now: number) =>
 export const liveBand = (watch: TagWatch, now: number) =>
   isInRange(watch, now) ? watch.band : null;
 
-export function hearTag(previous: TagWatch | undefined, rssi: number, now: number) {
+/** Reads count while alerts are not armed too, so that the first read after arming can give one. */
+export function hearTag(previous: TagWatch | undefined, rssi: number, now: number, armed: boolean) {
   const known = previous ?? UNHEARD;
   const before = isInRange(known, now) ? known : { ...UNHEARD, alertedAt: known.alertedAt };
   const band = bandOf(rssi);
@@ -57,7 +78,7 @@ export function hearTag(previous: TagWatch | undefined, rssi: number, now: numbe
 
   const closeReads = before.closeReads + 1;
   const confirmed = closeReads >= READS_TO_ALERT;
-  const alert = confirmed && Math.abs(now - before.alertedAt) >= SUPPRESSION ? band : null;
+  const alert = armed && confirmed && Math.abs(now - before.alertedAt) >= SUPPRESSION ? band : null;
   const watch: TagWatch = {
     closeReads,
     lastCloseAt: now,

@@ -6,21 +6,34 @@ export const TRACKING_PROBLEMS = [
   'permission_refused',
   'approximate_only',
   'location_off',
-  'no_play_services',
   'no_readings',
+  'not_started',
+  'app_closed',
+  'paused',
+  // Only 1.0.0 reports this one.
+  'no_play_services',
 ] as const;
+
+export type TrackingProblem = (typeof TRACKING_PROBLEMS)[number];
+export type PhoneProblem = Exclude<TrackingProblem, 'no_play_services'>;
 
 /** What the phone tells the office about its own tracking. */
 export interface TrackingReport {
-  problem: (typeof TRACKING_PROBLEMS)[number] | null;
+  problem: TrackingProblem | null;
   batteryPercent: number | null;
   batteryRestricted: boolean;
+}
+
+/** No reading came for this long before a report. A locked or dead app learns of it only afterwards. */
+export interface Silence {
+  cause: TrackingProblem;
+  seconds: number;
 }
 
 /** These travel in the telemetry lane, beside position fixes. */
 export interface TelemetryChanges {
   'proximity.record': { sessionId: string; tagId: string; rssi: number; band: ProximityBand };
-  'tracking.report': TrackingReport & { sessionId: string };
+  'tracking.report': TrackingReport & { sessionId: string; silence?: Silence };
 }
 
 export const TELEMETRY_CHANGES: ChangeTable<TelemetryChanges> = {

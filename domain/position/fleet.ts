@@ -5,7 +5,7 @@ import { SILENCE } from './reach';
 
 export const TRACKING_STATES = ['live', 'stale', 'off'] as const;
 
-/** One vehicle as the office sees it. All but `vehicle` and `tracking` are null with no driver. */
+/** One vehicle as the office sees it. `lastKnown` is there with or without a driver. */
 export interface FleetEntry {
   vehicle: Vehicle;
   operator: Operator | null;
@@ -13,6 +13,7 @@ export interface FleetEntry {
   position: PositionFix | null;
   tracking: (typeof TRACKING_STATES)[number];
   report: (TrackingReport & { at: Instant }) | null;
+  lastKnown: (Pick<PositionFix, 'at' | 'lat' | 'lng'> & { operatorId: string }) | null;
 }
 
 /** An item of the `fleet:positions` event. */
@@ -31,7 +32,7 @@ export interface FleetTracking {
 
 /** `off` when no position is to be expected, and `stale` when one is overdue. */
 export function trackingState(
-  { session, position, report }: Pick<FleetEntry, 'session' | 'position' | 'report'>,
+  { session, position, report }: Pick<FleetEntry, 'position' | 'report'> & { session: unknown },
   now: Instant,
 ): FleetEntry['tracking'] {
   const blocked = report?.problem && report.problem !== 'no_readings';

@@ -1,17 +1,21 @@
-import { ownedBy } from '../../core/table';
 import type { ChangeHandler } from '../../core/changeHandler';
-import { sessions } from '../sessions/sessions.model';
-import { saveReport } from './fleet.model';
-import { trackingReport } from './fleet.validation';
+import { takeReport } from '../outages/outages.service';
+import { trackingReport } from '../outages/outages.validation';
+import { drivenOrScannedBy, sessions } from '../sessions/sessions.model';
+import { announceTracking } from './fleet.events';
 
 export const reportTracking: ChangeHandler<'tracking.report'> = async (
   write,
-  { at, data },
+  change,
   { operatorId },
 ) => {
-  const { sessionId, ...report } = data;
-  await sessions.get(write, sessionId, ownedBy(operatorId));
-  await saveReport(write, sessionId, { ...report, at });
+  const { vehicleId } = await sessions.get(
+    write,
+    change.data.sessionId,
+    drivenOrScannedBy(operatorId),
+  );
+  await takeReport(write.sql, change);
+  await announceTracking(write, [vehicleId]);
 };
 
 export const fleetChanges = {

@@ -5,9 +5,9 @@ import { fleetEntry } from './fleet.validation';
 
 export const fleetRoutes = [
   officeRoute('GET /v1/office/fleet', {
-    summary: 'List every vehicle with its driver, position and state of tracking',
+    summary: 'List every vehicle in service with its driver, position and state of tracking',
     query: cursorOnly,
     answer: pageOf(fleetEntry),
-    handle: ({ scope, query }) => listFleet(scope, query.cursor),
+    handle: ({ context, scope, query }) => listFleet(context, scope, query.cursor),
   }),
 ];

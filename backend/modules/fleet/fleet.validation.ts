@@ -1,21 +1,10 @@
-import Joi from 'joi';
-
-import { TRACKING_PROBLEMS, type ChangeData } from '../../../domain/changes';
 import { type FleetEntry, TRACKING_STATES } from '../../../domain/position/fleet';
-import { id, instant, oneOf, shape, wholeNumber } from '../../core/schemas';
+import { coordinates, id, instant, oneOf, shape } from '../../core/schemas';
 import { operatorRecord } from '../operators/operators.validation';
+import { reportedFields } from '../outages/outages.validation';
 import { positionFix } from '../positions/positions.validation';
 import { sessionRecord } from '../sessions/sessions.validation';
 import { vehicleRecord } from '../vehicles/vehicles.validation';
-import type { Report } from './fleet.model';
-
-const reported = {
-  problem: oneOf(TRACKING_PROBLEMS).allow(null),
-  batteryPercent: wholeNumber(100).allow(null),
-  batteryRestricted: Joi.boolean(),
-};
-
-export const trackingReport = shape<ChangeData['tracking.report']>({ sessionId: id, ...reported });
 
 export const fleetEntry = shape<FleetEntry>({
   vehicle: vehicleRecord,
@@ -23,7 +12,14 @@ export const fleetEntry = shape<FleetEntry>({
   session: sessionRecord.allow(null),
   position: positionFix.allow(null).description("The session's newest plausible fix"),
   tracking: oneOf(TRACKING_STATES),
-  report: shape<Report>({ at: instant, ...reported })
+  report: shape<NonNullable<FleetEntry['report']>>({ at: instant, ...reportedFields })
     .allow(null)
     .description('The latest that the phone said about its tracking and battery'),
+  lastKnown: shape<NonNullable<FleetEntry['lastKnown']>>({
+    at: instant,
+    ...coordinates,
+    operatorId: id,
+  })
+    .allow(null)
+    .description('Where the vehicle was last seen, and with whom, whether or not it has a driver'),
 });

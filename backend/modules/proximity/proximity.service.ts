@@ -1,6 +1,5 @@
-import { ownedBy } from '../../core/table';
 import type { ChangeHandler } from '../../core/changeHandler';
-import { sessions } from '../sessions/sessions.model';
+import { drivenOrScannedBy, sessions } from '../sessions/sessions.model';
 import { proximityEvents } from './proximity.model';
 
 export const recordProximity: ChangeHandler<'proximity.record'> = async (
@@ -9,6 +8,6 @@ export const recordProximity: ChangeHandler<'proximity.record'> = async (
   { operatorId },
 ) => {
   const { sessionId, ...heard } = data;
-  await sessions.get(write, sessionId, ownedBy(operatorId));
+  await sessions.get(write, sessionId, drivenOrScannedBy(operatorId));
   await proximityEvents.insert(write, { ...heard, id, at, vehicleSessionId: sessionId });
 };

@@ -30,7 +30,7 @@ function Position({ fix, now }: { fix: PositionFix; now: number }) {
 }
 
 function FleetRow({ entry, now }: { entry: FleetEntry; now: number }) {
-  const { vehicle, operator, session, position } = entry;
+  const { vehicle, operator, session, position, lastKnown } = entry;
   const tracking = trackingState(entry, toInstant(now));
   const concern = concernsOf(entry);
   return (
@@ -46,6 +46,11 @@ function FleetRow({ entry, now }: { entry: FleetEntry; now: number }) {
       )}
       <div className="position">
         {position && <Position fix={position} now={now} />}
+        {!position && lastKnown && (
+          <small>
+            Last seen {ago(lastKnown.at, now)} at {degrees(lastKnown)}
+          </small>
+        )}
         {concern && <p className="warning">{concern}</p>}
       </div>
       {session && <span className={`pill ${TONES[tracking]}`}>{inWords(tracking)}</span>}
