@@ -25,7 +25,6 @@ export function createLocation(hardware: Hardware, system: System, clock: Clock,
   const handlers = createListeners<Reading[]>();
   const stream = createStore(() => ({ running: false }));
   let stopStream: Unsubscribe | undefined;
-  let lastKnown: Reading | null = null;
   let deliveredUpTo = 0;
 
   function canSeeSky(): boolean {
@@ -36,8 +35,7 @@ export function createLocation(hardware: Hardware, system: System, clock: Clock,
   function asReported(reading: Reading): Reading {
     const { location, mockedLocation } = hardware.getState();
     const seen = location === 'approximate_only' ? blurred(reading) : reading;
-    lastKnown = { ...seen, mocked: seen.mocked || mockedLocation };
-    return lastKnown;
+    return { ...seen, mocked: seen.mocked || mockedLocation };
   }
 
   async function deliver(readings: Reading[]) {
@@ -85,7 +83,6 @@ export function createLocation(hardware: Hardware, system: System, clock: Clock,
       if (!canSeeSky()) throw new Error('Location is not available.');
       return asReported(journey.here());
     },
-    lastKnown: async () => lastKnown,
   };
 
   return { location, stream };

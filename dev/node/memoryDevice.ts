@@ -5,6 +5,7 @@ import type { Reading } from '../../domain/position/reading';
 import type { BatteryState } from '../../services/device/battery/battery';
 import type { Bluetooth, BluetoothState } from '../../services/device/bluetooth/bluetooth';
 import type { Clock } from '../../services/device/clock/clock';
+import { createWakingClock } from '../../services/device/clock/wakingClock';
 import type { Device } from '../../services/device/device';
 import type { LocationAccess } from '../../services/device/location/location';
 import type { NfcRead, NfcState } from '../../services/device/nfc/nfc';
@@ -15,7 +16,7 @@ interface Switches {
   online: boolean;
   /** How far the phone's clock is from the true time. */
   clockErrorMs: number;
-  /** As on Android in the background: timers that fall due wait until this is off. */
+  /** As on Android in the background: timers that fall due wait for a reading, or until this is off. */
   timersStalled: boolean;
   /** The app is behind the lock screen, where notifications show. */
   locked: boolean;
@@ -59,6 +60,10 @@ export function createMemoryDevice(clock: Clock) {
     bluetooth: 'on',
     battery: { percent: 80, restricted: false },
   }));
+  const timers = createWakingClock({
+    now: clock.now,
+    after: (delayMs, run) => clock.after(delayMs, () => switches.getState().timersStalled || run()),
+  });
   const isInFront = () => !switches.getState().locked && !switches.getState().headless;
   const hardware = {
     set: switches.setState,
@@ -68,6 +73,7 @@ export function createMemoryDevice(clock: Clock) {
     photos: new Map<string, Uint8Array>(),
     alerts: [] as string[],
     notifications: createNotificationCentre(clock, isInFront),
+    runOverdueTimers: timers.runOverdue,
     screenKeptOn: false,
     streaming: false,
     lastReading: null as Reading | null,
@@ -89,16 +95,7 @@ export function createMemoryDevice(clock: Clock) {
     if (hardware.get().storageFull) throw new Error('The disk is full');
   }
 
-  function after(delayMs: number, run: () => void) {
-    let cancel = clock.after(delayMs, function runUnlessStalled() {
-      cancel();
-      if (hardware.get().timersStalled) cancel = register(overdue, runUnlessStalled);
-      else run();
-    });
-    return () => cancel();
-  }
-  const overdue = new Set<() => void>();
-  watch('timersStalled', (stalled) => stalled || overdue.forEach((run) => run()));
+  watch('timersStalled', (stalled) => stalled || timers.runOverdue());
 
   const noSettingsHere = async () => {};
   const device: Device = {
@@ -106,7 +103,7 @@ export function createMemoryDevice(clock: Clock) {
     newId: randomUUID,
     locale: () => ({ languageTag: 'en-GB', usesMiles: true, uses24HourClock: true }),
     canShowMap: async () => true,
-    clock: { now: () => clock.now() + hardware.get().clockErrorMs, after },
+    clock: { now: () => clock.now() + hardware.get().clockErrorMs, after: timers.after },
     storage: memoryStorage(hardware.stored, needRoom),
     secrets: memoryStorage(hardware.secrets, needRoom),
     network: { watch: (listener) => watch('online', listener) },
@@ -139,7 +136,6 @@ export function createMemoryDevice(clock: Clock) {
       onReadings: (handler) => register(hardware.readingHandlers, handler),
       current: () =>
         new Promise((resolve) => hardware.lastReading && resolve(hardware.lastReading)),
-      lastKnown: async () => hardware.lastReading,
     },
     nfc: {
       readsInSheet: false,

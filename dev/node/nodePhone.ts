@@ -57,7 +57,9 @@ export async function startNodePhone({ device, hardware }: MemoryDevice, link: L
     async deliver(...readings: Reading[]) {
       hardware.lastReading = readings.at(-1) ?? hardware.lastReading;
       if (!hardware.streaming) return;
-      await Promise.all([...hardware.readingHandlers].map((handle) => handle(readings)));
+      const handled = [...hardware.readingHandlers].map((handle) => handle(readings));
+      hardware.runOverdueTimers();
+      await Promise.all(handled);
     },
   };
 }

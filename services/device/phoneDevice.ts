@@ -3,13 +3,14 @@ import { Platform } from 'react-native';
 
 import { phoneAlerts } from './alerts/phoneAlerts';
 import { phoneBattery } from './battery/phoneBattery';
-import { phoneBluetooth } from './bluetooth/phoneBluetooth';
+import { createPhoneBluetooth } from './bluetooth/phoneBluetooth';
 import { systemClock } from './clock/systemClock';
+import { createWakingClock } from './clock/wakingClock';
 import type { Device } from './device';
 import { createPhoneLifecycle } from './lifecycle/phoneLifecycle';
 import { phoneLinks } from './links/phoneLinks';
 import { phoneLocale } from './locale/phoneLocale';
-import { phoneLocation } from './location/phoneLocation';
+import { createPhoneLocation } from './location/phoneLocation';
 import { lacksPlayServices } from './location/playServices';
 import { createPhoneNetwork } from './network/phoneNetwork';
 import { phoneNfc } from './nfc/phoneNfc';
@@ -26,6 +27,7 @@ function describePhone(): string {
 
 /** Call it as the bundle loads: an event for a background task that is not defined unregisters it. */
 export function createPhoneDevice(apiUrl: string): Device {
+  const clock = createWakingClock(systemClock);
   return {
     description: describePhone(),
     newId: randomUUID,
@@ -33,11 +35,11 @@ export function createPhoneDevice(apiUrl: string): Device {
     canShowMap: async () => !(await lacksPlayServices()),
     alerts: phoneAlerts,
     battery: phoneBattery,
-    bluetooth: phoneBluetooth,
-    clock: systemClock,
+    bluetooth: createPhoneBluetooth(clock),
+    clock,
     lifecycle: createPhoneLifecycle(),
     links: phoneLinks,
-    location: phoneLocation,
+    location: createPhoneLocation(clock),
     network: createPhoneNetwork(apiUrl),
     nfc: phoneNfc,
     notifications: phoneNotifications,

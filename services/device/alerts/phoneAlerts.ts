@@ -5,6 +5,7 @@ import { Platform, Vibration } from 'react-native';
 
 import alarmSound from '../../../assets/alarm.wav';
 import chimeSound from '../../../assets/chime.wav';
+import { reportingAs } from '../errors/phoneErrors';
 import { onForeground } from '../lifecycle/onForeground';
 import type { Unsubscribe } from '../unsubscribe';
 import type { Alerts } from './alerts';
@@ -23,13 +24,8 @@ const HAPTICS = {
 
 /** Each signal is given by itself, so that a failed sound still leaves the vibration. */
 function give(...signals: (() => unknown)[]): void {
-  signals.forEach(async (signal) => {
-    try {
-      await signal();
-    } catch (error) {
-      console.warn('An alert could not be given.', error);
-    }
-  });
+  const attempt = async (signal: () => unknown) => signal();
+  for (const signal of signals) attempt(signal).catch(reportingAs('alerts.give'));
 }
 
 function createSound(asset: number): () => Promise<void> {

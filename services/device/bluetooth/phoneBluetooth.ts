@@ -3,6 +3,7 @@ import { ActivityAction } from 'expo-intent-launcher';
 import { Linking } from 'react-native';
 import { type Device, ScanMode } from 'react-native-ble-plx';
 
+import type { WakingClock } from '../clock/wakingClock';
 import { openSystemSettings } from '../openSystemSettings';
 import { bleManager } from './bleManager';
 import type { Advert, Bluetooth } from './bluetooth';
@@ -23,7 +24,7 @@ function toAdvert(device: Device): Advert {
   };
 }
 
-export const phoneBluetooth: Bluetooth = {
+export const createPhoneBluetooth = (clock: WakingClock): Bluetooth => ({
   watch: watchBluetooth,
   requestAccess: requestBluetoothAccess,
   connect: connectReader,
@@ -44,6 +45,7 @@ export const phoneBluetooth: Bluetooth = {
       .startDeviceScan(serviceUuids, SCAN_OPTIONS, (error, device) => {
         if (error) fail();
         else if (device) listeners.onAdvert(toAdvert(device));
+        clock.runOverdue();
       })
       .catch(fail);
 
@@ -54,4 +56,4 @@ export const phoneBluetooth: Bluetooth = {
       manager.stopDeviceScan().catch(() => undefined);
     };
   },
-};
+});

@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
+import { reportingAs } from '../errors/phoneErrors';
 import { createListeners } from '../listeners';
 import type { Lifecycle } from './lifecycle';
 import { onForeground } from './onForeground';
@@ -26,7 +27,7 @@ export function createPhoneLifecycle(): Lifecycle {
     onForeground,
     onBackgroundRun(handler) {
       registerTaskAsync(TASK_NAME, { minimumInterval: SHORTEST_INTERVAL_MINUTES }).catch(
-        (error: unknown) => console.warn('Background sync could not be scheduled.', error),
+        reportingAs('backgroundRun.register'),
       );
       return handlers.add(handler);
     },

@@ -3,6 +3,7 @@ import * as Expo from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { SECOND } from '../../../domain/time';
+import { reportingAs } from '../errors/phoneErrors';
 import type { LocalNotification, Notifications } from './notifications';
 
 // On Android the channel decides the sound, whatever the notification asks for.
@@ -13,10 +14,9 @@ const CHANNELS = {
 
 // Each takes several native calls, and a cancel must not overtake the schedule before it.
 const calls = new Mutex();
-const inTurn = (call: () => Promise<void>) =>
-  calls
-    .runExclusive(call)
-    .catch((error: unknown) => console.warn('A notification could not be set.', error));
+async function inTurn(call: () => Promise<void>) {
+  await calls.runExclusive(call).catch(reportingAs('notifications.set'));
+}
 
 async function schedule({ id, title, body, silent, repeats }: LocalNotification, delayMs: number) {
   const channelId = silent ? 'reminders' : 'warnings';
@@ -45,7 +45,8 @@ async function requestAccess() {
 export const phoneNotifications: Notifications = {
   areAllowed: async () =>
     (await Expo.getPermissionsAsync()).status === Expo.PermissionStatus.GRANTED,
-  requestAccess: () => requestAccess().catch(() => {}),
+  requestAccess: async () =>
+    void (await requestAccess().catch(reportingAs('notifications.prompt'))),
   openSettings: () => Linking.openSettings(),
   schedule: (notification, delayMs = 0) => inTurn(() => schedule(notification, delayMs)),
   cancel: (id) =>
