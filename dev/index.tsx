@@ -1,6 +1,8 @@
+import { Mutex } from 'async-mutex';
 import { registerRootComponent } from 'expo';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useMemo } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { App } from '../app/App';
 import { FONT_FILES } from '../components/ui/theme/fonts';
@@ -10,17 +12,40 @@ import { createServices, type Services } from '../services/createServices';
 import { createSwitchedHttp, switchRealtime } from './browser/connection';
 import { PhoneContext, useSwitch } from './browser/phoneContext';
 import { joinSharedClock } from './browser/sharedClock';
-import { createStandInPhone } from './browser/standInPhone';
+import { createStandInPhone, type StandInPhone } from './browser/standInPhone';
 import { standInViews } from './browser/views/standInViews';
 import { connectOffice } from './desk/office/connectOffice';
 import { OfficeContext } from './desk/office/officeContext';
 import type { DeskSetup } from './desk/setup';
 import { Workbench } from './desk/Workbench';
 
-function AppWithStandInViews({ services }: { services: Services }) {
+type AppProcess = StoreApi<Services | null>;
+
+function AppWithStandInViews({ appProcess }: { appProcess: AppProcess }) {
+  const services = useStore(appProcess);
   const [noMapKey] = useSwitch('noMapKey');
   const views = useMemo(() => ({ ...standInViews, ...(noMapKey && { Map: null }) }), [noMapKey]);
-  return <App services={services} views={views} />;
+  return services && <App services={services} views={views} />;
+}
+
+/** Killing the app leaves only what the phone has stored, and its notifications. */
+function runApp({ device, hardware, system }: StandInPhone, launch: () => Services): AppProcess {
+  const appProcess = createStore<Services | null>(launch);
+  const turn = new Mutex();
+  const setRunning = (running: boolean) =>
+    turn.runExclusive(async () => {
+      const services = appProcess.getState();
+      appProcess.setState(running ? (services ?? launch()) : null, true);
+      if (!running) await Promise.all([services?.close(), device.location.stop()]);
+    });
+
+  system.app.subscribe(({ running }) => setRunning(running));
+  // No phone gains or loses these under a running app.
+  hardware.subscribe(
+    ({ noPlayServices }) => noPlayServices,
+    () => setRunning(false).then(() => setRunning(system.app.getState().running)),
+  );
+  return appProcess;
 }
 
 async function start() {
@@ -28,20 +53,22 @@ async function start() {
   const clock = await joinSharedClock(setup.clockUrl);
   const phone = createStandInPhone(setup.companyId, clock, setup.firstSwitches);
   const office = connectOffice(setup);
-  const services = createServices({
-    device: phone.device,
-    api: createHttpApi(setup.apiUrl, createSwitchedHttp(phone.hardware, clock)),
-    realtime: switchRealtime(createSocketRealtime(setup.apiUrl), phone.device.network),
-  });
+  const appProcess = runApp(phone, () =>
+    createServices({
+      device: phone.device,
+      api: createHttpApi(setup.apiUrl, createSwitchedHttp(phone.hardware, clock)),
+      realtime: switchRealtime(createSocketRealtime(setup.apiUrl), phone.device.network),
+    }),
+  );
 
   // The desk uses the app's fonts too, and should not appear before the app does.
-  await Promise.all([loadFonts(FONT_FILES), services.open()]);
+  await Promise.all([loadFonts(FONT_FILES), appProcess.getState()?.open()]);
   window.standInPhone = phone;
   registerRootComponent(() => (
     <PhoneContext value={phone}>
       <OfficeContext value={office}>
         <Workbench>
-          <AppWithStandInViews services={services} />
+          <AppWithStandInViews appProcess={appProcess} />
         </Workbench>
       </OfficeContext>
     </PhoneContext>

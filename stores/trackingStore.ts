@@ -1,15 +1,37 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { TrackingReport } from '../domain/changes';
+import type { PhoneProblem, TrackingReport } from '../domain/changes/telemetry';
 import type { PositionFix } from '../domain/records';
+import type { Instant } from '../domain/time';
 
-export interface TrackingState extends TrackingReport {
-  /** The stream of readings has been asked for in this session, whatever came of it. */
+export interface TrackingHealth extends TrackingReport {
+  problem: PhoneProblem | null;
+}
+
+export interface TrailFix {
+  sessionId: string;
+  era: number;
+  fix: PositionFix;
+  /** Tracking was lost at this time, and had come back by this fix. */
+  lostAt?: Instant;
+}
+
+export interface TrackingState extends TrackingHealth {
+  /** The system has accepted this session's stream of readings, or is delivering it. */
   started: boolean;
+  /** Tracking has had its turn. A prompt before then would pause the app, and fail its start. */
+  mayPrompt: boolean;
   moving: boolean;
+  /** When the vehicle last moved, or else when the session began. */
+  movedAt: number | null;
+  /** When it last showed a first sign of moving. */
+  stirredAt: number | null;
+  /** The session's newest plausible reading. */
   latest: PositionFix | null;
-  /** The last day's fixes, by the session that took them. */
-  trail: { sessionId: string; fix: PositionFix }[];
+  /** The time of the session's newest fix that the server has. */
+  sentUpTo: Instant | null;
+  /** The last day's fixes. */
+  trail: TrailFix[];
   /** Fixes are waiting in memory because the phone's storage would not take them. */
   cannotSave: boolean;
 }
@@ -17,11 +39,19 @@ export interface TrackingState extends TrackingReport {
 export const createTrackingStore = () =>
   createStore<TrackingState>(() => ({
     started: false,
+    mayPrompt: false,
     moving: false,
+    movedAt: null,
+    stirredAt: null,
     latest: null,
+    sentUpTo: null,
     trail: [],
     cannotSave: false,
     problem: null,
     batteryPercent: null,
     batteryRestricted: false,
   }));
+
+/** Whatever the system hands over is being sent, however rough. */
+export const isSendingPositions = ({ started, problem }: TrackingState) =>
+  started && (problem === null || problem === 'no_readings' || problem === 'approximate_only');

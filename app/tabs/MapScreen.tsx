@@ -10,19 +10,21 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { useServices } from '../../contexts/ServicesContext';
 import { nearestFirst } from '../../domain/nearest';
 import type { Task } from '../../domain/records';
-import { useAppStore, useWorkday } from '../../hooks/useAppStore';
+import { useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
+import { useLoaded } from '../../hooks/useLoaded';
 import { useTodaysTasks } from '../../hooks/useTodaysTasks';
 import { useTodaysTrack } from '../../hooks/useTodaysTrack';
+import { useTrackingOnShow } from '../../hooks/useTrackingOnShow';
 import { dotted } from '../../utils/format';
 import { VEHICLE_TYPE_LABELS } from '../../utils/labels';
 import { useOpenTask } from '../routes';
 
-/** Stands in for the map in a build with no map key. */
+/** Stands in for the map with no map key, or on a phone without Google Play services. */
 function TasksByDistance({ tasks, header }: { tasks: Task[]; header: ReactElement }) {
   const format = useFormat();
   const openTask = useOpenTask();
-  const here = useAppStore('tracking', ({ latest }) => latest);
+  const here = useTrackingOnShow('latest');
   return (
     <FlatList
       data={nearestFirst(tasks, here)}
@@ -48,7 +50,8 @@ function TasksByDistance({ tasks, header }: { tasks: Task[]; header: ReactElemen
 }
 
 export function MapScreen() {
-  const { Map } = useServices().views;
+  const { device, views } = useServices();
+  const canShowMap = useLoaded(device.canShowMap);
   const { vehicle } = useWorkday();
   const openTask = useOpenTask();
   const { open, done } = useTodaysTasks();
@@ -63,15 +66,15 @@ export function MapScreen() {
       title="Map"
       subtitle={dotted(vehicle?.registration, vehicle && VEHICLE_TYPE_LABELS[vehicle.type])}
     >
-      {Map ? (
-        <ErrorBoundary fallback={withoutMap}>
-          <LiveMap Map={Map} tasks={tasks} lines={lines} onPinPress={openTask}>
-            {card}
-          </LiveMap>
-        </ErrorBoundary>
-      ) : (
-        withoutMap
-      )}
+      {!views.Map || canShowMap === false
+        ? withoutMap
+        : canShowMap && (
+            <ErrorBoundary fallback={withoutMap}>
+              <LiveMap Map={views.Map} tasks={tasks} lines={lines} onPinPress={openTask}>
+                {card}
+              </LiveMap>
+            </ErrorBoundary>
+          )}
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ const Tab = createBottomTabNavigator<Record<keyof typeof ICONS, undefined>>();
 export function Tabs() {
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       screenLayout={guardScreen}
       tabBar={(props) => <TabDock {...props} icons={ICONS} />}
     >

@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { Button } from '../ui/Button';
@@ -38,4 +40,18 @@ export function BatteryCheck({ restricted }: { restricted: boolean }) {
   const { battery } = useServices().device;
   const title = restricted ? 'Battery saver may stop tracking' : 'No battery restrictions';
   return <CheckRow ok={!restricted} title={title} onFix={() => battery.openSettings()} />;
+}
+
+/** Shown only while they are refused. */
+export function NotificationsCheck() {
+  const { lifecycle, notifications } = useServices().device;
+  const [allowed, setAllowed] = useState(true);
+  useEffect(() => {
+    const look = () => void notifications.areAllowed().then(setAllowed);
+    look();
+    return lifecycle.onForeground(look);
+  }, [lifecycle, notifications]);
+  if (allowed) return null;
+  const title = 'Notifications are off, so nothing warns you if tracking stops';
+  return <CheckRow ok={false} title={title} onFix={notifications.openSettings} />;
 }

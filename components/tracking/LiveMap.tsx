@@ -6,7 +6,7 @@ import { isPlaced } from '../../domain/nearest';
 import type { PositionFix, Task } from '../../domain/records';
 import { isFinished } from '../../domain/tasks';
 import { MINUTE, toEpochMs } from '../../domain/time';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useTrackingOnShow } from '../../hooks/useTrackingOnShow';
 import type { MapPin, MapViewProps } from '../../services/device/views/views';
 import { counted } from '../../utils/format';
 import { statusChip, taskIcon } from '../tasks/taskLook';
@@ -45,7 +45,7 @@ interface Props extends Pick<MapViewProps, 'onPinPress'> {
 }
 
 export function LiveMap({ Map, tasks, lines, children, onPinPress }: Props) {
-  const vehicle = useAppStore('tracking', ({ latest }) => latest);
+  const vehicle = useTrackingOnShow('latest');
   const [camera, setCamera] = useState<MapViewProps['camera']>('follow');
   const [cardHeight, setCardHeight] = useState(0);
   const bottom = useDockClearance();
@@ -118,7 +118,7 @@ export function LiveMap({ Map, tasks, lines, children, onPinPress }: Props) {
         style={[styles.card, { bottom }]}
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
-        {children}
+        <Pinned>{children}</Pinned>
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
+import { TRACKING_PROBLEM_WORDS } from '../../utils/trackingWords';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -7,9 +8,11 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { BatteryCheck } from './CheckRow';
-import { TRACKING_PROBLEM_WORDS, useFixLocation } from './problems';
+import { BatteryCheck, NotificationsCheck } from './CheckRow';
+import { useFixLocation } from './problems';
 import { useOfficeView } from './useOfficeView';
+
+const FIXED_IN_SETTINGS = ['permission_refused', 'approximate_only', 'location_off'];
 
 export function TrackingSheet() {
   const { problem, cannotSave, batteryRestricted } = useAppStore(
@@ -30,7 +33,7 @@ export function TrackingSheet() {
       actions={
         problem && (
           <Button
-            label={problem === 'no_readings' ? 'Restart tracking' : 'Open settings'}
+            label={FIXED_IN_SETTINGS.includes(problem) ? 'Open settings' : 'Restart tracking'}
             onPress={fixLocation}
           />
         )
@@ -54,6 +57,7 @@ export function TrackingSheet() {
           }
         />
         <BatteryCheck restricted={batteryRestricted} />
+        <NotificationsCheck />
       </Card>
       <Text variant="small" muted>
         Your position is recorded every 15 seconds on the move and every 2 minutes when parked, with

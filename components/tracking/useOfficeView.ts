@@ -11,7 +11,7 @@ import type { ChipProps } from '../ui/Chip';
 /** The time of the newest sent fix that the office believes, by the server's own rule. */
 function useLastSeenAt() {
   const trail = useAppStore('tracking', (tracking) => tracking.trail);
-  const sentUpTo = useAppStore('sync', (sync) => sync.lastFixSentAt);
+  const sentUpTo = useAppStore('tracking', (tracking) => tracking.sentUpTo);
   const sessionId = useWorkday().session?.id;
   return useMemo(() => {
     if (sentUpTo === null) return null;

@@ -6,7 +6,8 @@ import type { System } from './system';
 
 export function createNotifications(hardware: Hardware, system: System, clock: Clock) {
   const areAllowed = () => !hardware.getState().notificationsRefused;
-  const centre = createNotificationCentre(clock, () => !hardware.getState().locked);
+  const isAppInFront = () => system.app.getState().running && !hardware.getState().locked;
+  const centre = createNotificationCentre(clock, isAppInFront);
 
   const notifications: Notifications = {
     areAllowed: async () => areAllowed(),

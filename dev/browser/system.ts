@@ -19,6 +19,7 @@ interface Prompt extends Question {
 /** The phone's operating system: the prompts that it draws over the app, and the app's lifecycle. */
 export function createSystem(hardware: Hardware) {
   const prompts = createStore<{ open: Prompt[] }>(() => ({ open: [] }));
+  const app = createStore(() => ({ running: true }));
   const foreground = createListeners();
   const backgroundRun = createListeners();
 
@@ -61,6 +62,7 @@ export function createSystem(hardware: Hardware) {
   return {
     prompts,
     links,
+    app,
     lifecycle,
     ask,
     openSettings: (action: string, changes: Partial<Switches>) =>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Desk } from './Desk';
+import { LockScreen } from './frame/LockScreen';
 import { StatusBar } from './frame/StatusBar';
 import { SystemPrompt } from './frame/SystemPrompt';
 import { Icon } from './parts/Icon';
@@ -35,6 +36,7 @@ export function Workbench({ children }: { children: ReactNode }) {
           {children}
         </div>
         <SystemPrompt />
+        <LockScreen />
       </main>
       <aside id="desk" className="desk" aria-label="Desk" data-open={drawerOpen}>
         <Desk showPhone={showPhone} />

@@ -1,58 +1,66 @@
-import { SECOND } from '../../domain/time';
+import { isKnownToStand, READING_IS_RECENT_FOR } from '../../domain/proximity';
 import type { Accounts } from '../account/accounts';
 import type { Radio } from '../bluetooth/radio';
 import type { Core } from '../core';
 import type { Unsubscribe } from '../device/unsubscribe';
-import { every } from '../time/timers';
 import { watchWorkers } from './workerWatch';
 import { createYardMode } from './yardMode';
 
-/** Arms the alerts while a session is open and the vehicle is moving or in yard mode. */
+/** Listens for worker tags throughout a session, and alerts in yard mode or while it may be moving. */
 export function createProximity(core: Core, accounts: Accounts, radio: Radio) {
-  const { alerts, bluetooth, clock } = core.device;
+  const { alerts, bluetooth, clock, lifecycle } = core.device;
   const { proximity, records, tracking } = core.stores;
   const yardMode = createYardMode(core);
   let guard: ReturnType<typeof startGuard> | null = null;
 
+  const isArmed = () =>
+    proximity.getState().yardMode || !isKnownToStand(tracking.getState(), core.time.now());
+
   function startGuard(sessionId: string) {
-    const workers = watchWorkers(core, accounts.signedIn(), sessionId);
-    // A refusal comes back as the radio's state.
-    bluetooth.requestAccess().catch(() => {});
+    const workers = watchWorkers(core, accounts.signedIn(), sessionId, isArmed);
     const share = radio.join({
       onAdvert: workers.hear,
       onProblem: (unavailable) => proximity.setState({ unavailable }),
     });
-    let stopExpiring: Unsubscribe | null = null;
+    share.wantScan(true);
+    let hasPrompted = false;
+    let cancelReview: Unsubscribe | null = null;
 
-    function arm(armed: boolean) {
-      if (armed === (stopExpiring !== null)) return;
-      stopExpiring?.();
-      stopExpiring = armed ? every(clock, SECOND, workers.showNearby) : null;
-      share.wantScan(armed);
+    function review() {
+      if (!hasPrompted && tracking.getState().mayPrompt) {
+        hasPrompted = true;
+        // A refusal comes back as the radio's state.
+        bluetooth.requestAccess().catch(core.errors.noting('bluetooth.prompt'));
+      }
+      const armed = isArmed();
       alerts.keepScreenOn(armed);
-      if (!armed) proximity.setState({ nearby: [], alerting: false });
+      workers.showNearby();
+      cancelReview?.();
+      // Nothing else would say that the readings have stopped.
+      cancelReview = armed ? null : clock.after(READING_IS_RECENT_FOR, review);
     }
 
     function stop() {
-      arm(false);
+      cancelReview?.();
       share.leave();
+      workers.stop();
+      alerts.keepScreenOn(false);
       proximity.setState({ unavailable: null });
     }
 
-    return { sessionId, arm, stop };
+    return { sessionId, review, stop };
   }
 
   function follow() {
+    // A run of a few seconds would only use up the scans that Android allows.
+    if (lifecycle.isHeadless()) return;
     yardMode.follow();
-    const { started, moving, problem } = tracking.getState();
-    // Android's Bluetooth prompt sends the app to the background, where tracking cannot be started.
-    const sessionId = started ? records.getState().workday.session?.id : undefined;
+    const sessionId = records.getState().workday.session?.id;
     if (sessionId !== guard?.sessionId) {
       guard?.stop();
       guard = sessionId ? startGuard(sessionId) : null;
     }
-    // Without a position, the vehicle may be moving.
-    guard?.arm(moving || problem !== null || proximity.getState().yardMode);
+    guard?.review();
   }
 
   const subscriptions = [records.subscribe(follow), tracking.subscribe(follow)];

@@ -1,22 +1,25 @@
+import { z } from 'zod';
+
 import { distanceM } from '../../domain/position/geometry';
-import { YARD_RADIUS_M } from '../../domain/proximity';
-import type { Coordinates } from '../../domain/records';
+import { isRecent, YARD_RADIUS_M } from '../../domain/proximity';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
-import { readOrNull, writeJson } from '../store/json';
+import { readStored, writeJson } from '../store/json';
 
 /** A rougher position could put the vehicle outside a yard that it has not left. */
 const ROUGHEST_POSITION_M = 100;
 
-interface YardMode {
-  sessionId: string;
-  on: boolean;
+const storedYardMode = z.object({
+  sessionId: z.string(),
+  on: z.boolean(),
   /** Where it was switched on, once that is known. */
-  centre: Coordinates | null;
-}
+  centre: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+});
+
+type YardMode = z.infer<typeof storedYardMode>;
 
 /** On at the start of each session, and off by itself once the vehicle has left the yard. */
-export function createYardMode({ device: { storage }, stores }: Core) {
+export function createYardMode({ device: { storage }, errors, stores, time }: Core) {
   let stored: YardMode | null = null;
 
   function current(): YardMode | null {
@@ -29,13 +32,17 @@ export function createYardMode({ device: { storage }, stores }: Core) {
     const mode = current();
     stored = mode && { ...mode, ...change };
     // The switch must work on a full phone too; all that is lost is its state after a restart.
-    writeJson(storage, KEYS.yardMode, stored).catch(() => {});
+    writeJson(storage, KEYS.yardMode, stored).catch(errors.noting('yardMode.save'));
   }
 
   function follow() {
     const mode = current();
     const { latest } = stores.tracking.getState();
-    if (mode?.on && latest && (latest.accuracyM ?? 0) <= ROUGHEST_POSITION_M) {
+    // Where the yard was is a position too, and is not kept beyond its session.
+    if (!mode && stored && stores.account.getState().storage === 'open') update({});
+    const isPlaced =
+      latest && isRecent(latest, time.now()) && (latest.accuracyM ?? 0) <= ROUGHEST_POSITION_M;
+    if (mode?.on && isPlaced) {
       if (!mode.centre) update({ centre: { lat: latest.lat, lng: latest.lng } });
       else if (distanceM(mode.centre, latest) >= YARD_RADIUS_M) update({ on: false, centre: null });
     }
@@ -45,7 +52,9 @@ export function createYardMode({ device: { storage }, stores }: Core) {
   return {
     follow,
     async load() {
-      stored = await readOrNull(storage, KEYS.yardMode);
+      stored = await readStored(storage, KEYS.yardMode, storedYardMode).catch(
+        errors.noting('yardMode.read'),
+      );
     },
     set: (on: boolean) => update({ on, centre: null }),
   };

@@ -1,53 +1,74 @@
-import type { TrackingReport } from '../../domain/changes';
-import { MINUTE, SECOND } from '../../domain/time';
+import type { PhoneProblem, Silence } from '../../domain/changes/telemetry';
+import { MINUTE, SECOND, toInstant } from '../../domain/time';
+import type { TrackingHealth } from '../../stores/trackingStore';
 import type { Core } from '../core';
-import type { Workspace } from '../sync/workspace';
+import type { LocationAccess } from '../device/location/location';
+import type { Outbox } from '../sync/outbox';
+import type { Progress } from './progress';
 
-export const HEALTH_CHECK_EVERY = 15 * SECOND;
-const SILENT_AFTER = 3 * MINUTE;
+export const SILENT_AFTER = 3 * MINUTE;
 
 /** The office hears of the battery in steps of ten. */
-const gist = ({ problem, batteryPercent, batteryRestricted }: TrackingReport) =>
+const gist = ({ problem, batteryPercent, batteryRestricted }: TrackingHealth) =>
   [problem, Math.ceil((batteryPercent ?? -10) / 10), batteryRestricted].join();
 
-/** Watches whether one session's tracking works, and tells the driver and the office. */
-export function watchHealth(
-  { device, stores, time }: Core,
-  workspace: Workspace,
-  sessionId: string,
-) {
-  let lastHeardAt = time.now();
-  let lastCheckedAt = -Infinity;
-  let lastReported = '';
+/** Finds out whether one session's tracking works, and tells the office. */
+export function watchHealth({ device, stores, time }: Core, outbox: Outbox, progress: Progress) {
+  const since = (ms: number) => Math.abs(time.now() - ms);
+  /** Silence from before the stream could work is not held against it. */
+  let ableSince = device.lifecycle.isHeadless() ? progress.heardAt : time.now();
+  let hasJustReopened = progress.health !== null;
+  let unreported: Silence | undefined;
 
-  async function check() {
-    lastCheckedAt = time.now();
-    const [access, battery] = await Promise.all([device.location.access(), device.battery.state()]);
-    if (stores.records.getState().workday.session?.id !== sessionId) return;
-    // Silence that a missing permission explains is not held against the stream afterwards.
-    if (access !== 'granted') lastHeardAt = time.now();
-    const silence = Math.abs(time.now() - lastHeardAt) > SILENT_AFTER ? 'no_readings' : null;
-    const report: TrackingReport = {
-      problem:
-        access === 'granted' ? silence : access === 'not_asked' ? 'permission_refused' : access,
-      batteryPercent: battery.percent,
-      batteryRestricted: battery.restricted,
-    };
-    stores.tracking.setState(report);
-    if (gist(report) === lastReported) return;
-    lastReported = gist(report);
-    await workspace.report({ type: 'tracking.report', data: { ...report, sessionId } });
+  const causeOfSilence = () => (hasJustReopened ? 'app_closed' : 'no_readings');
+  const silenceFrom = (cause: PhoneProblem): Silence => ({
+    cause,
+    seconds: Math.floor(since(progress.heardAt) / SECOND),
+  });
+
+  function problemWith(access: LocationAccess): PhoneProblem | null {
+    if (access !== 'granted') return access === 'not_asked' ? 'permission_refused' : access;
+    const isSilent = Math.min(since(progress.heardAt), since(ableSince)) > SILENT_AFTER;
+    if (stores.tracking.getState().started) return isSilent ? 'no_readings' : null;
+    if (!device.lifecycle.isHeadless()) return 'not_started';
+    // A headless run cannot start the stream, and cannot tell whether it is still running.
+    return isSilent ? 'app_closed' : (progress.health?.problem ?? null);
   }
 
-  // A check that fails is soon made again, and a report that could not be stored is still sent.
-  const checkNow = () => check().catch(() => {});
-
   return {
-    checkNow,
-    async heardReading() {
-      lastHeardAt = time.now();
-      const isDue = Math.abs(lastHeardAt - lastCheckedAt) >= HEALTH_CHECK_EVERY;
-      if (isDue || stores.tracking.getState().problem === 'no_readings') await checkNow();
+    causeOfSilence,
+
+    async examine(isPaused: boolean): Promise<TrackingHealth> {
+      const [access, battery] = await Promise.all([
+        device.location.access(),
+        device.battery.state(),
+      ]);
+      const problem = isPaused ? 'paused' : problemWith(access);
+      if (problem && problem !== 'no_readings') ableSince = time.now();
+      return { problem, batteryPercent: battery.percent, batteryRestricted: battery.restricted };
+    },
+
+    /** Queues a report if there is news. One that cannot be stored is still sent. */
+    async report(health: TrackingHealth) {
+      const before = progress.health;
+      const silence = health.problem && !before?.problem ? silenceFrom(health.problem) : unreported;
+      unreported = undefined;
+      progress.health = health;
+      if (before && gist(before) === gist(health) && !silence) return;
+
+      const { sessionId } = progress;
+      const data = { ...health, sessionId, ...(silence && { silence }) };
+      const change = { id: device.newId(), at: toInstant(time.now()), data };
+      await outbox.addTelemetry([
+        { sessionId, era: time.era(), change: { ...change, type: 'tracking.report' } },
+      ]);
+    },
+
+    /** An app that was asleep or dead throughout a silence learns of it from the reading that ends it. */
+    heardReading(afterSilence: boolean) {
+      if (afterSilence && !progress.health?.problem) unreported = silenceFrom(causeOfSilence());
+      hasJustReopened = false;
+      progress.heardAt = time.now();
     },
   };
 }

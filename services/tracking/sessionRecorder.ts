@@ -1,52 +1,73 @@
 import type { Reading } from '../../domain/position/reading';
-import { sampleReadings, startSampling } from '../../domain/position/sampler';
-import type { PositionFix, VehicleSession } from '../../domain/records';
-import { toEpochMs } from '../../domain/time';
+import { finishSampling, sampleReadings, startSampling } from '../../domain/position/sampler';
+import type { PositionFix } from '../../domain/records';
+import { type Instant, toEpochMs } from '../../domain/time';
 import type { Core } from '../core';
-import type { Workspace } from '../sync/workspace';
-import type { Trail, TrailFix } from './trail';
+import type { Outbox } from '../sync/outbox';
+import type { Progress } from './progress';
+import type { Trail } from './trail';
 
 /** Turns one session's readings into stored fixes. */
 export function createSessionRecorder(
-  { device, stores, time }: Core,
-  { outbox }: Workspace,
-  session: VehicleSession,
-  trail: Promise<Trail | null>,
+  { device, errors, stores, time }: Core,
+  outbox: Outbox,
+  progress: Progress,
+  trail: Trail,
 ) {
-  let sampler = startSampling(Math.min(toEpochMs(session.startAt), time.now()));
-  let sinceLastFix: TrailFix | null = null;
-  let finished = false;
+  let lostAt: Instant | undefined;
 
-  const itemOf = (fix: PositionFix) => ({ sessionId: session.id, era: time.era(), fix });
+  const asItems = (fixes: PositionFix[]) =>
+    fixes.map((fix) => ({ sessionId: progress.sessionId, era: progress.era, fix }));
 
-  async function save(items: TrailFix[]) {
-    const cannotSave = await outbox.addTelemetry(items).then(
-      () => false,
-      () => true,
-    );
-    if (!finished) stores.tracking.setState({ cannotSave });
-    // The trail is only for the map, and the driver has been warned of a full phone already.
-    await (await trail)?.add(items).catch(() => {});
+  /** Resolves to whether the phone had room. Without it they are still sent. */
+  async function save(items: ReturnType<typeof asItems>) {
+    const drawn = items.map((item) => ({ ...item, ...(lostAt && { lostAt }) }));
+    lostAt = undefined;
+    const saved = await outbox.addTelemetry(items).then(() => true, errors.noting('fixes.save'));
+    // The trail is only for the map, and the driver is warned of a full phone already.
+    await trail.add(drawn).catch(errors.noting('trail.add'));
+    return saved === true;
+  }
+
+  /** Empties the sampler, which holds back the readings at turns until the next fix. */
+  function takeHeld() {
+    const held = asItems(finishSampling(progress.sampler));
+    progress.sampler = startSampling(progress.sampler.fromMs + time.errorOf(progress.era));
+    progress.era = time.era();
+    return held;
   }
 
   return {
-    /** Resolves to whether the readings held a usable position, once any fixes are stored. */
-    async record(readings: Reading[]) {
+    /** The map draws no road from the last position to the next. */
+    markLost: () => void (lostAt ??= progress.latest?.at),
+
+    /** Gives the fixes to `save`, and whether the readings held a usable position. */
+    sample(readings: Reading[]) {
       const delivery = { stampNow: time.now(), phoneNow: device.clock.now() };
-      const { state, fixes, latest } = sampleReadings(sampler, readings, delivery);
-      sampler = state;
+      // What a wrong clock dated must travel under that clock's era.
+      const held = time.errorOf(progress.era) === 0 ? [] : takeHeld();
+      const { state, fixes, latest } = sampleReadings(progress.sampler, readings, delivery);
+      progress.sampler = state;
+      progress.era = time.era();
       if (latest) {
-        sinceLastFix = latest.at === fixes.at(-1)?.at ? null : itemOf(latest);
-        stores.tracking.setState({ latest, moving: state.moving });
+        progress.latest = latest;
+        if (state.moving) progress.movedAt = toEpochMs(latest.at);
+        stores.tracking.setState({
+          latest,
+          moving: state.moving,
+          movedAt: progress.movedAt,
+          ...(state.mayBeMoving && { stirredAt: delivery.stampNow }),
+        });
       }
-      if (fixes.length > 0) await save(fixes.map(itemOf));
-      return latest !== null;
+      return { items: [...held, ...asItems(fixes)], usable: latest !== null };
     },
 
-    /** The track should reach the place where the session ended. */
-    async finish() {
-      finished = true;
-      if (sampler.moving && sinceLastFix) await save([sinceLastFix]);
+    save,
+
+    /** The track should reach the place where tracking ended. */
+    async flush() {
+      const held = takeHeld();
+      if (held.length > 0) await save(held);
     },
   };
 }

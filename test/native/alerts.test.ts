@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
 import { phoneAlerts } from '../../services/device/alerts/phoneAlerts';
+import { onPhoneError } from '../../services/device/errors/phoneErrors';
 import { setAppState, settle } from './phone/system';
 
 jest.mock('expo-haptics');
@@ -31,14 +32,15 @@ test('the alarm sounds on a silenced, locked phone, from its start each time', a
 });
 
 test('the alarm still vibrates for seconds when the sound fails', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const logged = jest.fn();
+  onPhoneError(logged);
   jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('In a call'));
   phoneAlerts.alarm();
   await settle();
 
   const pattern = vibrate.mock.lastCall![0] as number[];
   expect(pattern.reduce((total, ms) => total + ms)).toBeGreaterThan(2000);
-  expect(warn).toHaveBeenCalledTimes(1);
+  expect(logged.mock.calls).toMatchObject([[{ where: 'alerts.give' }]]);
 });
 
 test('the chime sounds and buzzes', async () => {

@@ -1,7 +1,7 @@
 import { PermissionsAndroid } from 'react-native';
 import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
 
-import { phoneBluetooth } from '../../services/device/bluetooth/phoneBluetooth';
+import { createPhoneDevice } from '../../services/device/phoneDevice';
 import { bleError, bleModule, emitBle } from './phone/bleRadio';
 import { APP_PAGE, openedPage, systemPage } from './phone/settingsPage';
 import { isAndroid, setAndroidApiLevel, setAppState, settle } from './phone/system';
@@ -11,6 +11,7 @@ const UART = {
   serviceUuid: '6e400001-b5a3-f393-e0a9-e50e24dcca9e',
   characteristicUuid: '6e400003-b5a3-f393-e0a9-e50e24dcca9e',
 };
+const { bluetooth: phoneBluetooth, clock } = createPhoneDevice('https://binnacle.example');
 const clientsMadeOnImport = bleModule.createClient.mock.calls.length;
 
 jest.useFakeTimers();
@@ -96,6 +97,20 @@ test.each([
 describe('scanning', () => {
   const listeners = { onAdvert: jest.fn(), onError: jest.fn() };
   const tag = { id: 'AA', name: null, localName: 'Tag', rssi: -58, serviceUUIDs: [EDDYSTONE] };
+
+  test('an advert fires the timers that fell due while they were frozen, once', () => {
+    const stop = phoneBluetooth.scan([EDDYSTONE], listeners);
+    const [due, notDue] = [jest.fn(), jest.fn()];
+    clock.after(1000, due);
+    const cancel = clock.after(5000, notDue);
+    jest.setSystemTime(Date.now() + 2000);
+    emitBle('ScanEvent', [null, tag]);
+    expect(due).toHaveBeenCalledTimes(1);
+    cancel();
+    jest.advanceTimersByTime(10_000);
+    expect([due.mock.calls.length, notDue.mock.calls.length]).toEqual([1, 0]);
+    stop();
+  });
 
   test('asks for every advert, and decodes service data', () => {
     const stop = phoneBluetooth.scan([EDDYSTONE], listeners);

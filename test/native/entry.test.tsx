@@ -60,6 +60,7 @@ test('on the real adapters, a driver signs in, scans, is tracked and is warned',
 
   const [locationTask] = location.startLocationUpdatesAsync.mock.lastCall!;
   await act(() => runTask(locationTask, { locations: [position(Date.now())] }));
+  await wait();
   expect(fixes()).toMatchObject([{ lat: 53.8, lng: -1.55 }]);
 
   for (const tab of ['Tickets', 'Shift', 'Map']) await press('tab', tab);

@@ -8,7 +8,7 @@ import { build } from './phone/build';
 import { allowLocation, location, position } from './phone/gps';
 import { nfcRadio } from './phone/nfcRadio';
 import { installServer } from './phone/server';
-import { isAndroid } from './phone/system';
+import { setAppState } from './phone/system';
 import { runTask } from './phone/tasks';
 
 const device = createPhoneDevice(build.extra.apiUrl);
@@ -48,7 +48,7 @@ test('started by the system with no screen, the app stores each fix and uploads 
   const deliver = (latitude: number) =>
     runTask(locationTask, { locations: [position(Date.now(), { latitude })] });
   location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
-  if (isAndroid) location.startLocationUpdatesAsync.mockRejectedValue(new Error('In background'));
+  setAppState('background');
 
   // The event comes as soon as the bundle has run, before any storage has been read.
   jest.requireActual('../../index');

@@ -1,5 +1,5 @@
 import { EDDYSTONE_SERVICE } from '../../domain/proximity';
-import { MINUTE, SECOND } from '../../domain/time';
+import { HOUR, MINUTE, SECOND } from '../../domain/time';
 import { listOf, standInDepot } from './depot';
 
 const [WORKER, LEAVER, STRANGER] = ['A1', 'B2', 'C3'].map((byte) => byte.repeat(16));
@@ -92,12 +92,64 @@ test('yard mode ends 300 m out; alerts are then armed only while moving, and nev
   await phone.drive(10 * SECOND);
   expect(state()).toEqual([false, 1, true]);
   await phone.drive(2 * MINUTE, { kmh: 0 });
-  expect(state()).toEqual([false, 0, false]);
+  expect(state()).toEqual([false, 1, false]);
   phone.proximity.setYardMode(true);
   expect(state()).toEqual([true, 1, true]);
   await phone.shift.leaveVehicle();
   await pass();
   expect(state()).toEqual([false, 0, false]);
+});
+
+describe('with yard mode off, after 5 min standing beside a worker', () => {
+  async function standing(everyMs: number) {
+    const yard = await inTheYard();
+    yard.phone.proximity.setYardMode(false);
+    for (let stood = 0; stood < 5 * MINUTE; stood += everyMs) {
+      await yard.phone.drive(everyMs, { kmh: 0, everyMs });
+      yard.hear([-50]);
+    }
+    expect([yard.alarms(), yard.shown().nearby]).toEqual([0, []]);
+    return yard;
+  }
+
+  test.each([SECOND, 5 * SECOND])(
+    'the first reading at 5 km/h gives the alert, with readings %i ms apart, and it stays',
+    async (everyMs) => {
+      const { phone, hear, shown } = await standing(everyMs);
+      for (let driven = 0; driven < MINUTE; driven += everyMs) {
+        await phone.drive(everyMs, { kmh: 5, everyMs });
+        hear([-50]);
+        expect([shown().alerting, phone.hardware.screenKeptOn]).toEqual([true, true]);
+      }
+    },
+  );
+
+  test('readings that stop count as moving', async () => {
+    const { phone, pass, hear, alarms } = await standing(SECOND);
+    await pass(12 * SECOND);
+    hear([-50, -50]);
+    expect([alarms(), phone.hardware.screenKeptOn]).toEqual([1, true]);
+  });
+});
+
+test('a restart on the long-shift question still warns of a worker, or says that it cannot', async () => {
+  const { phone, restart, hear, alarms } = await inTheYard();
+  phone.proximity.setYardMode(false);
+  const nextMorning = await restart(phone, 17 * HOUR);
+  hear([-50, -50]);
+  expect([nextMorning.tracking().problem, alarms()]).toEqual(['paused', 1]);
+  await nextMorning.set({ bluetooth: 'off' });
+  expect(nextMorning.stores.proximity.getState().unavailable).toBe('off');
+});
+
+test('yard mode switched on with no GPS is centred where the vehicle is next seen', async () => {
+  const { phone, pass, shown } = await inTheYard();
+  await phone.drive(MINUTE);
+  await pass(MINUTE);
+  phone.proximity.setYardMode(true);
+  await phone.drive(MINUTE, { everyMs: MINUTE });
+  await phone.drive(10 * SECOND);
+  expect(shown().yardMode).toBe(true);
 });
 
 test('the yard switch lasts through a restart, and is on again for a new session', async () => {

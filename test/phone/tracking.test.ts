@@ -30,13 +30,13 @@ describe('fixes', () => {
     expect([server.tables.fixes.size, phone.tracking().latest]).toEqual([0, null]);
   });
 
-  test('are stored before they are sent, and a slow upload does not overrun the task', async () => {
+  test('are stored before they are sent, and a slow upload does not hold the task open', async () => {
     const { phone, clock, server, pass } = await dayBegun();
     server.trouble.delay = () => MINUTE;
     await pass(SECOND);
     const ended = jest.fn();
     void phone.deliver(readingAt(clock.now(), 0, 0)).then(ended);
-    await pass(10 * SECOND);
+    await pass();
     expect(ended).toHaveBeenCalled();
     expect([...phone.hardware.stored.keys()].join()).toContain('/telemetry/');
   });

@@ -112,6 +112,20 @@
   cursor: pointer;
 }
 
+.lock-screen {
+  background: linear-gradient(var(--ground), var(--high));
+}
+
+.lock-screen .notification {
+  display: grid;
+  gap: 2px;
+  height: auto;
+  padding: 12px 14px;
+  background: white;
+  font-weight: 400;
+  text-align: left;
+}
+
 .desk {
   overflow-y: auto;
   scrollbar-color: var(--high) transparent;

@@ -10,6 +10,7 @@ import { Panel } from '../parts/Panel';
 import { Setting, Toggle } from '../parts/switches';
 import { useDeskTime } from '../parts/useDeskTime';
 import { useEndNfcRead } from '../parts/useEndNfcRead';
+import { AppPanel } from './AppPanel';
 
 const CLOCK_STEPS = {
   '2 min': 2 * MINUTE,
@@ -49,11 +50,11 @@ function LocationPanel() {
           permission_refused: 'Refused',
           approximate_only: 'Approximate only',
           location_off: 'Switched off',
-          no_play_services: 'No Google Play services',
         }}
       />
       <Toggle name="noReadings" label="No readings" />
       <Toggle name="mockedLocation" label="Mocked positions" />
+      <Toggle name="noPlayServices" label="No Google Play services" />
       <Toggle name="noMapKey" label="No map key" />
     </Panel>
   );
@@ -142,6 +143,7 @@ export function PhonePanels() {
       <LocationPanel />
       <AccessoriesPanel />
       <NfcPanel />
+      <AppPanel />
       <ClockPanel />
       <AlertsPanel />
     </>

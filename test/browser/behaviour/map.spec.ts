@@ -52,14 +52,15 @@ test('the map follows the vehicle, fits everything, opens tasks from pins and dr
   }).toPass({ timeout: 20_000 });
 });
 
-test('with no map key the tab shows the card and the tasks by distance, and tracking goes on', async ({
+test('with no Play services or no map key the tab shows the card and the tasks by distance, and tracking goes on', async ({
   app,
   company,
   dispatcher,
 }) => {
   for (const task of [{ customerName: 'Not on the map' }, FAR, NEAR])
     await company.addTask(company.vehicle, task);
-  await app.set({ noMapKey: true });
+  await app.set({ noPlayServices: true });
+  await app.reload();
   await app.startShift();
   await app.openTab('Map');
 
@@ -69,6 +70,10 @@ test('with no map key the tab shows the card and the tasks by distance, and trac
     /Across town.*6\.3 miles away/,
     /Not on the map.*Distance unknown/,
   ]);
+  await app.set({ noPlayServices: false, noMapKey: true });
+  await app.reload();
+  await app.openTab('Map');
+  await expect(app.card('Across town')).toContainText('6.3 miles away');
   await app.openTask(FAR);
   await dispatcher.seesInFleet(company.vehicle).toMatchObject({ tracking: 'live' });
 });

@@ -72,7 +72,7 @@ test('alerts are armed only in yard mode or on the move, and a strip says when t
   await expect(yardMode).toBeChecked();
   await yardMode.click();
   await app.placeWorker(worker, 1);
-  // Long enough for the tag to be heard several times, if the phone were listening.
+  // Long enough for the tag to be heard several times.
   await app.page.waitForTimeout(1500);
   expect(await app.alerts()).toMatchObject({ alarm: 0, screenKeptOn: false });
   await app.placeWorker(worker, null);

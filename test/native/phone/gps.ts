@@ -4,6 +4,11 @@ import { isAndroid } from './system';
 
 export const location = jest.mocked(Location);
 
+export const NO_PLAY_SERVICES = new Error(
+  'Location request has been rejected: 17: API: LocationServices.API is not available on this device. ' +
+    'Connection failed with: ConnectionResult{statusCode=SERVICE_INVALID, resolution=null, message=null}',
+);
+
 export function permission(status: string, { precise = true } = {}) {
   const granted = status === 'granted';
   const androidAccuracy = precise ? 'fine' : 'coarse';
@@ -35,5 +40,4 @@ export function allowLocation(): void {
   location.hasServicesEnabledAsync.mockResolvedValue(true);
   location.getForegroundPermissionsAsync.mockResolvedValue(permission('granted'));
   location.getCurrentPositionAsync.mockImplementation(async () => position(Date.now()));
-  location.getLastKnownPositionAsync.mockResolvedValue(null);
 }

@@ -5,9 +5,11 @@ import { Linking, NativeModules, PermissionsAndroid } from 'react-native';
 
 import { bleModule } from './bleRadio';
 import { nfcModule } from './nfcRadio';
-import { installAppState, setAndroidApiLevel } from './system';
+import { installAppState, isAndroid, setAndroidApiLevel } from './system';
+import { geolocationModule } from './systemGps';
 
 Object.assign(NativeModules, { BlePlx: bleModule, NfcManager: nfcModule });
+if (isAndroid) Object.assign(NativeModules, { RNCGeolocation: geolocationModule });
 Object.assign(globalThis.expo.modules, { ExpoIntentLauncher: {} });
 installAppState();
 

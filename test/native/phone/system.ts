@@ -5,13 +5,17 @@ export const isAndroid = Platform.OS === 'android';
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 export function installAppState(): void {
+  AppState.currentState = 'active';
   AppState.addEventListener = (_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   };
 }
 
+export const forgetAppStateListeners = () => appStateListeners.clear();
+
 export function setAppState(state: AppStateStatus): void {
+  AppState.currentState = state;
   [...appStateListeners].forEach((listener) => listener(state));
 }
 
