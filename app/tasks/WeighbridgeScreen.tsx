@@ -54,6 +54,7 @@ export function WeighbridgeScreen({ route, navigation }: ScreenProps<'Weighbridg
       back
       title="Weighbridge"
       subtitle={useTask(taskId)?.customerName}
+      news={weighs.map(({ status }) => status).join()}
       footer={
         <>
           {latest?.status === 'requested' && (

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext, type ComponentProps, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsCovered } from '../../contexts/OverlayContext';
@@ -40,17 +40,23 @@ interface Props extends Pick<HeaderProps, 'title' | 'subtitle' | 'action'> {
   forCustomer?: boolean;
   /** Stays at the bottom, within reach of the thumb. */
   footer?: ReactNode;
+  /** The content scrolls back to its top when this changes, because there is news there. */
+  news?: string;
   /** The + button. */
   add?: { label: string; onPress(): void };
 }
 
 /** The frame of every signed-in screen. */
-export function Screen({ children, back, bare, forCustomer, footer, add, ...header }: Props) {
+export function Screen({ children, back, bare, forCustomer, footer, news, add, ...header }: Props) {
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isTyping = useKeyboardIsOpen();
   const [aboveDock, aboveEdge] = [useDockClearance(), useBottomMargin()];
   const bottom = isTab ? aboveDock : aboveEdge;
+  const content = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (news) content.current?.scrollTo({ y: 0, animated: false });
+  }, [news]);
 
   return (
     <LinearGradient {...gradients.ground} style={styles.fill}>
@@ -75,6 +81,7 @@ export function Screen({ children, back, bare, forCustomer, footer, add, ...head
           children
         ) : (
           <ScrollView
+            ref={content}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentStyle, !footer && { paddingBottom: bottom }]}

@@ -2,25 +2,22 @@ import type { Locator } from '@playwright/test';
 
 import { expect, test } from '../steps/test';
 
-/** Two taps by the same thumb, on whatever is there each time. */
-async function bounceOn(control: Locator) {
-  const page = control.page();
+/** Two taps by one thumb. A busy phone gives both to what it showed at the first. */
+async function bounceOn(control: Locator, { busy = false } = {}) {
   await control.click({ trial: true });
-  const { x, y, width, height } = (await control.boundingBox())!;
-  // In the page, so that a busy machine cannot stretch the time between them.
-  await page.evaluate(
-    async ([left, top]) => {
-      const tap = (clientX: number, clientY: number) =>
-        document
-          .elementFromPoint(clientX, clientY)!
-          .dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
-      const later = new Promise((resolve) => setTimeout(resolve, 250));
-      tap(left, top);
-      await later;
-      tap(left + 9, top - 6);
-    },
-    [x + width / 2, y + height / 2] as const,
-  );
+  // In the page, so that a slow machine cannot stretch the time between them.
+  await control.evaluate(async (first, sameTarget) => {
+    const { x, y, width, height } = first.getBoundingClientRect();
+    function tap(slip: number) {
+      const [clientX, clientY] = [x + width / 2 + slip, y + height / 2 - slip];
+      const target = sameTarget ? first : document.elementFromPoint(clientX, clientY)!;
+      target.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+    }
+    const later = new Promise((resolve) => setTimeout(resolve, 250));
+    tap(0);
+    await later;
+    tap(8);
+  }, busy);
 }
 
 test('a second tap takes no further step in a task', async ({ app, company, office }) => {
@@ -29,7 +26,7 @@ test('a second tap takes no further step in a task', async ({ app, company, offi
   await app.openTask(task);
 
   await bounceOn(app.button('Start'));
-  await bounceOn(app.button('Arrive'));
+  await bounceOn(app.button('Arrive'), { busy: true });
   await expect(app.button('Complete')).toBeVisible();
   await expect(app.notice(/at least one photo/)).toBeHidden();
 
@@ -43,6 +40,12 @@ test('a second tap takes no further step in a task', async ({ app, company, offi
   await bounceOn(app.button('Take photo'));
   await app.card(/^Scan bin/).click();
   await bounceOn(app.button('Done'));
+  await app.card(/^Weigh/).click();
+  await app.tap('Enter weight by hand');
+  await app.field('Gross weight in kg').fill('18400');
+  await app.addPhoto();
+  await bounceOn(app.button('Save weight'));
+  await app.tap('Back');
   await app.placeWorker(company.workerTags[0], 1);
   await bounceOn(app.button('Dismiss'));
 
