@@ -15,6 +15,7 @@ import { createRelay } from './core/relay';
 import { repeat } from './core/repeat';
 import { createSocketServer } from './core/socketServer';
 import { createIdentify } from './modules/auth/auth.identity';
+import { reviewTracking, TRACKING_REVIEW_INTERVAL } from './modules/fleet/fleet.events';
 import { frequentJobs, housekeeping, routes } from './modules/registry';
 import { admitSockets } from './modules/sockets/sockets.service';
 
@@ -57,6 +58,7 @@ export async function startBackend(options: BackendOptions) {
   io.attach(server);
   const jobs = [
     repeat(SOCKET_REVIEW_INTERVAL, log, reviewSockets),
+    repeat(TRACKING_REVIEW_INTERVAL, log, () => reviewTracking(context)),
     ...frequentJobs.map((job) => repeat(5 * SECOND, log, () => job(context))),
     ...housekeeping.map((job) => repeat(HOUR, log, () => job(context))),
   ];

@@ -1,6 +1,4 @@
-import { SECOND } from '../domain/time';
 import { createStores } from '../stores/createStores';
-import { messageOf } from '../utils/errors';
 import { createAccounts } from './account/accounts';
 import { createChipReader, NORDIC_UART } from './bluetooth/chipReader';
 import { createRadio } from './bluetooth/radio';
@@ -9,11 +7,12 @@ import { createErrorLog } from './diagnostics/errorLog';
 import { uploadErrors } from './diagnostics/errorUploads';
 import { oneAtATime } from './oneAtATime';
 import { createProximity } from './proximity/proximity';
+import { createStartUp } from './startUp';
 import { checkFormat } from './store/format';
 import { withRoomMaking } from './store/makeRoom';
 import { createSyncControl } from './sync/syncControl';
+import { followSystem } from './systemEvents';
 import { createStampClock } from './time/stampClock';
-import { resultWithin } from './time/timers';
 import { createTracker } from './tracking/tracker';
 import { createAddressSearch } from './work/addresses';
 import { createPhotos } from './work/photos';
@@ -26,9 +25,6 @@ import { createWorkContext } from './work/workContext';
 import { remindOfLongShift } from './workday/reminder';
 import { createScanner } from './workday/scanner';
 import { createShiftActions } from './workday/shiftActions';
-
-/** Android ends a location task after 15 s. */
-const UPLOAD_WINDOW = 10 * SECOND;
 
 /** The whole app apart from its screens. It runs with none mounted, and under Node. */
 export function createServices(platform: Platform) {
@@ -50,48 +46,26 @@ export function createServices(platform: Platform) {
   const taskMarks = createTaskMarks(core);
   const photos = createPhotos(work);
 
-  async function readStorage() {
-    await checkFormat(device.storage);
-    await Promise.all([time.open(), proximity.load(), chipReader.load()]);
-    await accounts.open();
-    stores.account.setState({ storage: 'open' });
-    void tracker.refresh();
-    void sync.runNow();
-    return true;
-  }
-
-  let opening: Promise<boolean> | null = null;
-  /** Resolves to whether the stored data could be read. After a failure, calling it tries again. */
-  const open = () =>
-    (opening ??= readStorage().catch((error: unknown) => {
-      opening = null;
-      void errors.note('open', error);
-      stores.account.setState({ storage: { problem: messageOf(error) } });
-      return false;
-    }));
-  void open();
-
-  const syncNow = async () => void ((await open()) && (await sync.runNow()));
-  const subscriptions = [
-    remindOfLongShift(core),
-    device.location.onReadings(async (readings) => {
-      if (!(await open())) return;
-      await tracker.deliver(readings);
-      await resultWithin(device.clock, UPLOAD_WINDOW, sync.catchUp());
-    }),
-    device.lifecycle.onForeground(async () => {
-      if (await open()) await Promise.all([tracker.refresh(), sync.runNow()]);
-    }),
-    uploadErrors(core, accounts),
-    device.lifecycle.onBackgroundRun(syncNow),
-    device.network.watch((connected) => void (connected && syncNow())),
-  ];
+  const startUp = createStartUp(core, {
+    async readQueues() {
+      await checkFormat(device.storage);
+      await Promise.all([time.open(), proximity.load(), chipReader.load()]);
+      await accounts.openQueues();
+      await tracker.resume();
+    },
+    async readRecords() {
+      await accounts.open();
+      stores.account.setState({ storage: 'open' });
+    },
+  });
+  const system = followSystem(device, { startUp, tracker, sync });
+  const subscriptions = [remindOfLongShift(core), uploadErrors(core, accounts), system.close];
 
   return {
     device: platform.device,
     stores,
     errors,
-    open,
+    open: system.open,
     now: time.now,
     signIn: accounts.signIn,
     changePassword: accounts.changePassword,
@@ -113,7 +87,7 @@ export function createServices(platform: Platform) {
     /** Stops every timer and listener. Stored work is untouched. */
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      await opening;
+      await startUp.finished();
       tracker.close();
       proximity.close();
       taskMarks.close();

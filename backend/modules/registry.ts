@@ -12,6 +12,7 @@ import { flagRoutes } from './flags/flags.routes';
 import { fleetRoutes } from './fleet/fleet.routes';
 import { healthRoutes } from './health/health.routes';
 import { officeKeyRoutes } from './officeKeys/officeKeys.routes';
+import { outageRoutes } from './outages/outages.routes';
 import { photoRoutes } from './photos/photos.routes';
 import { positionRoutes } from './positions/positions.routes';
 import { proofRoutes } from './proof/proof.routes';
@@ -47,6 +48,7 @@ export const routes = (context: Context): Route[] => [
   ...accountRoutes,
   ...vehicleRoutes,
   ...fleetRoutes,
+  ...outageRoutes,
   ...sessionRoutes,
   ...trackRoutes,
   ...visitRoutes,

@@ -5,6 +5,7 @@ import { Action } from '../parts/controls';
 import { Panel } from '../parts/Panel';
 import { inWords } from '../parts/words';
 import { useOffice, useOfficeList } from './officeContext';
+import { OutagesPanel } from './OutagesPanel';
 import { TasksPanel } from './TasksPanel';
 import { TicketsPanel } from './TicketsPanel';
 import { WeighbridgePanel } from './WeighbridgePanel';
@@ -40,6 +41,7 @@ export function OfficePanels() {
       <TasksPanel />
       <WeighbridgePanel />
       <TicketsPanel />
+      <OutagesPanel />
       <FlagsPanel />
     </>
   );
