@@ -12,7 +12,7 @@ const FIX_WAIT = 10 * SECOND;
 type Position = Pick<PositionFix, 'at' | 'lat' | 'lng' | 'accuracyM'>;
 
 /** Where the phone is, for the records that carry a place. Outside a session it is nowhere. */
-export function createWhereabouts({ device: { clock, location }, stores, time }: Core) {
+export function createWhereabouts({ device: { clock, location }, errors, stores, time }: Core) {
   const session = () => stores.records.getState().workday.session;
   let asked: Position | null = null;
 
@@ -26,7 +26,11 @@ export function createWhereabouts({ device: { clock, location }, stores, time }:
   }
 
   async function askTheSystem() {
-    const answer = await resultWithin(clock, FIX_WAIT, location.current());
+    const answer = await resultWithin(
+      clock,
+      FIX_WAIT,
+      location.current().catch(errors.noting('location.current')),
+    );
     const reading = answer && cleanReading(answer);
     if (!reading) return;
     // The system may answer from its cache.
