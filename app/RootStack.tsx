@@ -1,15 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { View } from 'react-native';
 
-import { needsSettling } from '../domain/workday';
+import { CabTagWatch } from '../components/scan/CabTagWatch';
+import { useOverlay } from '../contexts/OverlayContext';
+import { useServices } from '../contexts/ServicesContext';
 import { useOperator, useWorkday } from '../hooks/useAppStore';
-import { useFromTime } from '../hooks/useNow';
-import { LongShiftScreen } from './auth/LongShiftScreen';
+import { useShiftDoubt } from '../hooks/useShiftQuestions';
 import { SignInScreen } from './auth/SignInScreen';
+import { StillWorkingScreen } from './auth/StillWorkingScreen';
 import { VehicleScanScreen } from './auth/VehicleScanScreen';
 import { guardScreen } from './guardScreen';
-import type { Routes } from './routes';
+import type { Routes, ScreenProps } from './routes';
 import { ShiftScreen } from './tabs/ShiftScreen';
 import { Tabs } from './tabs/Tabs';
+import { TicketsScreen } from './tabs/TicketsScreen';
 import { ManualWeightScreen } from './tasks/ManualWeightScreen';
 import { NewTaskScreen } from './tasks/NewTaskScreen';
 import { ScanBinScreen } from './tasks/ScanBinScreen';
@@ -22,21 +27,34 @@ import { TicketScreen } from './tickets/TicketScreen';
 const Stack = createNativeStackNavigator<Routes>();
 
 /** One route for all three, so that losing the vehicle never closes a form open on top of it. */
-function Home() {
-  const workday = useWorkday();
-  const { shift, session } = workday;
-  const isUnsettled = useFromTime((now) => needsSettling(workday, now));
-  if (shift && isUnsettled) return <LongShiftScreen shift={shift} />;
-  return session ? <Tabs /> : <VehicleScanScreen />;
+function Home({ navigation }: ScreenProps<'Home'>) {
+  const { shift, session } = useWorkday();
+  const doubt = useShiftDoubt();
+  const sessionId = session?.id;
+  // A vehicle taken from another screen opens at its own task list.
+  useEffect(() => {
+    if (sessionId && !navigation.isFocused()) navigation.popToTop();
+  }, [sessionId, navigation]);
+
+  if (shift && doubt) return <StillWorkingScreen shift={shift} doubt={doubt} />;
+  return session ? <Tabs key={session.id} /> : <VehicleScanScreen />;
 }
 
-export function RootStack() {
+function Screens() {
+  const overlay = useOverlay();
+  const isSignedIn = useOperator() !== null;
+  // A driver who is locked out must not be left with a sheet of their records.
+  useEffect(() => {
+    if (!isSignedIn) overlay.close();
+  }, [isSignedIn, overlay]);
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-      {useOperator() ? (
+      {isSignedIn ? (
         <>
           <Stack.Screen name="Home" component={Home} />
           <Stack.Screen name="ShiftOnFoot" component={ShiftScreen} />
+          <Stack.Screen name="TicketsOnFoot" component={TicketsScreen} />
           <Stack.Screen name="Task" component={TaskScreen} />
           <Stack.Screen name="NewTask" component={NewTaskScreen} />
           <Stack.Screen name="ScanBin" component={ScanBinScreen} />
@@ -55,5 +73,19 @@ export function RootStack() {
         <Stack.Screen name="SignIn" component={SignInScreen} />
       )}
     </Stack.Navigator>
+  );
+}
+
+export function RootStack() {
+  const { noteTap } = useServices();
+  const overhearTap = () => {
+    noteTap();
+    return false;
+  };
+  return (
+    <View style={{ flex: 1 }} onStartShouldSetResponderCapture={overhearTap}>
+      <Screens />
+      <CabTagWatch />
+    </View>
   );
 }

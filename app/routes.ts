@@ -8,6 +8,7 @@ export type Routes = {
   SignIn: undefined;
   Home: undefined;
   ShiftOnFoot: undefined;
+  TicketsOnFoot: undefined;
   Task: { taskId: string };
   NewTask: undefined;
   ScanBin: { taskId: string };

@@ -1,5 +1,6 @@
 import { distanceM } from './position/geometry';
-import type { Break, Coordinates } from './records';
+import type { Coordinates, Shift } from './records';
+import { openBreak } from './shifts';
 import { MINUTE, toEpochMs, toInstant, type Instant } from './time';
 
 /** A shorter halt is traffic or a bin, so the drive that follows it is the same one. */
@@ -24,8 +25,10 @@ export const startOfMinute = (epochMs: number) => toInstant(Math.floor(epochMs /
 export function departureAfter(
   { movedAt, departure }: Activity,
   { lat, lng, at }: Movement,
-  rest: Pick<Break, 'start'>,
+  shift: Shift,
 ): Activity['departure'] {
+  const rest = openBreak(shift);
+  if (!rest) return null;
   const known = departure && departure.at >= rest.start ? departure : null;
   if (known?.isFar) return known;
   const hasRested = !movedAt || toEpochMs(at) - toEpochMs(movedAt) >= REST;
@@ -35,6 +38,8 @@ export function departureAfter(
     : known;
 }
 
-/** When the driver moved off, if they have driven away with this break still running. */
-export const droveOffAt = ({ departure }: Activity, rest: Pick<Break, 'start'> | undefined) =>
-  rest && departure?.isFar && departure.at >= rest.start ? departure.at : null;
+/** When the driver moved off, if they have driven away with a break running. */
+export function droveOffAt({ departure }: Activity, shift: Shift | null): Instant | null {
+  const rest = shift && openBreak(shift);
+  return rest && departure?.isFar && departure.at >= rest.start ? departure.at : null;
+}

@@ -1,7 +1,9 @@
 import type { Activity } from './activity';
-import { sortedBy } from './collections';
+import { sortedBy, where } from './collections';
+import type { Shift } from './records';
+import type { RecordSet } from './replay/recordSet';
 import { LONG_SHIFT } from './shifts';
-import { HOUR, laterOf, MINUTE, toEpochMs } from './time';
+import { HOUR, laterOf, MINUTE, toEpochMs, type Instant } from './time';
 import type { Workday } from './workday';
 
 /** This long without a vehicle, the next scan may well be the start of another day. */
@@ -14,6 +16,9 @@ const STANDING_BEFORE_PAUSE = 15 * MINUTE;
 
 /** A reason to think that the driver forgot to clock out. */
 export type Doubt = 'long_shift' | 'no_vehicle' | 'idle';
+
+export const isIdle = ({ activeAt }: Activity, now: number) =>
+  activeAt !== null && now - toEpochMs(activeAt) > LONG_IDLE;
 
 /** When each doubt needs an answer, if nothing else happens. The gravest comes first. */
 function doubtsDue({ shift, lastSession }: Workday, { activeAt }: Activity) {
@@ -49,4 +54,28 @@ export function pausesTracking(workday: Workday, activity: Activity, now: number
   if (!session || unansweredDoubt(workday, activity, now) !== 'long_shift') return false;
   const standingSince = laterOf(session.startAt, activity.movedAt ?? session.startAt);
   return now - toEpochMs(standingSince) >= STANDING_BEFORE_PAUSE;
+}
+
+function lastRecordedWork({ tasks, weighs, sessions }: RecordSet, { id, operatorId }: Shift) {
+  const times = [
+    ...where(tasks, (task) => task.finishedBy === operatorId).map((task) => task.finishedAt),
+    ...where(weighs, (weigh) => weigh.operatorId === operatorId).map((weigh) => weigh.requestedAt),
+    ...where(sessions, (each) => each.shiftId === id && each.endedBy === 'driver').map(
+      (session) => session.endAt,
+    ),
+  ];
+  return times
+    .filter((at) => at !== null)
+    .sort()
+    .at(-1);
+}
+
+/** The finishes to offer for a shift left running, oldest first. */
+export function likelyFinishes(records: RecordSet, shift: Shift, { activeAt }: Activity) {
+  const finishes: { source: 'work' | 'activity'; at: Instant }[] = [];
+  const workedAt = laterOf(shift.clockIn, lastRecordedWork(records, shift) ?? shift.clockIn);
+  if (workedAt > shift.clockIn) finishes.push({ source: 'work', at: workedAt });
+  // The drive back to the depot, or else the drive home: only the driver knows which.
+  if (activeAt && activeAt > workedAt) finishes.push({ source: 'activity', at: activeAt });
+  return finishes;
 }

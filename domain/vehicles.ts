@@ -1,4 +1,5 @@
 import { where } from './collections';
+import { registrableTagUid } from './input/codes';
 import type { Vehicle } from './records';
 
 export type VehicleQuery = { id: string } | { nfcTagUid: string };
@@ -10,6 +11,15 @@ export const findVehicle = (vehicles: ReadonlyMap<string, Vehicle>, query: Vehic
   'id' in query
     ? vehicles.get(query.id)
     : where(vehicles, ({ nfcTagUid }) => nfcTagUid === query.nfcTagUid)[0];
+
+/** False for what no cab could have, like the random UID of another phone. */
+export function isRegistrableTag(uid: string): boolean {
+  try {
+    return Boolean(registrableTagUid(uid));
+  } catch {
+    return false;
+  }
+}
 
 /** The lengths at which a decimal number passes for a UID in hex. */
 const UID_LENGTHS = [8, 14, 20];

@@ -9,12 +9,13 @@ import { every } from '../services/time/timers';
 const CHECK_EVERY = 2 * SECOND;
 
 export function useReadiness() {
-  const { location, battery, clock } = useServices().device;
+  const { device, errors } = useServices();
+  const { location, battery, clock } = device;
   const [access, setAccess] = useState<LocationAccess>();
   const [batteryRestricted, setBatteryRestricted] = useState<boolean>();
 
   useEffect(() => {
-    const unknown = () => undefined;
+    const unknown = (error: unknown) => void errors.note('readiness', error);
     function check() {
       void location.access().catch(unknown).then(setAccess);
       void battery
@@ -24,7 +25,7 @@ export function useReadiness() {
     }
     check();
     return every(clock, CHECK_EVERY, check);
-  }, [location, battery, clock]);
+  }, [location, battery, clock, errors]);
 
   return { access, batteryRestricted };
 }

@@ -1,29 +1,46 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { TrackingReport } from '../domain/changes';
-import type { Vehicle, VehicleHolder, VehicleSession } from '../domain/records';
+import type { PhoneProblem } from '../domain/changes';
+import type { Vehicle, VehicleHolder } from '../domain/records';
 
 export interface Claim {
   vehicle: Vehicle;
-  method: VehicleSession['method'];
+  /** When the tag was read, or the vehicle chosen. */
+  madeAt: number;
+  /** Given when the vehicle was chosen from the list. */
+  manualReason?: string;
 }
 
-export type LocationProblem = NonNullable<TrackingReport['problem']>;
+/** Something to answer or put right, after which the same claim can go on. */
+export type ScanQuestion =
+  | { kind: 'offer'; claim: Claim }
+  | { kind: 'in_use'; claim: Claim; holder: VehicleHolder }
+  | { kind: 'location'; claim: Claim; problem: PhoneProblem };
+
+/** `unchecked` is a tag that the server may know, had it answered. */
+export interface UnknownTagSetback {
+  kind: 'unregistered' | 'unchecked';
+  uid: string;
+  askedServer: boolean;
+  /** The office gets this tag's number. */
+  reported: boolean;
+}
 
 /** Why the last scan did not start a session. */
 export type ScanSetback =
-  | { kind: 'read_failed' | 'read_stopped' }
+  | ScanQuestion
+  | UnknownTagSetback
+  | { kind: 'read_failed' | 'read_stopped' | 'lapsed' }
   | { kind: 'not_saved'; message: string }
-  | { kind: 'unregistered'; uid: string; askedServer: boolean }
-  | { kind: 'off_road'; claim: Claim }
-  | { kind: 'in_use'; claim: Claim; holder: VehicleHolder }
-  | { kind: 'location'; claim: Claim; problem: LocationProblem };
+  | { kind: 'off_road'; vehicle: Vehicle };
 
 export interface ScanState {
+  /** Vehicle Scan is in front. On any other screen, a setback is shown in a sheet. */
+  isOpen: boolean;
   nfc: 'on' | 'off' | 'unsupported' | null;
   activity: 'resting' | 'listening' | 'checking';
   setback: ScanSetback | null;
 }
 
 export const createScanStore = () =>
-  createStore<ScanState>(() => ({ nfc: null, activity: 'resting', setback: null }));
+  createStore<ScanState>(() => ({ isOpen: false, nfc: null, activity: 'resting', setback: null }));

@@ -53,15 +53,20 @@ export function createFormat({ languageTag, usesMiles, uses24HourClock }: Prefer
       day: 'numeric',
       month: 'short',
     });
+  /** The time alone today, and with its day otherwise. */
+  const when = (instant: Instant, now: number) =>
+    dayjs(instant).isSame(now, 'day') ? time(instant) : `${day(instant)} ${time(instant)}`;
   const distance = (metres: number) => number(metres / unitM, metres < 100 * unitM ? 1 : 0);
   const distanceUnit = usesMiles ? 'miles' : 'km';
 
   return {
     number,
     day,
-    /** The time alone today, and with its day otherwise. */
-    when: (instant: Instant, now: number) =>
-      dayjs(instant).isSame(now, 'day') ? time(instant) : `${day(instant)} ${time(instant)}`,
+    time,
+    when,
+    /** The end names its day only where that differs from the start's. No end is "now". */
+    span: (start: Instant, end: Instant | null, now: number) =>
+      `${when(start, now)} to ${end ? when(end, toEpochMs(start)) : 'now'}`,
     kilograms: (kg: number) => `${number(kg)} kg`,
     distance,
     distanceUnit,

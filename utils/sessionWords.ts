@@ -1,13 +1,38 @@
-import type { Vehicle, VehicleSession } from '../domain/records';
+import { sortedBy, where } from '../domain/collections';
+import type { VehicleSession } from '../domain/records';
+import type { RecordSet } from '../domain/replay/recordSet';
+import type { Instant } from '../domain/time';
+import type { Workday } from '../domain/workday';
 
-/** Why this phone is no longer in the cab, when the cause was not on this phone. */
-export function whySessionEnded(
-  { endedBy, takenOverBy }: VehicleSession,
-  { registration }: Vehicle,
-) {
-  if (endedBy === 'takeover') return `${takenOverBy ?? 'Another driver'} took over ${registration}`;
-  if (endedBy === 'office') return `The office ended your session in ${registration}`;
-  return endedBy === 'driver'
-    ? `You left ${registration} on another phone`
-    : 'You scanned a vehicle on another phone';
+export interface Interruption {
+  cause: string;
+  at: Instant;
+  /** What has stopped, and what to do. */
+  effect: string;
+}
+
+const TRACKING_STOPPED = 'Tracking has stopped, but not your hours. Scan a vehicle to carry on.';
+const ALL_STOPPED = 'Your hours and tracking have stopped. Scan a vehicle to clock in.';
+
+function whySessionEnded({ endedBy, takenOverBy }: VehicleSession, vehicle: string) {
+  if (endedBy === 'takeover') return `${takenOverBy ?? 'Another driver'} took over ${vehicle}`;
+  return endedBy === 'office'
+    ? `The office ended your session in ${vehicle}`
+    : `You scanned ${vehicle} on another phone`;
+}
+
+/** Why this phone is not in a cab, if that was not the driver's doing here. True until they scan. */
+export function interruptionOf(records: RecordSet & { workday: Workday }): Interruption | null {
+  const { shift, session, lastSession, vehicle } = records.workday;
+  if (session) return null;
+  if (shift) {
+    if (!lastSession || lastSession.endedBy === 'driver') return null;
+    const cause = whySessionEnded(lastSession, vehicle?.registration ?? 'the vehicle');
+    return { cause, at: lastSession.endAt ?? lastSession.startAt, effect: TRACKING_STOPPED };
+  }
+  const shifts = where(records.shifts, (each) => !each.void);
+  const last = sortedBy(shifts, ({ clockIn }) => clockIn).at(-1);
+  return last?.clockOut && last.endedBy === 'office'
+    ? { cause: 'The office ended your shift', at: last.clockOut, effect: ALL_STOPPED }
+    : null;
 }

@@ -2,7 +2,9 @@ import { Image } from 'expo-image';
 import { View } from 'react-native';
 
 import mark from '../../assets/mark.png';
+import { LockOutNotice } from '../../components/account/LockOutNotice';
 import { SignInForm } from '../../components/account/SignInForm';
+import { OthersWork } from '../../components/sync/OthersWork';
 import { Card } from '../../components/ui/Card';
 import { Page } from '../../components/ui/Page';
 import { Text } from '../../components/ui/Text';
@@ -24,6 +26,8 @@ export function SignInScreen() {
           Sign in to start your day
         </Text>
       </View>
+      <LockOutNotice />
+      <OthersWork />
       <Card style={{ gap: space.md }}>
         <SignInForm />
       </Card>

@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
+import { PasswordField } from './PasswordField';
 
 export function SignInForm({
   knownEmail = '',
@@ -19,7 +20,6 @@ export function SignInForm({
   const passwordInput = useRef<TextInput>(null);
   const [email, setEmail] = useState(knownEmail);
   const [password, setPassword] = useState('');
-  const [shown, setShown] = useState(false);
   const submit = () => action.run(() => signIn(email, password).then(onSignedIn));
   const failure = action.errorFor();
 
@@ -40,28 +40,15 @@ export function SignInForm({
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
-      <Field
+      <PasswordField
         ref={passwordInput}
         label="Password"
-        icon="lock-closed-outline"
         value={password}
         onChangeText={setPassword}
         error={action.errorFor('password')}
-        secureTextEntry={!shown}
         autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submit}
-        trailing={
-          <Button
-            kind="link"
-            round
-            icon={shown ? 'eye-off-outline' : 'eye-outline'}
-            label={shown ? 'Hide password' : 'Show password'}
-            onPress={() => setShown(!shown)}
-          />
-        }
       />
       {failure && <Notice tone="danger" title={failure.message} />}
       <Button label="Sign in" busy={action.busy} onPress={submit} />

@@ -5,8 +5,9 @@ import { useNow } from '../../hooks/useNow';
 import { useReadiness } from '../../hooks/useReadiness';
 import type { LocationAccess } from '../../services/device/location/location';
 import { ago } from '../../utils/format';
+import { TRACKING_PROBLEM_WORDS } from '../../utils/trackingWords';
 import { BatteryCheck, CheckRow } from '../tracking/CheckRow';
-import { TRACKING_PROBLEM_WORDS, useFixLocation } from '../tracking/problems';
+import { useFixLocation } from '../tracking/problems';
 import { Card } from '../ui/Card';
 import { space } from '../ui/theme/tokens';
 

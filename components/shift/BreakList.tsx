@@ -1,6 +1,6 @@
 import type { Break } from '../../domain/records';
 import { minutesBetween } from '../../domain/shifts';
-import { toInstant } from '../../domain/time';
+import { toEpochMs, toInstant } from '../../domain/time';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { hoursAndMinutes } from '../../utils/format';
@@ -19,7 +19,7 @@ export function BreakList({ breaks }: { breaks: Break[] }) {
         <Row
           key={id}
           icon="cafe"
-          title={`${format.when(start, now)} to ${end ? format.when(end, now) : 'now'}`}
+          title={format.span(start, end, toEpochMs(start))}
           trailing={
             <Text variant="label">
               {hoursAndMinutes(minutesBetween(start, end ?? toInstant(now)))}

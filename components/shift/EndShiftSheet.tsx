@@ -1,118 +1,98 @@
-import dayjs from 'dayjs';
-import { useState } from 'react';
+import { View } from 'react-native';
 
-import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { typedTimeOfDay } from '../../domain/input/numbers';
+import { previewEndShift } from '../../domain/hours/preview';
 import type { Shift } from '../../domain/records';
-import { isLongShift, openBreak } from '../../domain/shifts';
-import { mayBeForgotten } from '../../domain/workday';
-import { useWorkday } from '../../hooks/useAppStore';
+import { Refusal } from '../../domain/refusal';
+import { isLongShift, type ShiftHours } from '../../domain/shifts';
+import { toEpochMs, toInstant } from '../../domain/time';
+import { useAction } from '../../hooks/useAction';
+import { useAppStore, useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { dotted, hoursAndMinutes } from '../../utils/format';
 import { SyncCheck } from '../sync/SyncCheck';
-import { Choices } from '../ui/Choices';
-import { Field } from '../ui/Field';
-import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { colours, tones } from '../ui/theme/tokens';
 import { ShiftSummarySheet } from './ShiftSummarySheet';
+import { useBreakEnds } from './useBreakEnds';
+import { useFinish } from './useFinish';
 import { useOdometerForm } from './useOdometerForm';
 
-const ENDINGS = { earlier: 'I finished earlier', now: 'I worked until now' };
+/** A shift as it will be saved. */
+function Outcome({ shift, now }: { shift: ShiftHours; now: number }) {
+  const format = useFormat();
+  const { clockIn, workedMinutes, breakMinutes } = shift;
+  const clockOut = shift.clockOut ?? toInstant(now);
+  const isLong = isLongShift(shift, toEpochMs(clockOut));
+  return (
+    <View accessible aria-live="polite">
+      <Text variant="action" centre colour={isLong ? tones.warning.ink : colours.text}>
+        {hoursAndMinutes(workedMinutes)} worked
+      </Text>
+      <Text variant="small" muted centre>
+        {dotted(
+          format.span(clockIn, clockOut, now),
+          breakMinutes > 0 ? `breaks ${hoursAndMinutes(breakMinutes)}` : 'no breaks',
+          isLong && 'over 15 hours',
+        )}
+      </Text>
+    </View>
+  );
+}
 
 function EndShiftForm({ shift }: { shift: Shift }) {
   const services = useServices();
-  const format = useFormat();
   const now = useNow();
-  const workday = useWorkday();
-  const resting = openBreak(shift);
-  const inDoubt = mayBeForgotten(workday, now);
+  const records = useAppStore('records', (state) => state);
+  const action = useAction();
+  const finish = useFinish(shift, action.errorFor);
+  const breaks = useBreakEnds(shift, action.errorFor);
 
-  // Work stopped on the day of the last scan or, on a night shift, the day after.
-  const lastScanDay = dayjs(workday.lastSession?.startAt).startOf('day');
-  const days = [lastScanDay, lastScanDay.add(1, 'day')]
-    .filter((day) => !day.isAfter(now))
-    .map((day) => day.toISOString());
-  const [ending, setEnding] = useState<keyof typeof ENDINGS>('earlier');
-  const [day, setDay] = useState(lastScanDay.toISOString());
-  const [time, setTime] = useState('');
-  const isCorrecting = inDoubt && ending === 'earlier';
-
-  function trueEnd() {
-    const { hour, minute } = typedTimeOfDay(time);
-    return dayjs(day).hour(hour).minute(minute).valueOf();
-  }
+  const mistake = [finish.value, ...breaks.values.map(({ end }) => end)].find(
+    (time) => time instanceof Refusal,
+  );
+  const trueEnd = typeof finish.value === 'string' ? finish.value : undefined;
+  const breakEnds = breaks.values.flatMap(({ breakId, end }) =>
+    typeof end === 'string' ? { breakId, end } : [],
+  );
+  const outcomes = mistake
+    ? []
+    : previewEndShift(records, { shiftId: shift.id, trueEnd, breakEnds }, toInstant(now));
 
   const form = useOdometerForm({
-    submitLabel: 'End shift',
-    onSubmit: (odometer) => services.shift.endShift(odometer, isCorrecting ? trueEnd() : undefined),
+    action,
+    submitLabel: outcomes.length > 1 ? `End as ${outcomes.length} shifts` : 'End shift',
+    async onSubmit(odometer) {
+      if (mistake) throw mistake;
+      await services.shift.endShift(odometer, trueEnd ? toEpochMs(trueEnd) : undefined, breakEnds);
+    },
   });
 
   return (
-    <Sheet title="End your shift" actions={form.button}>
-      {inDoubt && (
+    <Sheet
+      title="End your shift"
+      actions={
         <>
-          <Notice
-            tone="warning"
-            title={
-              isLongShift(shift, now)
-                ? 'This shift is over 15 hours'
-                : 'You left the vehicle hours ago'
-            }
-            detail={`You clocked in ${format.when(shift.clockIn, now)}.`}
-          />
-          <Choices
-            label="When did you finish?"
-            options={ENDINGS}
-            value={ending}
-            onChange={setEnding}
-          />
+          {outcomes.map((outcome) => (
+            <Outcome key={outcome.id} shift={outcome} now={now} />
+          ))}
+          {form.button}
         </>
-      )}
-      {isCorrecting && (
-        <>
-          {days.length > 1 && (
-            <Choices
-              label="Day"
-              options={Object.fromEntries(days.map((each) => [each, format.day(each)]))}
-              value={day}
-              onChange={setDay}
-            />
-          )}
-          <Field
-            label="Finish time (24-hour)"
-            icon="time-outline"
-            placeholder="Like 1730"
-            inputMode="numeric"
-            value={time}
-            onChangeText={setTime}
-            error={form.action.errorFor('time')}
-          />
-        </>
-      )}
+      }
+    >
+      {finish.fields}
+      {breaks.fields}
       {form.field}
-      {resting && (
-        <Notice
-          tone="warning"
-          title={`You have been on a break since ${format.when(resting.start, now)}`}
-          detail="It ends with the shift, and is not counted as work."
-        />
-      )}
       <SyncCheck />
     </Sheet>
   );
 }
 
 /** Turns into the summary once the shift has ended, whether here or by the office. */
-export function EndShiftSheet({
-  shiftId,
-  afterSummary,
-}: {
-  shiftId: string;
-  afterSummary?(): void;
-}) {
-  const { close } = useOverlay();
+export function EndShiftSheet({ shiftId, signsOut }: { shiftId: string; signsOut?: boolean }) {
   const { shift } = useWorkday();
   if (shift?.id === shiftId) return <EndShiftForm shift={shift} />;
-  return <ShiftSummarySheet shiftId={shiftId} onDone={afterSummary ?? close} />;
+  return <ShiftSummarySheet shiftId={shiftId} signsOut={signsOut} />;
 }

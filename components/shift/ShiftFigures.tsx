@@ -12,7 +12,8 @@ import { Stats } from '../ui/Stats';
 import { Text } from '../ui/Text';
 import { centred, space } from '../ui/theme/tokens';
 
-export function ShiftFigures({ shift }: { shift: Shift }) {
+/** Times on `dayInView`, which is today unless given, go without their day. */
+export function ShiftFigures({ shift, dayInView }: { shift: Shift; dayInView?: number }) {
   const format = useFormat();
   const now = useNow();
   const resting = openBreak(shift);
@@ -31,9 +32,9 @@ export function ShiftFigures({ shift }: { shift: Shift }) {
       </View>
       <Stats
         figures={{
-          'clocked in': format.when(shift.clockIn, now),
+          'clocked in': format.when(shift.clockIn, dayInView ?? now),
           breaks: hoursAndMinutes(breakMinutes(shift, toInstant(now))),
-          ...(shift.clockOut && { 'clocked out': format.when(shift.clockOut, now) }),
+          ...(shift.clockOut && { 'clocked out': format.when(shift.clockOut, dayInView ?? now) }),
         }}
       />
     </Card>

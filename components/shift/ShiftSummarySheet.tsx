@@ -1,28 +1,46 @@
-import { where } from '../../domain/collections';
+import { useOverlay } from '../../contexts/OverlayContext';
+import { sortedBy, where } from '../../domain/collections';
 import { useAppStore } from '../../hooks/useAppStore';
 import { counted, dotted } from '../../utils/format';
+import { OfflineWarning, useSignOut } from '../account/signingOut';
 import { SyncCheck } from '../sync/SyncCheck';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { ShiftFigures } from './ShiftFigures';
+import { useVehiclesDriven } from './useVehiclesDriven';
 
-export function ShiftSummarySheet({ shiftId, onDone }: { shiftId: string; onDone(): void }) {
-  const { shifts, sessions, vehicles, tasks } = useAppStore('records', (records) => records);
-  const shift = shifts.get(shiftId);
-  const driven = where(sessions, (session) => session.shiftId === shiftId).map(
-    ({ vehicleId }) => vehicles.get(vehicleId)?.registration,
+/** `signsOut` is for a driver who ended the shift on their way to signing out. */
+export function ShiftSummarySheet({ shiftId, signsOut }: { shiftId: string; signsOut?: boolean }) {
+  const overlay = useOverlay();
+  const signOut = useSignOut();
+  const { shifts, tasks } = useAppStore('records', (records) => records);
+  const parts = sortedBy(
+    where(shifts, ({ id, splitFrom }) => id === shiftId || splitFrom === shiftId),
+    ({ clockIn }) => clockIn,
   );
+  const [first] = parts;
   const finished = where(
     tasks,
-    (task) => task.finishedBy === shift?.operatorId && task.finishedAt! >= shift.clockIn,
+    (task) => task.finishedBy === first?.operatorId && task.finishedAt! >= first.clockIn,
   );
   const failed = finished.filter(({ status }) => status === 'failed').length;
 
   return (
-    <Sheet title="Shift ended" actions={<Button label="Done" onPress={onDone} />}>
-      {shift && <ShiftFigures shift={shift} />}
+    <Sheet
+      title="Shift ended"
+      actions={
+        <>
+          {!signsOut && <Button label="Done" onPress={overlay.close} />}
+          <Button kind={signsOut ? 'main' : 'plain'} label="Done and sign out" onPress={signOut} />
+        </>
+      }
+    >
+      {parts.map((part) => (
+        <ShiftFigures key={part.id} shift={part} />
+      ))}
+      <OfflineWarning />
       <Card>
         <Row
           icon="checkmark-done"
@@ -30,7 +48,7 @@ export function ShiftSummarySheet({ shiftId, onDone }: { shiftId: string; onDone
             `${counted(finished.length - failed, 'task')} completed`,
             failed > 0 && `${failed} failed`,
           )}
-          detail={dotted(...new Set(driven))}
+          detail={useVehiclesDriven(parts)}
         />
       </Card>
       <SyncCheck />

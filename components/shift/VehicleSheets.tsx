@@ -1,5 +1,6 @@
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAction } from '../../hooks/useAction';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useOdometerForm } from './useOdometerForm';
@@ -8,6 +9,7 @@ export function StartOdometerSheet() {
   const { shift } = useServices();
   const { close } = useOverlay();
   const form = useOdometerForm({
+    action: useAction(),
     submitLabel: 'Save',
     onSubmit: (entry) => shift.noteStartOdometer(entry).then(close),
   });
@@ -22,6 +24,7 @@ export function LeaveVehicleSheet() {
   const { shift } = useServices();
   const { close } = useOverlay();
   const form = useOdometerForm({
+    action: useAction(),
     optional: true,
     submitLabel: 'Leave vehicle',
     onSubmit: (entry) => shift.leaveVehicle(entry).then(close),

@@ -23,8 +23,8 @@ export const typedOdometer = (typed: string) =>
 export const typedWeightKg = (typed: string) =>
   typedWholeNumber(typed, 'weight', 'the weight in kg', LIMITS.weightKg);
 
-/** Reads 17:30, 17.30, 1730, 17h30, 17 and 5:30 pm. */
-export function typedTimeOfDay(typed: string): { hour: number; minute: number } {
+/** Reads 17:30, 17.30, 1730, 17h30, 17 and 5:30 pm. 730 gives both 07:30 and 19:30; 0730 does not. */
+export function typedTimesOfDay(typed: string): { hour: number; minute: number }[] {
   const [, hours, minutes = '0', half] =
     /^(\d{1,2})(?:[\s:.,h٫-]?(\d{2}))?\s*(?:([ap])\.?m\.?)?$/.exec(
       withPlainDigits(typed).toLowerCase(),
@@ -33,5 +33,8 @@ export function typedTimeOfDay(typed: string): { hour: number; minute: number } 
   if (!(hour <= (half ? 12 : 23) && minute <= 59)) {
     throw new Refusal('invalid_input', 'Enter a time on the 24-hour clock, like 17:30.', 'time');
   }
-  return { hour: half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour, minute };
+  const [morning, evening] = [hour % 12, (hour % 12) + 12];
+  if (half) return [{ hour: half === 'p' ? evening : morning, minute }];
+  const is24Hour = hour > 12 || hours!.startsWith('0');
+  return (is24Hour ? [hour] : [morning, evening]).map((each) => ({ hour: each, minute }));
 }

@@ -1,106 +1,76 @@
+import { normaliseTagUid } from '../../domain/input/codes';
 import type { Vehicle } from '../../domain/records';
-import { SECOND } from '../../domain/time';
 import type { ScanSetback } from '../../stores/scanStore';
 import { messageOf } from '../../utils/errors';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
-import type { Unsubscribe } from '../device/unsubscribe';
-import { createVehicleClaims } from './vehicleClaims';
+import { createTagReader } from './tagReader';
+import { createVehicleClaims, QUESTION_LASTS } from './vehicleClaims';
 
-/** Keeps a reader that fails at once from spinning. */
-const PAUSE_AFTER_FAILED_READ = SECOND;
-
-/** Listens for the cab tag while the Vehicle Scan screen is open. */
+/** Takes a driver from a tag, or a choice in the list, to a session or to what stands in its way. */
 export function createScanner(core: Core, accounts: Accounts) {
-  const { nfc, alerts, clock, lifecycle } = core.device;
-  const { scan, records } = core.stores;
+  const { nfc, alerts, clock } = core.device;
+  const { scan, account } = core.stores;
   const claims = createVehicleClaims(core, accounts);
-  let isOpen = false;
-  let isChecking = false;
-  let reading: AbortController | null = null;
+  const reader = createTagReader(core, takeTag);
+  const strayTags = new Set<string>();
 
-  const isAtWork = () => records.getState().workday.session !== null;
+  const dismiss = () => scan.setState({ setback: null });
+  account.subscribe(({ operator }) => operator ?? dismiss());
 
-  function stopReading() {
-    reading?.abort();
-    reading = null;
+  function lapse(question: ScanSetback) {
+    const { setback, isOpen } = scan.getState();
+    if (setback === question) scan.setState({ setback: isOpen ? { kind: 'lapsed' } : null });
   }
 
-  /** One at a time, and none once a session has started, so a double read or tap counts once. */
+  /** One at a time, so a double read or tap counts once. */
   async function attempt(claim: () => Promise<ScanSetback | null>) {
-    if (isChecking || isAtWork()) return;
-    isChecking = true;
-    stopReading();
+    const { activity, isOpen: wasOpen } = scan.getState();
+    if (activity === 'checking') return;
+    reader.stop();
     scan.setState({ activity: 'checking' });
-    const setback = await claim().catch((error: unknown): ScanSetback => ({
-      kind: 'not_saved',
-      message: messageOf(error),
-    }));
-    isChecking = false;
-    // Whoever opens the screen next must not find this scan's setback on it.
-    scan.setState({ activity: 'resting', setback: isOpen ? setback : null });
-    if (setback) alerts.haptic('error');
-    if (!nfc.readsInSheet) void listen();
-  }
-
-  async function listen() {
-    if (!isOpen || reading || isChecking || isAtWork() || scan.getState().nfc !== 'on') return;
-    const { signal } = (reading = new AbortController());
-    scan.setState({ activity: 'listening' });
-    const read = await nfc.read(signal);
-    if (signal.aborted) return;
-    reading = null;
-    if (read.outcome === 'tag') return attempt(() => claims.claimByTag(read.uid));
-    if (read.outcome === 'timed_out' && !nfc.readsInSheet) return void listen();
-
-    const failed = read.outcome === 'failed';
-    scan.setState({
-      activity: 'resting',
-      setback: { kind: failed ? 'read_failed' : 'read_stopped' },
+    const setback = await claim().catch((error: unknown): ScanSetback => {
+      void core.errors.note('scan', error);
+      return { kind: 'not_saved', message: messageOf(error) };
     });
-    if (failed && !nfc.readsInSheet) clock.after(PAUSE_AFTER_FAILED_READ, () => void listen());
+    // Whoever opens the screen next must not find this scan's setback on it.
+    const hasLeft = wasOpen && !scan.getState().isOpen;
+    scan.setState({ activity: 'resting', setback: hasLeft ? null : setback });
+    reader.listenUnasked();
+    if (!setback) return;
+    alerts.haptic(setback.kind === 'offer' ? 'tap' : 'error');
+    if ('uid' in setback) strayTags.add(setback.uid);
+    if ('claim' in setback)
+      clock.after(setback.claim.madeAt + QUESTION_LASTS - clock.now(), () => lapse(setback));
   }
 
-  async function followNfcState() {
-    const state = await nfc.state();
-    if (!isOpen || state === scan.getState().nfc) return;
-    scan.setState({ nfc: state });
-    if (state === 'on') return void listen();
-    if (reading) scan.setState({ activity: 'resting' });
-    stopReading();
+  function takeTag(read: string) {
+    const uid = normaliseTagUid(read);
+    const { isOpen } = scan.getState();
+    // A card in the phone's case is read at every unlock, and is worth mentioning only once.
+    if (!isOpen && strayTags.has(uid) && !claims.isKnownTag(uid)) return;
+    void attempt(() => claims.claimByTag(uid, { isWanted: isOpen }));
   }
 
   return {
-    open(): Unsubscribe {
-      isOpen = true;
-      const subscriptions = [
-        nfc.onStateChange(followNfcState),
-        lifecycle.onForeground(followNfcState),
-      ];
-      void followNfcState();
-      return () => {
-        isOpen = false;
-        stopReading();
-        subscriptions.forEach((unsubscribe) => unsubscribe());
-        scan.setState(scan.getInitialState());
-      };
-    },
+    open: reader.open,
+    dismiss,
 
-    /** Clears the last setback and listens again. */
+    /** Takes cab tags on every screen, until the result is called. */
+    watchTaps: () => nfc.onTap((uid) => account.getState().operator && takeTag(uid)),
+
     scanAgain() {
-      scan.setState({ setback: null });
-      void listen();
+      dismiss();
+      void reader.listen();
     },
 
-    chooseFromList: (vehicle: Vehicle) =>
-      attempt(() => claims.claim({ vehicle, method: 'manual' })),
+    chooseFromList: (vehicle: Vehicle, reason: string) =>
+      attempt(() => claims.claimFromList(vehicle, reason)),
 
-    /** Goes on with the vehicle last scanned: after a warning, or once location has been fixed. */
+    /** Goes on with the vehicle last scanned: after a question, or once location has been fixed. */
     async proceed() {
       const { setback } = scan.getState();
-      if (setback?.kind === 'location') await attempt(() => claims.claim(setback.claim));
-      if (setback?.kind === 'in_use')
-        await attempt(() => claims.claim(setback.claim, setback.holder.sessionId));
+      if (setback && 'claim' in setback) await attempt(() => claims.answerYes(setback));
     },
   };
 }

@@ -1,21 +1,27 @@
+import type { ChangeData } from '../../domain/changes';
 import { where } from '../../domain/collections';
+import { refuseImpossibleTimes } from '../../domain/hours/preview';
 import { typedOdometer } from '../../domain/input/numbers';
 import { Refusal } from '../../domain/refusal';
+import { canUndo } from '../../domain/sessions';
 import { isLongShift, openBreak } from '../../domain/shifts';
-import { HOUR, toEpochMs, toInstant } from '../../domain/time';
-import { previousOdometer } from '../../domain/workday';
+import { HOUR, toEpochMs, toInstant, type Instant } from '../../domain/time';
+import { doubtAboutOdometer } from '../../domain/workday';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
 
-export const ODOMETER_LOWER = 'odometer_lower';
+const ODOMETER_DOUBTS = {
+  odometer_lower: 'That is lower than the last reading. Check it, or confirm it.',
+  odometer_high: 'That is further than this vehicle could have gone. Check it, or confirm it.',
+};
 
 /** A new day always needs a new scan, even in a shift that really is still running. */
 const NEW_DAY_AFTER = 20 * HOUR;
 
 export interface OdometerEntry {
   typed: string;
-  /** The driver has been told that it is below the last reading, and stands by it. */
-  lowerConfirmed?: boolean;
+  /** The driver has been told that it is doubtful, and stands by it. */
+  confirmed?: boolean;
 }
 
 export function createShiftActions({ stores, device, time }: Core, accounts: Accounts) {
@@ -27,15 +33,11 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
     return shift;
   }
 
-  function reading({ typed, lowerConfirmed }: OdometerEntry): number {
+  function reading({ typed, confirmed }: OdometerEntry): number {
     const value = typedOdometer(typed);
-    const previous = previousOdometer(workday());
-    if (previous === null || value >= previous || lowerConfirmed) return value;
-    throw new Refusal(
-      ODOMETER_LOWER,
-      'That is lower than the last reading. Check it, or confirm it.',
-      'odometer',
-    );
+    const doubt = doubtAboutOdometer(workday(), value, time.now());
+    if (doubt && !confirmed) throw new Refusal(doubt, ODOMETER_DOUBTS[doubt], 'odometer');
+    return value;
   }
 
   async function leaveVehicle(odometer?: OdometerEntry) {
@@ -56,6 +58,14 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
   return {
     leaveVehicle,
 
+    async undoScan() {
+      const { session } = workday();
+      if (!session || !canUndo(session, time.now()))
+        throw new Refusal('too_late', 'That scan can no longer be undone. Leave the vehicle.');
+      await accounts.signedIn().commit({ type: 'session.undo', data: { sessionId: session.id } });
+      stores.toast.setState({ toast: { tone: 'success', text: 'Scan undone.' } });
+    },
+
     async noteStartOdometer(odometer: OdometerEntry) {
       const data = { sessionId: openShift().vehicleSessionId, startOdometer: reading(odometer) };
       await accounts.signedIn().commit({ type: 'session.odometer', data });
@@ -69,14 +79,21 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
         .commit({ type: 'break.start', data: { shiftId: shift.id, breakId: device.newId() } });
     },
 
-    async endBreak() {
+    /** `trueEnd` is for a break that was left running. */
+    async endBreak(trueEnd?: Instant) {
       const { id: shiftId, breaks } = openShift();
       // Two phones can each have started one.
       const ends = breaks
         .filter(({ end }) => end === null)
-        .map(({ id: breakId }) => ({ type: 'break.end' as const, data: { shiftId, breakId } }));
+        .map(({ id: breakId }) => ({
+          type: 'break.end' as const,
+          data: { shiftId, breakId, trueEnd },
+        }));
       if (ends.length > 0) await accounts.signedIn().commit(...ends);
     },
+
+    /** The answer to "Still on break?". It is asked again on driving off from the next halt. */
+    stayOnBreak: async () => stores.activity.setState({ departure: null }),
 
     async confirmStillWorking() {
       const { session } = workday();
@@ -88,15 +105,17 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
       await accounts.signedIn().commit(confirmation, ...ends);
     },
 
-    /** `trueEnd` is for a shift that was left running. Resolves to the id of the ended shift. */
-    async endShift(odometer: OdometerEntry, trueEnd?: number) {
-      const { id: shiftId, clockIn } = openShift();
-      const lastScan = toEpochMs(workday().lastSession?.startAt ?? clockIn);
-      if (trueEnd !== undefined && (trueEnd < lastScan || trueEnd > time.now())) {
-        throw new Refusal('invalid_input', 'Enter a time between your last scan and now.', 'time');
-      }
+    /** `trueEnd` and `breakEnds` mend what was left running. Resolves to the ended shift's id. */
+    async endShift(
+      odometer: OdometerEntry,
+      trueEnd?: number,
+      breakEnds: ChangeData['shift.end']['breakEnds'] = [],
+    ) {
+      const shiftId = openShift().id;
       const correction = trueEnd === undefined ? {} : { trueEnd: toInstant(trueEnd) };
-      const data = { shiftId, endOdometer: reading(odometer), ...correction };
+      const mended = { ...correction, ...(breakEnds.length > 0 && { breakEnds }) };
+      refuseImpossibleTimes(openShift(), mended, toInstant(time.now()));
+      const data = { shiftId, endOdometer: reading(odometer), ...mended };
       // A phone that had no signal may have clocked in as well. One left from another day is asked about.
       const twins = where(
         stores.records.getState().shifts,

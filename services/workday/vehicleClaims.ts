@@ -1,17 +1,30 @@
-import { where } from '../../domain/collections';
-import { normaliseTagUid } from '../../domain/input/codes';
+import { unansweredDoubt } from '../../domain/forgottenShift';
+import type { Vehicle } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { needsSettling } from '../../domain/workday';
-import { SECOND } from '../../domain/time';
-import type { Claim, ScanSetback } from '../../stores/scanStore';
+import { MINUTE } from '../../domain/time';
+import { findVehicle, isRegistrableTag, type VehicleQuery } from '../../domain/vehicles';
+import type { Claim, ScanQuestion, ScanSetback } from '../../stores/scanStore';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
-import { resultWithin } from '../time/timers';
+import { noteActivity } from './activityLog';
+import { hasNoSignal, lookUpVehicle } from './vehicleLookUp';
 
-const LOOK_UP_LIMIT = 3 * SECOND;
+/** A scan says that the driver is in the cab, which an old one no longer shows. */
+export const QUESTION_LASTS = 2 * MINUTE;
 
-/** The checks between a tag and a session. Each call resolves to null if the session started. */
-export function createVehicleClaims({ device, stores, time }: Core, accounts: Accounts) {
+interface Consent {
+  /** False for a tag that touched the phone on another screen, perhaps by accident. */
+  isWanted: boolean;
+  /** The session that the driver has agreed to end. */
+  displacing?: string;
+}
+
+/** The checks between a tag and a session. Each call resolves to null if the vehicle is now held. */
+export function createVehicleClaims(core: Core, accounts: Accounts) {
+  const { device, stores, time } = core;
+  const records = stores.records.getState;
+  const lookUp = (query: VehicleQuery) => lookUpVehicle(core, accounts.signedIn(), query);
+
   async function locationProblem() {
     let access = await device.location.access();
     if (access !== 'granted') access = await device.location.requestAccess();
@@ -19,61 +32,80 @@ export function createVehicleClaims({ device, stores, time }: Core, accounts: Ac
     return access === 'not_asked' ? 'permission_refused' : access;
   }
 
-  async function startSession({ vehicle, method }: Claim) {
+  async function startSession({ vehicle, manualReason }: Claim) {
     const workspace = accounts.signedIn();
     const sessionId = device.newId();
     await workspace.noteScannedHere(sessionId);
-    const { workday, vehicles } = stores.records.getState();
+    const { workday, vehicles } = records();
     const { shift, lastSession } = workday;
-    // Once this scan had joined it, yesterday's shift could no longer be ended yesterday.
-    if (needsSettling(workday, time.now())) {
-      throw new Refusal('unsettled_shift', 'Your last shift is still open. End it, then scan.');
-    }
     for (const earlier of [vehicles.get(vehicle.id)?.holder?.since, lastSession?.startAt])
       if (earlier) time.keepAfter(earlier);
-    const shiftId = shift?.id ?? device.newId();
     await workspace.commit({
       type: 'session.start',
-      data: { sessionId, shiftId, vehicleId: vehicle.id, method },
+      data: {
+        sessionId,
+        shiftId: shift?.id ?? device.newId(),
+        vehicleId: vehicle.id,
+        ...(manualReason ? { method: 'manual', manualReason } : { method: 'nfc' }),
+      },
     });
+    noteActivity(core);
     device.alerts.haptic('success');
-    const text = `${shift ? '' : 'Clocked in. '}You are driving ${vehicle.registration}.`;
-    stores.toast.setState({ toast: { tone: 'success', text } });
   }
 
-  /** `displacing` is the session that the driver has agreed to end. */
-  async function claim(wanted: Claim, displacing?: string): Promise<ScanSetback | null> {
-    const current = () =>
-      stores.records.getState().vehicles.get(wanted.vehicle.id) ?? wanted.vehicle;
-    if (current().status === 'off_road') return { kind: 'off_road', claim: wanted };
+  async function claim(wanted: Claim, consent: Consent): Promise<ScanSetback | null> {
+    const current = () => records().vehicles.get(wanted.vehicle.id) ?? wanted.vehicle;
+    const otherHolder = () => {
+      const { holder } = current();
+      return holder?.operatorId === accounts.signedIn().operator.id ? null : holder;
+    };
+
+    if (records().workday.session?.vehicleId === current().id && !otherHolder()) return null;
+    if (current().status === 'off_road') return { kind: 'off_road', vehicle: current() };
     const problem = await locationProblem();
-    if (problem) return { kind: 'location', claim: wanted, problem };
-    const { holder } = current();
-    if (
-      holder &&
-      holder.operatorId !== accounts.signedIn().operator.id &&
-      holder.sessionId !== displacing
-    ) {
-      return { kind: 'in_use', claim: wanted, holder };
+    if (Math.abs(device.clock.now() - wanted.madeAt) > QUESTION_LASTS) return { kind: 'lapsed' };
+    if (unansweredDoubt(records().workday, stores.activity.getState(), time.now())) {
+      const advice = 'Your last shift is still open. End it, or say that you are still working.';
+      throw new Refusal('shift_in_doubt', advice);
     }
+    if (problem) return { kind: 'location', claim: wanted, problem };
+    const holder = otherHolder();
+    if (holder && holder.sessionId !== consent.displacing)
+      return { kind: 'in_use', claim: wanted, holder };
+    if (!consent.isWanted) return { kind: 'offer', claim: wanted };
     await startSession(wanted);
     return null;
   }
 
-  async function claimByTag(read: string): Promise<ScanSetback | null> {
-    const uid = normaliseTagUid(read);
-    const tagged = () =>
-      where(stores.records.getState().vehicles, ({ nfcTagUid }) => nfcTagUid === uid)[0];
-    const { pullLoop } = accounts.signedIn();
-    const refresh = async () => {
-      await pullLoop.hurry();
-      return pullLoop.trouble === null;
-    };
-    const askedServer =
-      !tagged() && (await resultWithin(device.clock, LOOK_UP_LIMIT, refresh())) === true;
-    const vehicle = tagged();
-    return vehicle ? claim({ vehicle, method: 'nfc' }) : { kind: 'unregistered', uid, askedServer };
+  async function reportUnknownTag(uid: string, askedServer: boolean): Promise<ScanSetback> {
+    const isSure = askedServer || (hasNoSignal(core) && records().holdings.vehiclesAt !== null);
+    const reported = isRegistrableTag(uid);
+    const data = { sightingId: device.newId(), nfcTagUid: uid };
+    if (reported) await accounts.signedIn().commit({ type: 'tag.sighting', data });
+    return { kind: isSure ? 'unregistered' : 'unchecked', uid, askedServer, reported };
   }
 
-  return { claim, claimByTag };
+  return {
+    isKnownTag: (nfcTagUid: string) => Boolean(findVehicle(records().vehicles, { nfcTagUid })),
+
+    async claimByTag(nfcTagUid: string, consent: Consent) {
+      const madeAt = device.clock.now();
+      const { vehicle, askedServer } = await lookUp({ nfcTagUid });
+      return vehicle
+        ? claim({ vehicle, madeAt }, consent)
+        : reportUnknownTag(nfcTagUid, askedServer);
+    },
+
+    async claimFromList(chosen: Vehicle, manualReason: string) {
+      const madeAt = device.clock.now();
+      const { vehicle } = await lookUp({ id: chosen.id });
+      return claim({ vehicle: vehicle ?? chosen, madeAt, manualReason }, { isWanted: true });
+    },
+
+    answerYes: (question: ScanQuestion) =>
+      claim(question.claim, {
+        isWanted: true,
+        displacing: question.kind === 'in_use' ? question.holder.sessionId : undefined,
+      }),
+  };
 }

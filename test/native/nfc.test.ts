@@ -140,7 +140,43 @@ if (isAndroid) {
     expect(staying).toHaveBeenCalledTimes(1);
     expect(leaving).not.toHaveBeenCalled();
   });
+
+  test('the tag that opened the app is reported once, even as a read begins', async () => {
+    nfcRadio.launchTag = UID;
+    const heard = jest.fn();
+    const read = startRead();
+    const stop = phoneNfc.onTap(heard);
+    await wait();
+    expect(heard.mock.calls).toEqual([[UID]]);
+    read.abort();
+    stop();
+  });
+
+  test('between reads, tags come to the app by a dispatch that leaves payments working', async () => {
+    const heard = jest.fn();
+    const stop = phoneNfc.onTap(heard);
+    await touch('04000000000001');
+    expect(nfcRadio.registration).toMatchObject({ isReaderModeEnabled: false });
+
+    const read = startRead();
+    await wait();
+    expect(nfcRadio.registration).toMatchObject({ isReaderModeEnabled: true });
+    await touch();
+    expect(read.result).toEqual({ outcome: 'tag', uid: UID });
+
+    await wait(3000);
+    expect(nfcRadio.registration).toMatchObject({ isReaderModeEnabled: false });
+    await touch('04000000000002');
+    expect(heard.mock.calls).toEqual([['04000000000001'], ['04000000000002']]);
+    stop();
+  });
 } else {
+  test('watching for taps opens no sheet', async () => {
+    phoneNfc.onTap(jest.fn());
+    await wait();
+    expect(nfcRadio).toMatchObject({ request: null, registration: null });
+  });
+
   test('a read started while the last sheet is still closing tries again', async () => {
     const read = startRead();
     await wait();

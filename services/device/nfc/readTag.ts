@@ -2,6 +2,7 @@ import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-mana
 
 import { MINUTE, SECOND } from '../../../domain/time';
 import { systemClock } from '../clock/systemClock';
+import { reportingAs } from '../errors/phoneErrors';
 import { waitAtMost } from '../waitAtMost';
 import type { NfcRead } from './nfc';
 import { withRadio } from './taps';
@@ -31,7 +32,10 @@ async function requestTag(signal: AbortSignal, retries = BUSY_RETRIES): Promise<
   } catch (error) {
     if (error instanceof NfcError.UserCancel) return { outcome: 'cancelled' };
     if (error instanceof NfcError.Timeout) return { outcome: 'timed_out' };
-    if (!(error instanceof NfcError.SystemBusy) || retries === 0) return { outcome: 'failed' };
+    if (!(error instanceof NfcError.SystemBusy) || retries === 0) {
+      reportingAs('nfc.read')(error);
+      return { outcome: 'failed' };
+    }
   }
   // iOS is busy until its last sheet has slid away.
   await new Promise<void>((resolve) => systemClock.after(SECOND, resolve));

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import NfcManager, { NfcEvents, type TagEvent } from 'react-native-nfc-manager';
 
+import { reportingAs } from '../errors/phoneErrors';
 import type { Unsubscribe } from '../unsubscribe';
 
 const radio = new Mutex();
@@ -26,8 +27,7 @@ async function followListener() {
 export function onTap(newListener: (uid: string) => void): Unsubscribe {
   if (Platform.OS !== 'android') return () => {};
   listener = newListener;
-  // This rejects only when the activity has gone again, and its tag with it.
-  NfcManager.getLaunchTagEvent().then(report, () => {});
+  NfcManager.getLaunchTagEvent().then(report, reportingAs('nfc.launchTag'));
   void radio.runExclusive(followListener);
   return () => {
     listener = null;

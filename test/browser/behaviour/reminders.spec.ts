@@ -34,8 +34,9 @@ test('an evening shift left running is given its true end the next morning', asy
   await expect(phone.screen.getByText('Hold your phone to the cab tag')).toBeVisible();
   await phone.advanceClock(13.5 * HOUR);
 
-  await inspect('still-running', 'Your shift is still running');
+  await inspect('still-running', 'You left your vehicle hours ago');
   await tap('End that shift');
+  await tap('Another time', 'radio');
   await type(/^Finish time/, '2000');
   await type(/^Odometer/, '18400');
   await tap('End shift');

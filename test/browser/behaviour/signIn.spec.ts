@@ -69,6 +69,20 @@ test('Sign-in tells each trouble apart, and works from the keyboard alone', asyn
     await app.page.keyboard.type(`${driver.password}\n`);
     await expect(app.text(`Signed in as ${driver.name}`)).toBeVisible();
   });
+
+  await test.step('the driver chooses a password of their own', async () => {
+    const data = { email: driver.email, password: 'a password of my own' };
+    await app.card('Your hours and account').click();
+    await app.tap('Change password');
+    await app.field('Current password').fill(driver.password);
+    await app.field('New password').fill('short');
+    await app.tap('Save password');
+    await expect(app.notice(/8 characters/)).toBeVisible();
+    await app.field('New password').fill(data.password);
+    await app.tap('Save password');
+    await expect(app.notice('Your password is changed.')).toBeVisible();
+    expect((await request.post(`${backend.url}/v1/sign-in`, { data })).status()).toBe(200);
+  });
 });
 
 test('after a password reset the driver works on, is asked for the new one, and loses nothing', async ({

@@ -141,10 +141,9 @@ test('on a shared phone the next driver sees none of the last one’s work, whic
   await expect(app.notice('You are offline')).toBeVisible();
   await app.tap('End shift first');
   await app.confirmEndOfShift('52000');
-  await app.tap('Done');
-  await expect(app.sheet('Sign out?')).toContainText('3 items queued');
-  await app.tap('Sign out');
-  await expect(app.button('Sign in')).toBeVisible();
+  await expect(app.sheet('Shift ended')).toContainText('3 items queued');
+  await app.tap('Done and sign out');
+  await expect(app.notice(`${driver.name} has work waiting on this phone`)).toBeVisible();
   await app.reload();
 
   // The photo is held up, so that the first driver's queue outlasts the second one's sign-in.

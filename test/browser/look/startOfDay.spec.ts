@@ -38,6 +38,8 @@ for (const viewport of SIZES) {
       await tap('Cancel');
       await phone.set({ nfc: 'off', location: 'granted' });
       await inspect('nfc-off', 'NFC is switched off');
+      await tap('Tag won’t read?');
+      await inspect('reasons', 'What is wrong?');
       await phone.set({ nfc: 'unsupported' });
       await inspect('no-nfc', 'Choose your vehicle');
       await tap('Switch driver');
@@ -49,6 +51,11 @@ for (const viewport of SIZES) {
       consoleWatch.allow(/401/);
       await addAwkwardData(company);
       await phone.startShift();
+      await inspect('clocked-in', /Not you/);
+      const otherTag = company.otherVehicle.nfcTagUid;
+      await phone.page.evaluate((uid) => window.standInPhone.touchTag(uid), otherTag);
+      await inspect('offer', /^Change to/);
+      await tap('Cancel');
       await phone.drive();
       await phone.advanceClock(9 * MINUTE);
 
@@ -76,7 +83,7 @@ for (const viewport of SIZES) {
       await inspect('leave-vehicle', 'Leave this vehicle?');
       await tap('Close');
       await company.otherDriverTakes();
-      await inspect('displaced', /Your hours and work are kept/);
+      await inspect('displaced', /Tracking has stopped, but not your hours/);
 
       await phone.advanceClock(23 * HOUR);
       await office.patch(`/operators/${company.driver.id}`, {
@@ -87,13 +94,18 @@ for (const viewport of SIZES) {
       await inspect('password', 'Sign in again');
       await tap('Close');
       await tap('End that shift');
-      await type(/^Finish time/, '1530');
+      await inspect('finish-offered', 'When did you finish?');
+      await tap('Another time', 'radio');
+      await type(/^Finish time/, '330');
       await type(/^Odometer/, '18.4');
       await tap('End shift');
       await inspect('end-shift', /as a whole number/);
       await type(/^Odometer/, '18,400');
       await tap('End shift');
       await inspect('summary', 'Shift ended');
+      await tap('Done');
+      await tap(/Your hours and account/);
+      await inspect('hours', 'Last 14 days');
     });
   });
 }

@@ -79,6 +79,12 @@ export function appOn(phone: Phone) {
       await expect(heading('Scan vehicle')).toBeVisible();
     },
 
+    /** In the End Shift sheet of a shift left running. */
+    async typeFinish(time: string) {
+      await parts.choice('Another time').click();
+      await field('Finish time').fill(time);
+    },
+
     /** From the End Shift sheet to the summary. */
     async confirmEndOfShift(odometer: string) {
       await field(/^Odometer/).fill(odometer);

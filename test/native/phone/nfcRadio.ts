@@ -1,3 +1,5 @@
+import { DeviceEventEmitter } from 'react-native';
+
 import { isAndroid } from './system';
 
 type Callback = (error?: string | null, result?: unknown) => void;
@@ -10,6 +12,8 @@ export const NFC_AT_REST = {
   hasScreen: true,
   /** Calls of these names get no answer. */
   deafTo: [] as string[],
+  /** The UID in the intent that started the activity. */
+  launchTag: null as string | null,
   /** Android's tag registration, with its options. */
   registration: null as object | null,
   request: null as { techs: string[]; answer?: Callback; uid?: string } | null,
@@ -19,9 +23,12 @@ export const nfcRadio = {
   ...NFC_AT_REST,
 
   touch(uid: string) {
-    const request = nfcRadio.request!;
+    const { request, registration } = nfcRadio;
+    const event = registration ? 'NfcManagerDiscoverTag' : 'NfcManagerDiscoverBackgroundTag';
+    if (isAndroid) DeviceEventEmitter.emit(event, { id: uid });
+    if (!request?.answer) return;
     request.uid = uid;
-    request.answer!(null, request.techs[0]);
+    request.answer(null, request.techs[0]);
     request.answer = undefined;
   },
 
@@ -41,6 +48,8 @@ const methods = {
   isEnabled: (done: Callback) => done(null, nfcRadio.supported && nfcRadio.enabled),
   hasTagEventRegistration: (done: Callback) => done(null, nfcRadio.registration !== null),
   getTag: (_readNdef: boolean, done: Callback) => done(null, { id: nfcRadio.request?.uid }),
+  getLaunchTagEvent: (done: Callback) =>
+    needingScreen(done, nfcRadio.launchTag && { id: nfcRadio.launchTag }),
   registerTagEvent(options: object, done: Callback) {
     nfcRadio.registration = options;
     done();

@@ -5,15 +5,21 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
+import type { Doubt } from '../../domain/forgottenShift';
 import type { Shift } from '../../domain/records';
-import { isLongShift } from '../../domain/shifts';
 import { useAction } from '../../hooks/useAction';
 import { useOperator } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { ago } from '../../utils/format';
 
-export function LongShiftScreen({ shift }: { shift: Shift }) {
+const TITLES: Record<Doubt, string> = {
+  long_shift: 'Your shift is over 15 hours',
+  no_vehicle: 'You left your vehicle hours ago',
+  idle: 'Your shift is still running',
+};
+
+export function StillWorkingScreen({ shift, doubt }: { shift: Shift; doubt: Doubt }) {
   const services = useServices();
   const overlay = useOverlay();
   const action = useAction();
@@ -22,7 +28,7 @@ export function LongShiftScreen({ shift }: { shift: Shift }) {
 
   return (
     <Screen
-      title="Long shift"
+      title="Still working?"
       subtitle={useOperator()?.name}
       action={<SwitchDriverButton />}
       footer={
@@ -42,9 +48,7 @@ export function LongShiftScreen({ shift }: { shift: Shift }) {
       <EmptyState
         picture="time"
         tone="warning"
-        title={
-          isLongShift(shift, now) ? 'Your shift is over 15 hours' : 'Your shift is still running'
-        }
+        title={TITLES[doubt]}
         text={`You clocked in ${ago(shift.clockIn, now)} (${format.when(shift.clockIn, now)}). If you forgot to clock out, end it with the time you really finished.`}
       />
     </Screen>

@@ -1,0 +1,54 @@
+import { useOverlay } from '../../contexts/OverlayContext';
+import { recentShifts } from '../../domain/shifts';
+import { toEpochMs, toInstant } from '../../domain/time';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { hoursAndMinutes } from '../../utils/format';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { colours } from '../ui/theme/tokens';
+import { PastShiftSheet } from './PastShiftSheet';
+
+export function RecentHours() {
+  const overlay = useOverlay();
+  const format = useFormat();
+  const now = useNow();
+  const shifts = recentShifts(
+    useAppStore('records', (records) => records.shifts),
+    toInstant(now),
+  );
+  const total = shifts.reduce((sum, { workedMinutes }) => sum + workedMinutes, 0);
+
+  return (
+    <Card style={{ gap: 0 }}>
+      <Row
+        strong
+        title="Last 14 days"
+        trailing={<Text variant="strong">{hoursAndMinutes(total)}</Text>}
+      />
+      {shifts.map(({ id, clockIn, clockOut, workedMinutes, corrections }) => {
+        const span = format.span(clockIn, clockOut, toEpochMs(clockIn));
+        return (
+          <Row
+            key={id}
+            title={format.day(clockIn)}
+            detail={corrections?.length ? `${span}\nCorrected by the office` : span}
+            trailing={
+              <Text variant="label" colour={colours.accent}>
+                {hoursAndMinutes(workedMinutes)}
+              </Text>
+            }
+            onPress={() => overlay.open(<PastShiftSheet shiftId={id} />)}
+          />
+        );
+      })}
+      {shifts.length === 0 && (
+        <Text variant="small" muted>
+          No shifts yet. Scan a vehicle to clock in.
+        </Text>
+      )}
+    </Card>
+  );
+}
