@@ -22,7 +22,7 @@ import { createTaskMarks } from './work/taskMarks';
 import { createTicketActions } from './work/ticketActions';
 import { createWeighActions } from './work/weighActions';
 import { createWorkContext } from './work/workContext';
-import { remindOfLongShift } from './workday/reminder';
+import { createActivityLog } from './workday/activityLog';
 import { createScanner } from './workday/scanner';
 import { createShiftActions } from './workday/shiftActions';
 
@@ -38,6 +38,7 @@ export function createServices(platform: Platform) {
 
   const accounts = createAccounts(core);
   const sync = createSyncControl(accounts, core);
+  const activity = createActivityLog(core);
   const tracker = createTracker(core, accounts);
   const radio = createRadio(device, readerProfile.serviceUuid);
   const proximity = createProximity(core, accounts, radio);
@@ -49,7 +50,7 @@ export function createServices(platform: Platform) {
   const startUp = createStartUp(core, {
     async readQueues() {
       await checkFormat(device.storage);
-      await Promise.all([time.open(), proximity.load(), chipReader.load()]);
+      await Promise.all([time.open(), activity.load(), proximity.load(), chipReader.load()]);
       await accounts.openQueues();
       await tracker.resume();
     },
@@ -59,7 +60,7 @@ export function createServices(platform: Platform) {
     },
   });
   const system = followSystem(device, { startUp, tracker, sync });
-  const subscriptions = [remindOfLongShift(core), uploadErrors(core, accounts), system.close];
+  const subscriptions = [uploadErrors(core, accounts), system.close];
 
   return {
     device: platform.device,
@@ -72,6 +73,7 @@ export function createServices(platform: Platform) {
     sync,
     scanner: createScanner(core, accounts),
     shift: oneAtATime(createShiftActions(core, accounts)),
+    noteTap: activity.noteTap,
     restartTracking: tracker.refresh,
     freshPosition: work.whereabouts.fresh,
     proximity,
@@ -88,6 +90,7 @@ export function createServices(platform: Platform) {
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await startUp.finished();
+      activity.close();
       tracker.close();
       proximity.close();
       taskMarks.close();

@@ -8,6 +8,7 @@ import { useOffice, useOfficeList } from './officeContext';
 import { OutagesPanel } from './OutagesPanel';
 import { TasksPanel } from './TasksPanel';
 import { TicketsPanel } from './TicketsPanel';
+import { VehiclePanels } from './VehiclePanels';
 import { WeighbridgePanel } from './WeighbridgePanel';
 
 function FlagsPanel() {
@@ -42,6 +43,7 @@ export function OfficePanels() {
       <WeighbridgePanel />
       <TicketsPanel />
       <OutagesPanel />
+      <VehiclePanels />
       <FlagsPanel />
     </>
   );
