@@ -4,7 +4,7 @@ import {
   registrableWorkerTagId,
   typedChipCode,
 } from '../../domain/input/codes';
-import { typedOdometer, typedTimeOfDay, typedWeightKg } from '../../domain/input/numbers';
+import { typedOdometer, typedTimesOfDay, typedWeightKg } from '../../domain/input/numbers';
 import { matching } from '../../domain/input/search';
 import { normaliseEmail, typedText } from '../../domain/input/text';
 
@@ -67,10 +67,10 @@ describe('typed times of day', () => {
     ['5:30 PM', 17, 30],
     ['12:05am', 0, 5],
     ['12 p.m.', 12, 0],
-  ])('%j', (typed, hour, minute) => expect(typedTimeOfDay(typed)).toEqual({ hour, minute }));
+  ])('%j', (typed, hour, minute) => expect(typedTimesOfDay(typed)[0]).toEqual({ hour, minute }));
 
   test.each(['', '24:00', '17:60', '17:3', '13pm', 'noon'])('%j is refused', (typed) =>
-    expect(() => typedTimeOfDay(typed)).toThrow('like 17:30'),
+    expect(() => typedTimesOfDay(typed)).toThrow('like 17:30'),
   );
 });
 
