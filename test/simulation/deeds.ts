@@ -65,6 +65,12 @@ export const leaveVehicle: Deed = async (app) => {
   return [receipt('session.end', { sessionId: id }, 'sessions', (it) => it.id === id && it.endAt)];
 };
 
+export const undoScan: Deed = async (app) => {
+  const id = shown(app).workday.session?.id;
+  await app.shift.undoScan();
+  return [receipt('session.undo', { sessionId: id }, 'sessions', (it) => it.id === id && it.void)];
+};
+
 export const startOrEndBreak: Deed = async (app) => {
   const { shift } = shown(app).workday;
   if (!shift) return [];
@@ -80,14 +86,13 @@ export const startOrEndBreak: Deed = async (app) => {
 
 export const endShift: Deed = async (app) => {
   if (!shown(app).workday.shift) return [];
-  const id = await app.shift.endShift({ typed: '18,400', lowerConfirmed: true });
+  const id = await app.shift.endShift({ typed: '18,400', confirmed: true });
   return [
     receipt(
       'shift.end',
       { shiftId: id, endOdometer: 18_400 },
       'shifts',
-      // A later scan on the driver's other phone opens it again.
-      (it) => it.id === id && (it.clockOut || it.flags.includes('reopened')),
+      (it) => it.id === id && it.clockOut,
     ),
   ];
 };

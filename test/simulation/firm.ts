@@ -12,17 +12,18 @@ const PASSWORD = randomUUID();
 // The backend checks a hash at the cost it was made with, and the real cost is most of a seed's time.
 const CHEAP_HASH = bcrypt.hashSync(PASSWORD, 4);
 
-export type Backend = Pick<LoopbackBackend, 'url' | 'addCompany' | 'context'>;
+export type Backend = Pick<LoopbackBackend, 'url' | 'addCompany' | 'context'> & {
+  databaseUrl: string;
+};
 export type Driver = { id: string; email: string; password: string };
 
 /** One seed's company on the real backend, and what its office gets up to. */
 export async function createFirm(backend: Backend, world: World) {
   const { sql } = backend.context;
-  const { companyId, office, api } = await createRealServer(backend);
+  const { companyId, client, office, api } = await createRealServer(backend);
   const drivers: Driver[] = [];
   const vehicles: Vehicle[] = [];
   const tasks: Task[] = [];
-  const expired = new Set<Driver>();
 
   await office.addWeighbridge(TIP);
   for (let number = 1; number <= CREW; number += 1) {
@@ -43,6 +44,7 @@ export async function createFirm(backend: Backend, world: World) {
     () => office.editTask(pick(tasks).id, { instructions: 'Use the back gate' }),
     () => office.editTask(pick(tasks).id, { assignedVehicleId: pick(vehicles).id }),
     () => office.cancelTask(pick(tasks).id),
+    () => client.post(`/tasks/${pick(tasks).id}/reopen`, {}),
   ];
 
   return {
@@ -51,10 +53,9 @@ export async function createFirm(backend: Backend, world: World) {
     api,
     drivers,
     vehicles,
-    dispatch: () => really<unknown>(pick(dispatching)),
-    hasExpired: (driver: Driver) => expired.has(driver),
+    /** The office may be turned down, as for a task that is finished or that a restore has lost. */
+    dispatch: () => really<unknown>(pick(dispatching)).catch(() => world.count('office refusals')),
     async expireTokensOf(driver: Driver) {
-      expired.add(driver);
       await really(() =>
         sql.rows(
           `update sign_ins set last_used_at = last_used_at - interval '31 days' where operator_id = $1`,

@@ -8,7 +8,10 @@ import type { Api } from '../../services/api/api';
 import { createHttpApi } from '../../services/api/httpApi';
 import type { Device } from '../../services/device/device';
 import { createEmitter } from '../standIn/emitter';
+import { badDisk } from './badDisk';
+import { badItems } from './badItems';
 import { badNetwork, type Signal } from './badNetwork';
+import type { Ledger } from './ledger';
 import { never, type World } from './world';
 
 /** Defects put in on purpose, to show that the audit would notice them. */
@@ -20,10 +23,17 @@ export interface PlantedFaults {
 const DIED = Symbol('died');
 
 /** A phone whose app can die at any write. Only what is on its disk outlives that. */
-export function createFrailPhone(world: World, url: string, planted: PlantedFaults) {
+export function createFrailPhone(
+  world: World,
+  ledger: Ledger,
+  url: string,
+  planted: PlantedFaults,
+) {
   const { clock, span } = world;
   const disk = createMemoryDevice(clock);
   disk.hardware.set({ clockErrorMs: world.pick([0, 0, 40 * SECOND, 3 * HOUR, -400 * DAY]) });
+  const { storage, watching, damageOneValue, clockIsLost } = badDisk(world, ledger, disk);
+  const withBadItems = badItems(world);
   const ids = new Set<string>();
   let signal: Signal = 'clear';
   let writesLeft = Infinity;
@@ -57,7 +67,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
       now: clock.now,
       after: (delayMs, run) => clock.after(delayMs, () => isDead || run()),
     });
-    const { storage, secrets, photoFiles } = disk.device;
+    const { secrets, photoFiles } = disk.device;
     const device: Device = {
       ...fresh,
       newId() {
@@ -65,9 +75,15 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
         ids.add(id);
         return id;
       },
-      storage: frail(storage),
       secrets: frail(secrets),
-      photoFiles: { ...photoFiles, keep: write(photoFiles.keep), remove: write(photoFiles.remove) },
+      ...watching({
+        storage: frail(storage),
+        photoFiles: {
+          ...photoFiles,
+          keep: write(photoFiles.keep),
+          remove: write(photoFiles.remove),
+        },
+      }),
     };
     hardware.set({ clockErrorMs: disk.hardware.get().clockErrorMs, online: signal !== 'none' });
 
@@ -77,7 +93,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
     const socket = createEmitter(() => 'anyone');
     const opening = startNodePhone(
       { device: { ...device, ...planted.device?.(device) }, hardware },
-      { api: planted.api?.(api) ?? api, realtime: socket.realtime },
+      { api: planted.api?.(api) ?? withBadItems(api), realtime: socket.realtime },
     );
     return { opening, death, hardware, socket };
   }
@@ -89,6 +105,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
     const app = await Promise.race([life.death, life.opening]);
     if (app !== DIED) return Promise.race([life.death, act(app)]);
     await clock.sleep(span(SECOND, 10 * MINUTE));
+    if (world.hazards.includes('damage') && world.happens(0.6)) damageOneValue();
     life = launch();
     if (world.happens(0.2) && signal !== 'clear') writesLeft = span(1, 8) - 1;
     return withApp(act);
@@ -97,6 +114,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
   return {
     withApp,
     ids,
+    clockIsLost,
     disk: disk.hardware,
     dieAfterWrites: (count: number) => void (writesLeft = count),
     /** A socket event only prompts a pull, so here it comes at a seeded moment instead. */
@@ -110,6 +128,7 @@ export function createFrailPhone(world: World, url: string, planted: PlantedFaul
       life.hardware.set({ timersStalled: true });
       await clock.sleep(ms);
     },
+    comeToFront: () => life.hardware.foregroundListeners.forEach((listener) => listener()),
     wake: () => life.hardware.set({ timersStalled: false }),
   };
 }

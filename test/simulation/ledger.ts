@@ -1,5 +1,5 @@
-import type { ChangeType } from '../../domain/changes';
-import type { RecordKind } from '../../domain/records';
+import type { Change, ChangeType } from '../../domain/changes';
+import type { PositionFix, RecordKind } from '../../domain/records';
 import type { FrailPhone } from './frailPhone';
 
 /** What one accepted action must have left at the server. */
@@ -16,7 +16,10 @@ export const createLedger = () => ({
   accepted: [] as (Receipt & { operatorId: string; at: number; madeBy: FrailPhone })[],
   photos: new Map<string, Uint8Array>(),
   /** Each reading has a latitude of its own. `saved` is false if the driver was warned. */
-  fixes: [] as { sessionId: string; lat: number; at: number; saved: boolean }[],
+  fixes: [] as { sessionId: string; lat: number; at: number; saved: boolean; madeBy: FrailPhone }[],
+  /** Queued items that damage destroyed, and copies that a restore could no longer call on. */
+  destroyed: [] as { change?: Change; sessionId?: string; fix?: PositionFix }[],
+  photosGivenUp: new Set<string>(),
 });
 
 export type Ledger = ReturnType<typeof createLedger>;

@@ -2,9 +2,10 @@ import { toEpochMs, toInstant } from '../../domain/time';
 import type { ApiFailure } from '../../services/api/api';
 import type { PlantedFaults } from './frailPhone';
 import { startSimulator, type Simulator } from './simulate';
+import { SEEDS_PER_ROUND } from './world';
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 4);
+const SEEDS = Number(process.env.SIMULATION_SEEDS ?? SEEDS_PER_ROUND);
 
 let simulator: Simulator;
 beforeAll(async () => void (simulator = await startSimulator()));
@@ -89,13 +90,13 @@ const PLANTED: [name: string, fault: PlantedFaults, symptom: RegExp][] = [
         sendPhotoFile: (token, id, jpeg) => api.sendPhotoFile(token, id, jpeg.slice(0, -1)),
       }),
     },
-    /bytes differ/,
+    /lacks the bytes/,
   ],
 ];
 
 test.each(PLANTED)('the audit catches %s', async (_name, fault, symptom) => {
   const found: string[] = [];
-  for (let seed = 1; seed <= 5 && !found.some((each) => symptom.test(each)); seed += 1)
-    found.push(...(await simulator.play(seed, fault)).violations);
+  for (let round = 1; round <= 5 && !found.some((each) => symptom.test(each)); round += 1)
+    found.push(...(await simulator.play(round * SEEDS_PER_ROUND, fault)).violations);
   expect(found).toContainEqual(expect.stringMatching(symptom));
 });

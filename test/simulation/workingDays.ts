@@ -1,7 +1,7 @@
 import type { NodePhone } from '../../dev/node/nodePhone';
+import { unansweredDoubt } from '../../domain/forgottenShift';
 import type { Vehicle } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { needsSettling } from '../../domain/workday';
 import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
 import { MONDAY_MORNING, readingAt } from '../standIn/samples';
 import * as deeds from './deeds';
@@ -56,13 +56,16 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       const isAsked = app.stores.sync.getState().trouble === 'needs_password';
       if (signedInId(app) === driver.id && !isAsked) return;
       if (signedInId(app) !== driver.id) await app.shift.signOut();
+      // In the order of their last sign-in.
+      holders.delete(driver);
       holders.add(driver);
       await app.signIn(driver.email, driver.password);
     });
 
-  const settleOldShift: deeds.Deed = async (app) => {
+  const endOldShift: deeds.Deed = async (app) => {
     const { workday } = app.stores.records.getState();
-    return needsSettling(workday, app.now()) ? deeds.endShift(app, ledger) : [];
+    const doubt = unansweredDoubt(workday, app.stores.activity.getState(), app.now());
+    return doubt ? deeds.endShift(app, ledger) : [];
   };
 
   /** Readings come far enough apart for every one of them to be due as a fix. */
@@ -71,7 +74,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       const sessionId = app.stores.records.getState().workday.session?.id;
       if (!sessionId || !app.stores.tracking.getState().started) return;
       const reading = readingAt(app.device.clock.now(), (metresNorth += 1500), 30);
-      const entry = { sessionId, lat: reading.lat, at: clock.now(), saved: false };
+      const entry = { sessionId, lat: reading.lat, at: clock.now(), saved: false, madeBy: phone };
       const { storageFull } = phone.disk.get();
       ledger.fixes.push(entry);
       await app.deliver(reading);
@@ -95,10 +98,11 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
   async function stop(driver: Driver, vehicle: Vehicle) {
     const steps = [
       () => signIn(driver),
-      () => perform(settleOldShift),
+      () => perform(endOldShift),
       () => perform(deeds.scan(happens(0.25) ? pick(firm.vehicles) : vehicle)),
       ...Array.from({ length: DEEDS_A_STOP }, () => () => perform(pick(EVERYDAY_DEEDS))),
     ];
+    if (happens(0.1)) steps.splice(3, 0, () => perform(deeds.undoScan), steps[2]);
     if (happens(0.15)) steps.push(() => perform(deeds.leaveVehicle));
     if (happens(0.1)) steps.push(signOut, () => signIn(driver));
     phone.wake();
@@ -108,6 +112,25 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       await misfortune(driver);
       await clock.sleep(span(10, 5 * SECOND));
     }
+  }
+
+  async function leaveAlone() {
+    await phone.withApp(async (app) => app.proximity.setYardMode(false));
+    phone.wake();
+    if (world.hazards.includes('restore')) phone.comeToFront();
+    await clock.sleep(4 * MINUTE);
+  }
+
+  function isWanted(app: NodePhone, { id }: Driver) {
+    const { waitingWork } = app.stores.account.getState();
+    const waiting = waitingWork.find(({ operatorId }) => operatorId === id);
+    const mayHaveFailed = waiting && world.hazards.includes('refusals');
+    return signedInId(app) === id || waiting?.needsSignIn || mayHaveFailed;
+  }
+
+  async function leaveFailed() {
+    await attempt((app) => app.sync.leaveFailed());
+    await clock.sleep(MINUTE);
   }
 
   return {
@@ -127,21 +150,17 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       if (happens(0.4)) await signOut();
     },
 
-    /** The faults end. Nobody presses Retry, but those whose token ran out give their password. */
+    /** The faults end. Nobody presses Retry, but drivers do what the screen asks of them. */
     async recover() {
       phone.setSignal('clear');
       phone.disk.set({ storageFull: false });
       phone.dieAfterWrites(Infinity);
-      const leaveAlone = async () => {
-        await phone.withApp(async (app) => app.proximity.setYardMode(false));
-        phone.wake();
-        await clock.sleep(4 * MINUTE);
-      };
       await leaveAlone();
-      for (const driver of holders) {
-        if (!firm.hasExpired(driver)) continue;
+      for (const driver of [...holders].reverse()) {
+        if (!(await phone.withApp(async (app) => isWanted(app, driver)))) continue;
         await signIn(driver);
         await leaveAlone();
+        if (world.hazards.length > 0) await leaveFailed();
       }
     },
   };
