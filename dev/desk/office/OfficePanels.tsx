@@ -4,6 +4,7 @@ import type { Flag } from '../../../backend/modules/flags/flags.model';
 import { Action } from '../parts/controls';
 import { Panel } from '../parts/Panel';
 import { inWords } from '../parts/words';
+import { HoursPanels } from './HoursPanels';
 import { useOffice, useOfficeList } from './officeContext';
 import { OutagesPanel } from './OutagesPanel';
 import { TasksPanel } from './TasksPanel';
@@ -44,6 +45,7 @@ export function OfficePanels() {
       <TicketsPanel />
       <OutagesPanel />
       <VehiclePanels />
+      <HoursPanels />
       <FlagsPanel />
     </>
   );
