@@ -5,11 +5,13 @@ import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { colours } from '../ui/theme/tokens';
 import { SyncSheet } from './SyncSheet';
-import { countsOf, TROUBLE_WORDS } from './syncWords';
+import { TROUBLE_WORDS } from './syncWords';
 
 function badgeOf(state: SyncState): { words: string; icon: IconName; failed?: true } {
-  const { trouble } = state;
-  const { pending, failed } = countsOf(state);
+  const { unsynced, telemetryRefusal, trouble } = state;
+  const pending = unsynced.filter(({ refusal }) => !refusal).length;
+  // Failed positions count as one item, however many they are.
+  const failed = unsynced.length - pending + (telemetryRefusal ? 1 : 0);
   const counts = [pending > 0 && `${pending} pending`, failed > 0 && `${failed} failed`];
   const words = counts.filter(Boolean).join(', ');
   if (failed > 0) return { words, icon: 'alert-circle', failed: true };

@@ -28,12 +28,6 @@ export const TROUBLE_WORDS: Record<SyncTrouble, Record<'badge' | 'title' | 'deta
   },
 };
 
-/** Failed positions count as one item, however many they are. */
-export function countsOf({ unsynced, telemetryRefusal }: SyncState) {
-  const refused = unsynced.filter(({ refusal }) => refusal).length;
-  return { pending: unsynced.length - refused, failed: refused + (telemetryRefusal ? 1 : 0) };
-}
-
 type Ids = Partial<Record<'parentId' | 'ticketId' | 'taskId' | 'sessionId', string | null>>;
 
 /** The ticket, task or vehicle that a change is about, as the driver knows it. */

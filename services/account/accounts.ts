@@ -100,7 +100,6 @@ export function createAccounts(core: Core) {
     outbox: () => outbox,
     workspace: () => workspace,
     listSpare: async () => phone?.queues.listSpare() ?? [],
-    queuedPhotoIds: () => [],
 
     /** Enough to record and send. It opens no pulled records, and makes no request. */
     openQueues: () => inTurn(async () => {}),
@@ -130,7 +129,7 @@ export function createAccounts(core: Core) {
         }
         const own = await queues.outboxOf(operator.id);
         try {
-          const replaced = await own.credential.find().catch(() => null);
+          const replaced = await own.credential.find().catch(errors.noting('token.read'));
           // Listed first: if the app dies part-way, the next start finds the token and revokes it.
           if (!workspace) await queues.save({ signedIn: null });
           await own.credential.replace(token);

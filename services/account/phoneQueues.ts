@@ -11,10 +11,7 @@ import { openStoredAccounts } from './storedAccounts';
 /** The outbox of everyone who has work on this phone, and the note of which of them is signed in. */
 export async function openPhoneQueues(core: Core, onLockedOut: () => void) {
   const { storage, secrets, photoFiles } = core.device;
-  const [stored, damage] = await Promise.all([
-    openStoredAccounts(storage),
-    openDamage(core.device),
-  ]);
+  const [stored, damage] = await Promise.all([openStoredAccounts(core), openDamage(core.device)]);
   const outboxes = new Map<string, Outbox>();
 
   async function outboxOf(operatorId: string) {
@@ -41,8 +38,8 @@ export async function openPhoneQueues(core: Core, onLockedOut: () => void) {
 
   // After damage, a stray photo may be unsent proof, so it goes to the office and is never swept.
   const mayHaveLostRecords = damage.exists() || (!stored.wasFound && outboxes.size === 0);
-  if (mayHaveLostRecords)
-    await Promise.allSettled((await findStrayPhotos()).map(damage.setAsidePhoto));
+  for (const photoId of mayHaveLostRecords ? await findStrayPhotos() : [])
+    await damage.setAsidePhoto(photoId).catch(core.errors.noting('damage.setAside'));
 
   const save = (change: { signedIn?: Operator | null; lockOut?: LockOut | null } = {}) =>
     stored.update({ ...change, operatorIds: [...outboxes.keys()] });
@@ -56,7 +53,7 @@ export async function openPhoneQueues(core: Core, onLockedOut: () => void) {
 
     /** Run at start, when no form is open: clears files that were kept but never attached. */
     async sweepPhotos() {
-      if (mayHaveLostRecords) return;
+      if (mayHaveLostRecords || core.device.lifecycle.isHeadless()) return;
       for (const photoId of await findStrayPhotos()) await photoFiles.remove(photoId);
     },
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { TokenProblem } from '../../domain/access';
-import type { Storage } from '../device/storage/storage';
+import type { Core } from '../core';
 import { KEYS, ownerOfKey } from '../store/format';
 import { readStored, writeJson } from '../store/json';
 import { isTokenProblem } from './credential';
@@ -27,7 +27,7 @@ type AccountsValue = z.infer<typeof accountsSchema>;
 const NOBODY: AccountsValue = { signedIn: null, operatorIds: [], drivers: [], lockOut: null };
 
 /** Stored twice, since without it a driver who has no signal could not work. */
-export async function openStoredAccounts(storage: Storage) {
+export async function openStoredAccounts({ device: { storage }, errors }: Core) {
   const [main, copy] = await Promise.all(
     [KEYS.accounts, KEYS.accountsCopy].map((key) => readStored(storage, key, accountsSchema)),
   );
@@ -48,7 +48,7 @@ export async function openStoredAccounts(storage: Storage) {
     await writeJson(storage, KEYS.accounts, next);
     value = next;
   }
-  if (found && !(main && copy)) await update({}).catch(() => {});
+  if (found && !(main && copy)) await update({}).catch(errors.noting('accounts.mend'));
 
   return { wasFound: !!found, get: () => value, update };
 }

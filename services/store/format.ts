@@ -60,5 +60,3 @@ export async function checkFormat(storage: Storage) {
   if (version < FORMAT_VERSION)
     await writeJson(storage, KEYS.format, FORMAT_VERSION).catch(() => {});
 }
-
-export const countDamaged = async (_storage: Storage) => 0;

@@ -21,9 +21,6 @@ export async function readStored<T>(storage: Storage, key: string, schema: ZodTy
   return text === null ? null : (schema.safeParse(parseJson(text)).data ?? null);
 }
 
-export const readOrNull = async <T>(storage: Storage, key: string) =>
-  (parseJson((await storage.get(key).catch(() => null)) ?? '') ?? null) as T | null;
-
 /** Rejects in words for the driver, since a failed write must always reach the screen. */
 export async function writeJson(storage: Storage, key: string, value: unknown) {
   await storage.set(key, JSON.stringify(value)).catch(notSaved);

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { z, type ZodType } from 'zod';
+import type { ZodType } from 'zod';
 
 import type { Storage } from '../device/storage/storage';
 import { CHUNK_CHARACTERS, listChunks, readChunk } from './chunks';
@@ -31,8 +31,8 @@ export class Lane<T extends object> {
   static async open<T extends object>(
     storage: Storage,
     prefix: string,
-    schema: ZodType = z.object(),
-    setAside: SetAside = async () => {},
+    schema: ZodType,
+    setAside: SetAside,
   ): Promise<Lane<T>> {
     const chunks = await Promise.all(
       (await listChunks(storage, prefix)).map(async (number) => ({

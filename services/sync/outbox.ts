@@ -2,7 +2,6 @@ import { DAY, toEpochMs } from '../../domain/time';
 import type { Credential } from '../account/credential';
 import { ApiFailure } from '../api/api';
 import type { Core } from '../core';
-import { KEYS } from '../store/format';
 import type { Deletion } from '../store/makeRoom';
 import { isFinal, refusalOf } from './batchSender';
 import type { Damage } from './damage';
@@ -26,13 +25,13 @@ const NOBODY: OutboxListener = { onChange() {}, onRecordsAnswered() {} };
 
 /** Everything that one operator has yet to send. It keeps sending after they sign out. */
 export async function openOutbox(core: Core, credential: Credential, damage: Damage) {
-  const { clock, storage } = core.device;
+  const { clock } = core.device;
   const { operatorId } = credential;
   const uplink = createUplink(core, credential);
   let listener = NOBODY;
   const onChange = () => listener.onChange();
 
-  const watch = await openRestoreWatch(storage, KEYS.of(operatorId).databaseId, {
+  const watch = await openRestoreWatch(core, operatorId, {
     async requeue() {
       records.forgetProgress();
       telemetry.sender.reset();
@@ -115,11 +114,10 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
       void changeLoop.runNow();
     },
 
-    /** With `send: false` the items wait, and ride with the next upload. */
-    addTelemetry: (items: Telemetry[], { send = true } = {}) =>
+    addTelemetry: (items: Telemetry[]) =>
       telemetry.lane.add(items).finally(() => {
         onChange();
-        if (send && items.some(({ sessionId }) => !unannounced.has(sessionId)))
+        if (items.some(({ sessionId }) => !unannounced.has(sessionId)))
           void telemetryLoop.schedule();
       }),
 

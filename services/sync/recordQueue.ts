@@ -14,8 +14,6 @@ import {
 import { openStoredQueue } from './storedQueue';
 import { HELD_BACK, type Uplink } from './uplink';
 
-export type { QueuedChange };
-
 const FILE_IS_GONE = {
   code: 'file_missing',
   message: 'The photo’s file was no longer on the phone.',

@@ -2,14 +2,15 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { MINUTE, toEpochMs, type Instant } from '../../domain/time';
-import type { Storage } from '../device/storage/storage';
+import type { Core } from '../core';
+import { KEYS } from '../store/format';
 import { readStored, writeJson } from '../store/json';
 
 const EXPIRY_CHECKED_EVERY = 10 * MINUTE;
 
 /** What a pull, or a reading of the server's time, says about its database. */
 export interface DatabaseSighting {
-  databaseId?: string;
+  databaseId: string;
   serverTime: Instant;
   /** The server can tell that it has gone back, though its database has kept its id. */
   restored?: boolean;
@@ -22,19 +23,24 @@ interface SentWork {
 }
 
 /** Notices that the server's database is no longer the one that acknowledged this operator's work. */
-export async function openRestoreWatch(storage: Storage, key: string, sent: SentWork) {
+export async function openRestoreWatch(
+  { device: { storage }, errors }: Core,
+  operatorId: string,
+  sent: SentWork,
+) {
+  const key = KEYS.of(operatorId).databaseId;
   const checking = new Mutex();
   let knownId = (await readStored(storage, key, z.string())) ?? undefined;
   let isRequeueing = false;
   let expiryCheckedAt = -Infinity;
 
-  async function requeue(databaseId?: string) {
+  async function requeue(databaseId: string) {
     isRequeueing = true;
     await sent.requeue();
     [knownId, isRequeueing] = [databaseId, false];
     sent.afterRequeue();
     // Without this write, the next start merely sends everything once more.
-    await writeJson(storage, key, databaseId ?? null).catch(() => {});
+    await writeJson(storage, key, databaseId).catch(errors.noting('databaseId.save'));
   }
 
   return {

@@ -17,7 +17,7 @@ export type Job = () => Promise<number | void>;
 /** Runs one job at a time, and after a failure runs it again with backoff, without limit. */
 export class RetryLoop {
   trouble: SyncTrouble | null = null;
-  /** Settles when no run is under way. It never rejects. */
+  /** Resolves when no run is under way. It never rejects. */
   idle: Promise<void> = Promise.resolve();
 
   private running = false;
@@ -54,9 +54,6 @@ export class RetryLoop {
     this.waiver = 'all';
     return this.schedule();
   }
-
-  nudge = this.schedule;
-  hurry = this.runNow;
 
   stop() {
     this.stopped = true;

@@ -16,7 +16,7 @@ interface QueueSpec<T> {
 
 /** A lane of items to send, and the log that keeps them afterwards in case the server is restored. */
 export async function openStoredQueue<T extends object>(
-  { device, time }: Core,
+  { device, errors, time }: Core,
   spec: QueueSpec<T>,
 ) {
   const { schema, release = async () => {} } = spec;
@@ -35,9 +35,11 @@ export async function openStoredQueue<T extends object>(
     retire: (items: T[]) =>
       moving.runExclusive(async () => {
         if (items.length === 0) return;
-        const [copy] = await Promise.allSettled([sent.add(items, time.now())]);
+        const isCopied = await sent
+          .add(items, time.now())
+          .then(() => true, errors.noting('sentLog.add'));
         await lane.remove(items);
-        if (copy.status === 'rejected') await release(items);
+        if (!isCopied) await release(items);
       }),
 
     /** Puts all that was sent back at the front of the lane, in its order. */

@@ -3,7 +3,7 @@ import { explainFailure } from '../api/explainFailure';
 import type { Core } from '../core';
 
 /** Drives every queue on the phone at once. Each call resolves when all have done what they can. */
-export function createSyncControl(accounts: Accounts, core?: Core) {
+export function createSyncControl(accounts: Accounts, { api, device }: Core) {
   async function idle() {
     const runs = () => accounts.loops().map((loop) => loop.idle);
     let awaited: Promise<void>[] = [];
@@ -11,34 +11,24 @@ export function createSyncControl(accounts: Accounts, core?: Core) {
     while (runs().some((run) => !awaited.includes(run))) await Promise.all((awaited = runs()));
   }
 
-  function runNow() {
-    for (const loop of accounts.loops()) void loop.runNow();
-    return idle();
-  }
-
   return {
     idle,
-    runNow,
-    settled: idle,
-    hurry: runNow,
 
-    /** For when timers cannot be trusted: does whatever has fallen due. */
-    catchUp() {
-      accounts.workspace()?.pullIfDue();
-      for (const loop of accounts.loops()) if (loop.trouble) void loop.schedule();
+    runNow() {
+      for (const loop of accounts.loops()) void loop.runNow();
       return idle();
     },
 
     /** Drops any request that hangs, and tries everything afresh, failed items included. */
     retryAll() {
-      core?.api.abortRequests();
+      api.abortRequests();
       for (const outbox of accounts.outboxes()) outbox.forgetFailures();
       for (const loop of accounts.loops()) void loop.restart();
       return idle();
     },
 
     async leaveFailed() {
-      await accounts.signedIn().outbox.leaveFailed().catch(explainFailure(core!.device, 'This'));
+      await accounts.signedIn().outbox.leaveFailed().catch(explainFailure(device, 'This'));
     },
   };
 }

@@ -3,7 +3,6 @@ import { where } from '../../domain/collections';
 import { LIMITS } from '../../domain/limits';
 import type { Photo } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { notSaved } from '../store/json';
 import type { WorkContext } from './workContext';
 
 /** The changes that attach kept files to a record. */
@@ -32,7 +31,7 @@ export function createPhotos({ api, device: { photoFiles, newId }, token }: Work
     /** Stores a picture from the camera, and resolves to the id to attach it by. */
     async keep(cameraUri: string) {
       const photoId = newId();
-      await photoFiles.keep(photoId, cameraUri).catch(notSaved);
+      await photoFiles.keep(photoId, cameraUri);
       return photoId;
     },
 
@@ -42,7 +41,5 @@ export function createPhotos({ api, device: { photoFiles, newId }, token }: Work
       if (uri) return { uri };
       return remoteUrl ? api.photoSource(await token(), remoteUrl) : null;
     },
-
-    sweep: async (_ids: string[]) => {},
   };
 }

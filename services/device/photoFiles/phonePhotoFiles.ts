@@ -7,6 +7,7 @@ import type { PhotoFiles } from './photoFiles';
 const LONGEST_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.7;
 const EXTENSION = '.jpg';
+const AMPLE_ROOM_BYTES = 100 * 1024 * 1024;
 
 // Worked out at each use and never stored: iOS moves the documents folder on every update.
 const folder = () => new Directory(Paths.document, 'photos');
@@ -57,6 +58,8 @@ export const phonePhotoFiles: PhotoFiles = {
   },
 
   remove: async (photoId) => discard(fileOf(photoId)),
+
+  hasRoom: async () => Paths.availableDiskSpace >= AMPLE_ROOM_BYTES,
 
   async list() {
     const names = folder().exists

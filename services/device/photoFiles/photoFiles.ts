@@ -9,4 +9,6 @@ export interface PhotoFiles {
   /** Safe to call when there is no such copy. */
   remove(photoId: string): Promise<void>;
   list(): Promise<string[]>;
+  /** Whether the camera has ample room for its next pictures. */
+  hasRoom(): Promise<boolean>;
 }
