@@ -32,10 +32,12 @@ export function ListCard({ icon, title, text, note, marks = [], chip, onPress }:
           <Text variant="small" muted numberOfLines={1} style={styles.note}>
             {note}
           </Text>
-          {marks.map((mark) => (
-            <Chip key={mark.label} {...mark} />
-          ))}
-          <Chip {...chip} />
+          <View style={styles.chips}>
+            {marks.map((mark) => (
+              <Chip key={mark.label} {...mark} />
+            ))}
+            <Chip {...chip} />
+          </View>
         </View>
       </View>
     </Card>
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
   card: { ...inRow, gap: space.snug },
   words: { flex: 1 },
   note: { flexGrow: 1 },
+  chips: { ...inRow, flexShrink: 1, flexWrap: 'wrap', gap: space.xs },
   foot: {
     ...inRow,
     flexWrap: 'wrap',
