@@ -49,7 +49,7 @@ async function moveToHead(write: Write, kind: RecordKind, ids: string[], entries
 
 const audiencesOf = ({ sql }: Scope, id: string) =>
   sql.rows<Pick<Entry, 'operatorId' | 'vehicleId'>>(
-    'select operator_id as "operatorId", vehicle_id as "vehicleId" from feed where record_id = $1',
+    'select distinct operator_id as "operatorId", vehicle_id as "vehicleId" from feed where record_id = $1',
     [id],
   );
 
