@@ -31,5 +31,6 @@ export function openPhotoFiles(name: string, hardware: Hardware): PhotoFiles {
     read: files.get,
     remove: files.remove,
     list: files.keys,
+    hasRoom: async () => !hardware.getState().storageFull,
   };
 }

@@ -167,6 +167,7 @@ export function createMemoryDevice(clock: Clock) {
       read: async (id) => hardware.photos.get(id) ?? null,
       remove: async (id) => void hardware.photos.delete(id),
       list: async () => [...hardware.photos.keys()],
+      hasRoom: async () => !hardware.get().storageFull,
     },
   };
   return { device, hardware };
