@@ -93,7 +93,6 @@ export function createReceiver(
 
   return {
     pullLoop,
-    pullIfDue,
     close() {
       closed = true;
       pullLoop.stop();

@@ -56,7 +56,7 @@ export async function openWorkspace(
     onOperator: (latest) => onOperator((operator = latest)),
     onPullEnded: showStatus,
   });
-  const { pullLoop, pullIfDue } = receiver;
+  const { pullLoop } = receiver;
   const loops = [...outbox.loops, pullLoop];
 
   function show() {
@@ -76,7 +76,6 @@ export async function openWorkspace(
     },
     outbox,
     pullLoop,
-    pullIfDue,
     show,
 
     /** Shows records that the server gave outside a pull, until a pull replaces them. */
