@@ -18,6 +18,7 @@ import { connectOffice } from './desk/office/connectOffice';
 import { OfficeContext } from './desk/office/officeContext';
 import type { DeskSetup } from './desk/setup';
 import { Workbench } from './desk/Workbench';
+import { onPageError } from './pageErrors';
 
 type AppProcess = StoreApi<Services | null>;
 
@@ -58,6 +59,7 @@ async function start() {
       device: phone.device,
       api: createHttpApi(setup.apiUrl, createSwitchedHttp(phone.hardware, clock)),
       realtime: switchRealtime(createSocketRealtime(setup.apiUrl), phone.device.network),
+      onError: onPageError,
     }),
   );
 
