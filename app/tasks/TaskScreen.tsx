@@ -76,21 +76,23 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
     );
   }
 
-  return (
-    <Screen
-      back
-      title="Task"
-      action={<SyncBadge />}
-      footer={!isFinished(task) && <TaskSteps task={task} onFinished={navigation.goBack} />}
-    >
-      {withdrawal ? (
+  const steps = (
+    <>
+      {withdrawal && (
         <Notice
           tone="warning"
           title={withdrawal.title}
           detail="Complete it only if the work is already done."
         />
-      ) : (
-        isChanged && <Notice tone="warning" title="The office has changed this task" />
+      )}
+      <TaskSteps task={task} onFinished={navigation.goBack} />
+    </>
+  );
+
+  return (
+    <Screen back title="Task" action={<SyncBadge />} footer={!isFinished(task) && steps}>
+      {isChanged && !withdrawal && (
+        <Notice tone="warning" title="The office has changed this task" />
       )}
       <TaskBrief task={task} />
       <ProofTiles task={task} onOpen={(screen) => navigation.navigate(screen, { taskId })} />

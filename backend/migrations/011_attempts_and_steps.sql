@@ -88,3 +88,4 @@ alter table photos
 
 -- Finds the vehicles that a driver held lately, whose tasks they may change.
 create index on vehicle_sessions (operator_id, coalesce(end_at, 'infinity'));
+create index on vehicle_sessions (scanned_by, coalesce(end_at, 'infinity'));

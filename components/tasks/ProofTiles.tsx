@@ -52,11 +52,11 @@ export function ProofTiles({ task, onOpen }: Props) {
   const isSigned = useAppStore('records', (records) => signatureOf(records, task) !== undefined);
   const matched = useBinScans(task).filter((scan) => isMatched(task, scan)).length;
   const expected = task.expectedBinChips.length;
-  const { grossKg, tareKg, netKg, needsReweigh } = netWeight(useWeighs(task.id));
+  const { grossKg, tareKg, netKg } = netWeight(useWeighs(task.id));
 
   function weighState() {
     if (netKg !== null) return `Net ${format.kilograms(netKg)}`;
-    if (needsReweigh) return 'Weigh again';
+    if (grossKg !== null && tareKg !== null) return 'Weigh again';
     return grossKg !== null ? 'Needs tare' : tareKg !== null ? 'Needs gross' : 'Not weighed';
   }
   const openCamera = () =>

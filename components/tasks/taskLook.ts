@@ -4,9 +4,7 @@ import { TASK_TYPE_LABELS } from '../../utils/labels';
 import type { ChipProps } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
 
-// A newer server may send a status or a type that this app has never heard of.
-
-export const TASK_STATUS_CHIPS: Record<TaskStatus, ChipProps> = {
+const TASK_STATUS_CHIPS: Record<TaskStatus, ChipProps> = {
   assigned: { label: 'Assigned', tone: 'neutral' },
   en_route: { label: 'En route', tone: 'info' },
   on_site: { label: 'On site', tone: 'warning' },
@@ -14,6 +12,7 @@ export const TASK_STATUS_CHIPS: Record<TaskStatus, ChipProps> = {
   failed: { label: 'Failed', tone: 'danger' },
 };
 
+/** For a status or a type from a newer server, which this app has no words for. */
 const spelledOut = (name: string) =>
   name.replace(/^./, (first) => first.toUpperCase()).replaceAll('_', ' ');
 

@@ -64,5 +64,3 @@ export const taskNews: NewsCheck = (before, after) => {
   });
   return parts.length > 0 ? { tone: 'warning', text: `The office ${parts.join(', ')}.` } : null;
 };
-
-export const lostTasks = taskNews;

@@ -65,3 +65,11 @@ test('work from a token that was cut off is taken, but replaces no outcome', asy
     steps: [{ type: 'fail' }, { type: 'complete' }],
   });
 });
+
+test("a token that was cut off gains nothing by scanning a colleague's lorry", async () => {
+  const { company, office, lorry, taskId } = await oneTask(backend);
+  const leaver = await company.signedInDriver();
+  await office.patch(`/operators/${leaver.id}`, { active: false });
+  await leaver.scans(lorry);
+  expect((await leaver.attempt('task.fail', { taskId, reason: 'No' })).status).toBe('refused');
+});

@@ -36,6 +36,12 @@ describe('an import', () => {
     await phone.hears('task:upsert', { externalId: 'JOB-299' });
   });
 
+  test('keeps its order', async () => {
+    const jobs = Array.from({ length: 20 }, (_, number) => job(number));
+    await put(jobs);
+    expect(await day.office.list('/tasks', { q: 'briggate' })).toMatchObject(jobs);
+  });
+
   test('changes only what it names, by the rules of an edit', async () => {
     await put([job(1, { instructions: '{"Back\\gate"}' }), job(2)]);
     const [first, second] = [await stored('JOB-1'), await stored('JOB-2')];
@@ -85,6 +91,12 @@ describe('an import', () => {
     expect(results).toMatchObject([{ status: 'added' }, { status: 'refused' }]);
     expect((await stored('JOB-1')).customerName).toBe('Shop 1');
   });
+});
+
+test('a retired vehicle takes no new task', async () => {
+  const sold = await day.company.addVehicle();
+  await day.office.patch(`/vehicles/${sold.id}`, { retired: true });
+  await expect(day.edit({ assignedVehicleId: sold.id })).rejects.toThrow('retired');
 });
 
 test('a search finds an order or a customer, however it is typed', async () => {

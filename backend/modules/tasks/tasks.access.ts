@@ -9,7 +9,7 @@ import { tasks } from './tasks.model';
 export async function vehicleWorking({ sql }: Scope, operatorId: string, task: Task, at: Instant) {
   const held = await sql.rows<{ vehicleId: string }>(
     `select vehicle_id as "vehicleId" from vehicle_sessions
-     where operator_id = $1
+     where $1 in (operator_id, scanned_by) and not void
        and coalesce(end_at, 'infinity') >= $3::timestamptz - interval '24 hours'
      order by start_at > $2, start_at desc, id desc`,
     // A date from before the task existed must not bring back a vehicle held long ago.

@@ -91,3 +91,18 @@ test('a task with a status and a type from a newer server is still shown', async
   await expect(app.choice('Show everything')).toBeVisible();
   await app.page.unrouteAll({ behavior: 'wait' });
 });
+
+test('with no signal and no list for today, the tasks are promised and then load', async ({
+  app,
+  company,
+}) => {
+  await app.signIn();
+  await app.readyToScan();
+  await app.set({ offline: true });
+  await app.advanceClock(3 * DAY);
+  const task = await company.addTask(company.vehicle);
+  await app.tapTag(company.vehicle);
+  await expect(app.heading('This vehicle’s tasks will load with signal')).toBeVisible();
+  await app.set({ offline: false });
+  await expect(app.card(task.customerName)).not.toContainText('New');
+});

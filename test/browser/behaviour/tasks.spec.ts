@@ -79,6 +79,8 @@ test('New Task suggests the company’s addresses online and the phone’s own o
   await app.tap('New task');
   await app.tap('Save task');
   await expect(app.notice('customer')).toBeVisible();
+  await app.field('Address').fill('kirkstall');
+  await app.card(known.address).click();
   await app.field('Address').fill('ETIENNE');
   await app.card(cafe.address).click();
   await expect(app.field('Customer')).toHaveValue(cafe.customerName);

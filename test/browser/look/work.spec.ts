@@ -30,7 +30,7 @@ for (const viewport of SIZES) {
       await phone.drawSignature();
       await inspect('signature', 'Sign in the box');
       await tap('Save signature');
-      await phone.screen.getByRole('switch').scrollIntoViewIfNeeded();
+      await phone.screen.getByText('Signed by').scrollIntoViewIfNeeded();
       await inspect('proof', 'Signed by');
 
       await tap(/^Weigh/);
@@ -86,7 +86,7 @@ for (const viewport of SIZES) {
       await tap('Send ticket');
       await office.post(`/tasks/${bins.id}/cancel`);
       await inspect('cancelled', 'The office cancelled this task');
-      await tap('Back to tasks');
+      await tap('Back');
 
       await expect.poll(() => office.list('/tickets')).toHaveLength(1);
       const [ticket] = await office.list<Ticket>('/tickets');
