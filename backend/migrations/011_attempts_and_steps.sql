@@ -44,6 +44,8 @@ drop function pg_temp.search_key;
 create unique index on tasks (company_id, external_id) where external_id is not null;
 create index on tasks (company_id, order_key) where order_key is not null;
 create index on tasks (company_id, site_hash);
+-- An import adds addresses by the thousand. Every search reads the pending list, so it is kept short.
+alter index addresses_search_key_idx set (fastupdate = on, gin_pending_list_limit = 128);
 
 -- Proof of attendance: each Start, Arrive, Complete and Fail, whether or not it changed the task.
 create table task_steps (
