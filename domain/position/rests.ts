@@ -18,19 +18,18 @@ function isCrawl(samples: Sample[]) {
   return distanceM(first, last) > Math.max(leastM, STRAIGHT * pathLengthM(samples));
 }
 
-/** A session starts on the slow cadence, and a pinned position is sent once, so one fix may do. */
-const standsAlone = (fix: Sample, before?: Sample, after = fix) =>
-  before
-    ? fix.speedKmh === 0 && after.ms - fix.ms >= SHORTEST_HALT
-    : reportedMps(fix) < UNDER_WAY_MPS;
-
 /** For each fix, the place where the vehicle then stood, however briefly, if it did. */
 export function findRests(samples: ScatteredSample[]) {
   const places = Array<Coordinates | undefined>(samples.length);
   const ends = [samples[0], samples.at(-1)];
   for (const { from, to, scatterM } of findClusters(samples)) {
     const members = samples.slice(from, to);
-    const fewest = standsAlone(members[0]!, samples[from - 1], samples[from + 1]) ? 1 : 2;
+    // A pinned position is sent once, and a session starts on the slow cadence: one fix may do.
+    const isPinned = members.some(
+      ({ speedKmh, ms }, at) =>
+        speedKmh === 0 && (samples[from + at + 1]?.ms ?? 0) - ms >= SHORTEST_HALT,
+    );
+    const fewest = isPinned || (from === 0 && reportedMps(members[0]!) < UNDER_WAY_MPS) ? 1 : 2;
     if (members.length < fewest) continue;
     const place = middleOf(members);
     const spreadM = Math.max(scatterM, median(members.map((fix) => distanceM(place, fix))));
@@ -38,7 +37,7 @@ export function findRests(samples: ScatteredSample[]) {
     const radiusM = Math.max(HALTED_M, 4 * spreadM);
     const halted = members.map((fix) => ends.includes(fix) || distanceM(place, fix) <= radiusM);
     const [start, end] = [from + halted.indexOf(true), from + halted.lastIndexOf(true) + 1];
-    const stood = end - start >= fewest && !isCrawl(samples.slice(start, end));
+    const stood = end - start >= fewest && (isPinned || !isCrawl(samples.slice(start, end)));
     if (stood) places.fill(place, start, end);
   }
   return places;
