@@ -2,7 +2,6 @@ import type { Context } from '../../core/context';
 import { type Route, uploadRoute } from '../../core/route';
 import { createFixIntake } from './positions.service';
 import { documentedFixes, fixesAnswer, uncheckedFixes } from './positions.validation';
-import { trackRoutes } from '../tracks/tracks.routes';
 
 export const positionRoutes = (context: Context): Route[] => [
   uploadRoute('POST /v1/fixes', {
@@ -12,5 +11,4 @@ export const positionRoutes = (context: Context): Route[] => [
     answer: fixesAnswer,
     handle: createFixIntake(context),
   }),
-  trackRoutes[0]!,
 ];

@@ -1,1 +1,0 @@
-export { forgetOldPositions as maintainPositions } from '../tracks/tracks.retention';
