@@ -1,6 +1,9 @@
 import type { Reading } from '../../domain/position/reading';
+import type { Coordinates } from '../../domain/records';
+import { DEPOT } from '../demo/company';
+import { DEMO_ROUNDS } from '../demo/rounds';
 import { drive, type Leg } from './drive';
-import { townRound } from './plans';
+import { callingAt, townRound } from './plans';
 import { receive } from './receiver';
 
 interface DemoRoute {
@@ -10,6 +13,7 @@ interface DemoRoute {
 }
 
 const STREETS_IN_HALF_AN_HOUR = 22;
+const SKIP_ROUND = [DEPOT, ...(DEMO_ROUNDS['YB24 KLM'] as Coordinates[]), DEPOT];
 
 const round = (seed: number) => townRound(seed, STREETS_IN_HALF_AN_HOUR);
 const crossing = (bearing: number, seed: number) => [
@@ -25,7 +29,8 @@ const route = (id: string, name: string, lat: number, lng: number, legs: Leg[]):
 
 /** Generated drives from real places. They follow no real streets. */
 export const DEMO_ROUTES: DemoRoute[] = [
-  route('leeds', 'Leeds round', 53.7825, -1.516, round(1)),
+  route('leeds', 'Leeds round', DEPOT.lat, DEPOT.lng, round(1)),
+  route('tasks', 'Leeds, to YB24 KLM’s tasks', DEPOT.lat, DEPOT.lng, callingAt(SKIP_ROUND)),
   route('greenwich', 'Greenwich, over the meridian', 51.4826, -0.0077, crossing(90, 2)),
   route('chicago', 'Chicago, United States', 41.8486, -87.6847, round(3)),
   route('wuhan', 'Wuhan, China', 30.6101, 114.2603, round(4)),

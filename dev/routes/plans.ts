@@ -1,3 +1,5 @@
+import { offsetM } from '../../domain/position/geometry';
+import type { Coordinates } from '../../domain/records';
 import { seededChance } from './chance';
 import type { Leg } from './drive';
 
@@ -38,6 +40,17 @@ export function binRound(seed: number, { bins = 30, waitS = 90, hopM = 80 } = {}
   };
   return [...Array.from({ length: bins }, () => [hop(), { waitS }]).flat(), hop()];
 }
+
+/** From each place to the next by way of one corner, with a call at each. */
+export const callingAt = (places: Coordinates[]): Leg[] =>
+  places.slice(1).flatMap((place, index) => {
+    const [east, north] = offsetM(places[index]!, place);
+    return [
+      { metres: Math.abs(east), kmh: 45, bearing: east > 0 ? 90 : 270 },
+      { metres: Math.abs(north), kmh: 45, bearing: north > 0 ? 0 : 180 },
+      { waitS: 150 },
+    ];
+  });
 
 /** A steady run with gentle bends: a motorway, a ferry or a crew on foot, by its speed. */
 export function steadyRun(seed: number, kmh: number, minutes: number): Leg[] {
