@@ -28,7 +28,7 @@ async function realDepot() {
   clock = createVirtualClock(MONDAY_MORNING);
   return openDepot(clock, await createRealServer(backend), async (phones) => {
     await nextTurn();
-    for (const phone of phones) await phone.sync.settled();
+    for (const phone of phones) await phone.sync.idle();
   });
 }
 
