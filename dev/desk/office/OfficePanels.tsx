@@ -9,6 +9,7 @@ import { useOffice, useOfficeList } from './officeContext';
 import { OutagesPanel } from './OutagesPanel';
 import { TasksPanel } from './TasksPanel';
 import { TicketsPanel } from './TicketsPanel';
+import { VehicleDaysPanel, VisitsPanel } from './TrackPanels';
 import { VehiclePanels } from './VehiclePanels';
 import { WeighbridgePanel } from './WeighbridgePanel';
 
@@ -46,6 +47,8 @@ export function OfficePanels() {
       <OutagesPanel />
       <VehiclePanels />
       <HoursPanels />
+      <VehicleDaysPanel />
+      <VisitsPanel />
       <FlagsPanel />
     </>
   );
