@@ -44,6 +44,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
     },
     async dropExpired(now) {
       for (const { stored } of [records, telemetry]) await stored.dropExpired(now);
+      await records.leaveRoomForCamera();
     },
   });
   const shared = { setAside: damage.setAside, isPaused: watch.isRequeueing };

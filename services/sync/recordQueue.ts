@@ -58,6 +58,13 @@ export async function openRecordQueue(core: Core, uplink: Uplink, around: Surrou
     if (!photoIdsOf(undelivered()).includes(photoId)) await photoFiles.remove(photoId);
   }
 
+  async function uploadedPhotoDeletions() {
+    const onPhone = new Set(await photoFiles.list());
+    return photoIdsOf([...(await stored.sent.all()), ...delivered()])
+      .filter((photoId) => onPhone.has(photoId))
+      .map((photoId) => () => removeUnlessUnsent(photoId));
+  }
+
   async function mark(items: QueuedChange[], ...progress: WeakSet<QueuedChange>[]) {
     for (const marks of progress) items.forEach((item) => marks.add(item));
     around.onProgress();
@@ -125,11 +132,13 @@ export async function openRecordQueue(core: Core, uplink: Uplink, around: Surrou
     photoIds: async () =>
       photoIdsOf([...lane.take(), ...(await stored.sent.all()), ...lane.take()]),
 
-    async uploadedPhotoDeletions() {
-      const onPhone = new Set(await photoFiles.list());
-      return photoIdsOf([...(await stored.sent.all()), ...delivered()])
-        .filter((photoId) => onPhone.has(photoId))
-        .map((photoId) => () => removeUnlessUnsent(photoId));
+    uploadedPhotoDeletions,
+
+    /** The camera writes for itself, so its failure would never make room as ours do. */
+    async leaveRoomForCamera() {
+      if (await photoFiles.hasRoom()) return;
+      for (const deletion of await uploadedPhotoDeletions())
+        if (!(await photoFiles.hasRoom())) await deletion();
     },
 
     /** Last first, so that a break in the signal frees nothing that would only be refused too. */

@@ -137,3 +137,14 @@ test('a full phone frees its oldest uploaded photos, no more than it must, and n
   await expect(phone.raiseTicket()).rejects.toThrow('storage is full');
   expect([...photos.keys()]).toEqual(ids.slice(3));
 });
+
+test('a phone that is nearly full lets uploaded photos go, before the camera would fail', async () => {
+  const { phone, restart, pass } = await dayBegun();
+  const { photos } = phone.hardware;
+  const ids = [await phone.takePhoto(), await phone.takePhoto()];
+  await phone.raiseTicket('Two photos', ids);
+  phone.device.photoFiles.hasRoom = async () => photos.size < 2;
+  await pass();
+  await restart(phone);
+  expect([...photos.keys()]).toEqual(ids.slice(1));
+});

@@ -7,13 +7,13 @@ import { listOf, standInDepot } from './depot';
 // Phones in the field hold data like this. Never edit it: a new format gets a new file beside it.
 import version1 from './formats/version1.json';
 
-async function openVersion1() {
+async function openVersion1({ storageFull = false } = {}) {
   const depot = await standInDepot();
   const { savedAt, clockErrorMs, secretKeys, photoIds, stored } = version1;
   depot.clock.advanceTo(toEpochMs(savedAt) + HOUR);
   const memory = createMemoryDevice(depot.clock);
   const { hardware } = memory;
-  hardware.set({ online: false, clockErrorMs });
+  hardware.set({ online: false, clockErrorMs, storageFull });
   for (const [key, value] of Object.entries(stored)) hardware.stored.set(key, value);
   for (const id of photoIds) hardware.photos.set(id, newJpeg());
 
@@ -52,6 +52,14 @@ test('version 1 opens whole with no signal', async () => {
     false,
     'Bin wand',
   ]);
+});
+
+test('version 1 becomes version 2, and opens as well on a phone too full to say so', async () => {
+  const { hardware } = (await openVersion1()).phone;
+  expect([hardware.stored.get('format'), hardware.stored.has('accountsCopy')]).toEqual(['2', true]);
+  const { phone } = await openVersion1({ storageFull: true });
+  expect([phone.account().storage, phone.hardware.streaming]).toEqual(['open', true]);
+  expect(Object.fromEntries(phone.hardware.stored)).toMatchObject(version1.stored);
 });
 
 test('all that version 1 had queued arrives, a signed-out driver’s too', async () => {

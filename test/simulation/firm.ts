@@ -50,6 +50,7 @@ export async function createFirm(backend: Backend, world: World) {
   return {
     companyId,
     sql,
+    client,
     api,
     drivers,
     vehicles,
