@@ -22,5 +22,3 @@ export const workdayNews: NewsCheck = (before, after) => {
     ? { tone: 'success', text: 'The office has corrected your hours.' }
     : null;
 };
-
-export const lostVehicle = workdayNews;
