@@ -1,6 +1,8 @@
 import type { Change } from './changes';
-import { sortedBy } from './collections';
+import { sortedBy, where } from './collections';
 import type { WeighKind, WeighRequest, WeighResult } from './records';
+import type { RecordSet } from './replay/recordSet';
+import { attemptOf } from './tasks';
 import { SECOND, toEpochMs, type Instant } from './time';
 
 export const WEIGH_TIME_OUT = 120 * SECOND;
@@ -25,6 +27,7 @@ export function requestedWeigh(
     id: weighId,
     operatorId,
     taskId,
+    attempt: attemptOf(data),
     weighbridgeId,
     vehicleId,
     kind,
@@ -68,13 +71,22 @@ export function bridgeResultEffect(
 export const weightsDiffer = ({ weightKg, bridgeWeightKg }: WeighRequest) =>
   weightKg !== null && bridgeWeightKg !== null && weightKg !== bridgeWeightKg;
 
+/** Another attempt at a task is another load, so it needs weights of its own. */
+export function weighsOfTask(
+  { tasks, weighs }: Pick<RecordSet, 'tasks' | 'weighs'>,
+  taskId: string,
+) {
+  const attempt = attemptOf(tasks.get(taskId) ?? {});
+  return where(weighs, (weigh) => weigh.taskId === taskId && attemptOf(weigh) === attempt);
+}
+
 const newestFirst = (weighs: WeighRequest[]) =>
   sortedBy(weighs, (weigh) => weigh.requestedAt).reverse();
 
 export const latestWeigh = (weighs: WeighRequest[], kind: WeighKind) =>
   newestFirst(weighs).find((weigh) => weigh.kind === kind);
 
-/** From one task's weighs. A tare above the gross gives no net and asks for a re-weigh. */
+/** From one attempt's weighs. A tare above the gross gives no net and asks for a re-weigh. */
 export function netWeight(weighs: WeighRequest[]) {
   const weighed = weighs.filter((weigh) => weigh.weightKg !== null);
   const pairFrom = (some: WeighRequest[]) => ({

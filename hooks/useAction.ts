@@ -4,14 +4,11 @@ import { useServices } from '../contexts/ServicesContext';
 import { Refusal } from '../domain/refusal';
 import { messageOf } from '../utils/errors';
 
-/** When a button turns into the next action, a bouncing thumb must not hit both. */
-const BOUNCE_MS = 350;
-
 /**
  * Runs a driver's action once, however often it is tapped. No failure goes unseen: one about a
  * field is kept to be shown beside it, and any other becomes a toast unless the screen shows it.
  */
-export function useAction({ showsOwnErrors = false, changesItsButton = false } = {}) {
+export function useAction({ showsOwnErrors = false } = {}) {
   const { device, errors, stores } = useServices();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -24,7 +21,6 @@ export function useAction({ showsOwnErrors = false, changesItsButton = false } =
     try {
       await action();
       setRefusal(null);
-      if (changesItsButton) await new Promise((resolve) => setTimeout(resolve, BOUNCE_MS));
     } catch (error) {
       void errors.note('action', error);
       const failure = error instanceof Refusal ? error : new Refusal('failed', messageOf(error));

@@ -1,6 +1,7 @@
 alter table sign_ins add column recent_errors jsonb not null default '[]';
 
 alter table weigh_requests
+  add column attempt integer not null default 1,
   add column requested_weighbridge_id uuid references weighbridges,
   add column bridge_ticket_no text,
   add column extra_results jsonb not null default '[]';

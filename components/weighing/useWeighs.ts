@@ -1,5 +1,5 @@
-import { where } from '../../domain/collections';
+import { weighsOfTask } from '../../domain/weighing';
 import { useAppStore } from '../../hooks/useAppStore';
 
 export const useWeighs = (taskId: string) =>
-  useAppStore('records', ({ weighs }) => where(weighs, (weigh) => weigh.taskId === taskId));
+  useAppStore('records', (records) => weighsOfTask(records, taskId));

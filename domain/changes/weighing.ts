@@ -1,7 +1,7 @@
-import type { WeighKind } from '../records';
+import type { OfAttempt, WeighKind } from '../records';
 import { adds, edits, type ChangeTable } from './links';
 
-interface WeighTarget {
+interface WeighTarget extends OfAttempt {
   weighId: string;
   taskId: string;
   vehicleId: string;

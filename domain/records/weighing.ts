@@ -1,5 +1,6 @@
 import type { Instant } from '../time';
 import type { Coordinates } from './place';
+import type { OfAttempt } from './tasks';
 
 export interface Weighbridge extends Coordinates {
   id: string;
@@ -16,7 +17,7 @@ export interface WeighResult {
   ticketNo: string | null;
 }
 
-export interface WeighRequest {
+export interface WeighRequest extends OfAttempt {
   id: string;
   operatorId: string;
   taskId: string;

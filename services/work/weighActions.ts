@@ -1,10 +1,9 @@
-import { where } from '../../domain/collections';
 import { typedWeightKg } from '../../domain/input/numbers';
 import { typedText } from '../../domain/input/text';
 import { LIMITS } from '../../domain/limits';
 import type { WeighKind } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { isUnanswered, latestWeigh } from '../../domain/weighing';
+import { isUnanswered, latestWeigh, weighsOfTask } from '../../domain/weighing';
 import { attachPhotos } from './photos';
 import type { WorkContext } from './workContext';
 
@@ -18,10 +17,17 @@ export interface ManualWeighForm {
 export function createWeighActions(context: WorkContext) {
   const { commit, device, operatorId, records, vehicleId } = context;
 
+  const newWeigh = (taskId: string, kind: WeighKind) => ({
+    weighId: device.newId(),
+    taskId,
+    attempt: records().tasks.get(taskId)?.attempt,
+    kind,
+    vehicleId: vehicleId(),
+  });
+
   return {
     async request(taskId: string, kind: WeighKind, weighbridgeId: string) {
-      const data = { weighId: device.newId(), taskId, kind, weighbridgeId, vehicleId: vehicleId() };
-      await commit({ type: 'weigh.request', data });
+      await commit({ type: 'weigh.request', data: { ...newWeigh(taskId, kind), weighbridgeId } });
     },
 
     cancel: (weighId: string) => commit({ type: 'weigh.cancel', data: { weighId } }),
@@ -32,31 +38,16 @@ export function createWeighActions(context: WorkContext) {
       if (form.photoIds.length === 0)
         throw new Refusal('invalid_input', 'Take a photo of the printed ticket.', 'photos');
 
-      // A typed weight answers the request that the bridge did not.
-      const latest = latestWeigh(
-        where(
-          records().weighs,
-          (weigh) => weigh.taskId === taskId && weigh.vehicleId === vehicleId(),
-        ),
-        kind,
-      );
-      const isOwnAndUnanswered =
-        latest && isUnanswered(latest) && latest.operatorId === operatorId();
-      const weighId = isOwnAndUnanswered ? latest.id : device.newId();
       const { weighbridgeId, photoIds } = form;
+      const data = { ...newWeigh(taskId, kind), weighbridgeId, weightKg, ticketNo };
+      const own = weighsOfTask(records(), taskId).filter(
+        (weigh) => weigh.operatorId === operatorId() && weigh.vehicleId === data.vehicleId,
+      );
+      // A typed weight answers the request that the bridge did not.
+      const latest = latestWeigh(own, kind);
+      const weighId = latest && isUnanswered(latest) ? latest.id : data.weighId;
       await commit(
-        {
-          type: 'weigh.manual',
-          data: {
-            weighId,
-            taskId,
-            kind,
-            weighbridgeId,
-            vehicleId: vehicleId(),
-            weightKg,
-            ticketNo,
-          },
-        },
+        { type: 'weigh.manual', data: { ...data, weighId } },
         ...attachPhotos(context, { parentType: 'weigh', parentId: weighId }, photoIds),
       );
     },

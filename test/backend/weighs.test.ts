@@ -152,10 +152,23 @@ test("a stranger cannot change a colleague's net", async () => {
   expect(await types(newWeigh('tare'))).toBe('refused');
   await stranger.scans(ownLorry);
   expect(await types({ ...newWeigh('tare'), vehicleId: ownLorry.id })).toBe('refused');
+  expect((await weights()).netKg).toBe(7200);
+
   await company.office.patch(`/tasks/${taskId}`, { assignedVehicleId: ownLorry.id });
   expect(await types(newWeigh('tare'))).toBe('refused');
   expect(await types({ ...tare, vehicleId: ownLorry.id })).toBe('refused');
-  expect((await weights()).netKg).toBe(7200);
+});
+
+test("another attempt does not use the first one's tare", async () => {
+  await answer(await request('tare'), 11_200);
+  await driver.does('task.fail', { taskId, reason: 'Blocked' });
+  await company.office.post(`/tasks/${taskId}/reopen`, {});
+  await answer(await request('gross'), 18_400);
+  expect(await weights()).toMatchObject({ grossKg: 18_400, tareKg: null, netKg: null });
+  expect(await company.office.list('/weigh-requests')).toMatchObject([
+    { attempt: 1 },
+    { attempt: 2 },
+  ]);
 });
 
 test('the office hears of a request, and can read it by that id', async () => {

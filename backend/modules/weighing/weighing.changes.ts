@@ -1,5 +1,6 @@
 import type { Change } from '../../../domain/changes';
 import type { WeighRequest } from '../../../domain/records';
+import { attemptFor } from '../../../domain/tasks';
 import { cancelledWeighEffect, manualWeighEffect, requestedWeigh } from '../../../domain/weighing';
 import type { ChangeHandler } from '../../core/changeHandler';
 import type { Write } from '../../core/companyWrite';
@@ -28,10 +29,12 @@ async function findOrAddWeigh(
 ) {
   const weigh = requestedWeigh(change, driver.operatorId);
   const known = await weighs.find(write, weigh.id, ownedBy(driver.operatorId));
-  await taskOfDriver(write, weigh.operatorId, (known ?? weigh).taskId, change.at);
+  const task = await taskOfDriver(write, weigh.operatorId, (known ?? weigh).taskId, change.at);
   await checkVehicleWasHeld(write, weigh);
   if (weigh.weighbridgeId) await weighbridges.get(write, weigh.weighbridgeId);
-  return known ?? weighs.insert(write, weigh);
+  return (
+    known ?? weighs.insert(write, { ...weigh, attempt: attemptFor(task, change, weigh.vehicleId) })
+  );
 }
 
 const requestWeigh: ChangeHandler<'weigh.request'> = async (write, change, driver) =>

@@ -25,6 +25,7 @@ export const weighs = defineTable<WeighRecord, WeighRequest & { extraResults: st
     'id',
     'operatorId',
     'taskId',
+    'attempt',
     'weighbridgeId',
     'vehicleId',
     'kind',

@@ -1,4 +1,5 @@
 import type { WeighRequest, WeighResult } from '../../../domain/records';
+import { attemptOf } from '../../../domain/tasks';
 import { toEpochMs, toInstant } from '../../../domain/time';
 import {
   bridgeResultEffect,
@@ -61,6 +62,6 @@ export const pendingWeighs = (scope: Scope, query: { weighbridgeId?: string; cur
   });
 
 export async function weightsOfTask(scope: Scope, taskId: string) {
-  await tasks.get(scope, taskId);
-  return netWeight(await weighs.all(scope, { 'r.task_id = ?': taskId }));
+  const attempt = attemptOf(await tasks.get(scope, taskId));
+  return netWeight(await weighs.all(scope, { 'r.task_id = ?': taskId, 'r.attempt = ?': attempt }));
 }

@@ -20,11 +20,12 @@ import {
   shape,
   wholeNumber,
 } from '../../core/schemas';
+import { attempt, ofAttempt } from '../tasks/tasks.validation';
 import type { WeighRecord } from './weighing.model';
 
 const weightKg = wholeNumber(LIMITS.weightKg);
 const bridgeFields = { siteName: name, ...coordinates, active: Joi.boolean().default(true) };
-const target = { taskId: id, vehicleId: id, kind: oneOf(WEIGH_KINDS) };
+const target = { taskId: id, ...ofAttempt, vehicleId: id, kind: oneOf(WEIGH_KINDS) };
 
 export const newWeighbridge = shape<Omit<Weighbridge, 'id'>>(bridgeFields);
 export const weighbridgeEdits = edits<Omit<Weighbridge, 'id'>>(bridgeFields);
@@ -51,6 +52,7 @@ export const bridgeResult = shape<WeighResult>({ weightKg, ticketNo: name });
 export const weighRecord = shape<WeighRecord>({
   ...target,
   id,
+  attempt,
   operatorId: id,
   registration: name,
   weighbridgeId: id.allow(null),

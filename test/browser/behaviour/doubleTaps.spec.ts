@@ -78,6 +78,20 @@ test('a second tap on Send shows no error, and a quick tap elsewhere works', asy
   await dispatcher.sees('/tickets').toHaveLength(1);
 });
 
+test('a second tap does not confirm a doubtful reading', async ({ app, company }) => {
+  await app.startShift();
+  await app.leaveVehicle('5000');
+  await app.tapTag(company.vehicle);
+  await app.openTab('Shift');
+  await app.tap('Leave vehicle');
+  await app.field(/^Odometer/).fill('500');
+  await bounceOn(app.button('Leave vehicle'));
+
+  await app.tap('Close');
+  await app.synced();
+  await expect(app.heading('Shift')).toBeVisible();
+});
+
 test.describe('in the vehicle list', () => {
   test.use({ switches: { nfc: 'unsupported' } });
 

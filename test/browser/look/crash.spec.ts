@@ -22,7 +22,7 @@ test('a screen that crashes offers a way back and is reported, and tracking goes
   });
   await phone.startShift();
 
-  await tap(/^Aire Valley Joinery/);
+  await tap(/Aire Valley Joinery/);
   await inspect('crashed', 'This screen hit a problem');
   await phone.page.unrouteAll({ behavior: 'wait' });
   await phone.drive();
