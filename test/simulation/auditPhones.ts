@@ -14,7 +14,7 @@ import type { FrailPhone } from './frailPhone';
 import type { Ledger } from './ledger';
 
 /** These follow the server's clock. */
-const NOT_KEPT_IN_STEP = ['shifts.workedMinutes', 'weighs.status'];
+const NOT_KEPT_IN_STEP = ['shifts.workedMinutes', 'shifts.breakMinutes', 'weighs.status'];
 /** A phone that watched the day go by holds more of these than a new one is given. */
 const PROOF: RecordKind[] = ['binScans', 'photos', 'signatures', 'weighs'];
 

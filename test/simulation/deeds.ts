@@ -40,6 +40,14 @@ async function takePhoto(app: NodePhone, ledger: Ledger) {
 const photoReceipt = (photoId: string) =>
   receipt('photo.add', { photoId }, 'photos', (it) => it.id === photoId && it.remoteUrl);
 
+const stepReceipt = (taskId: string, step: 'start' | 'arrive' | 'complete' | 'fail') =>
+  receipt(
+    `task.${step}`,
+    { taskId },
+    'tasks',
+    (it) => it.id === taskId && it.steps.some(({ type }) => type.endsWith(step)),
+  );
+
 export const scan =
   (vehicle: Vehicle): Deed =>
   async (app) => {
@@ -118,14 +126,7 @@ export const advanceTask: Deed = async (app, ledger) => {
   const { photos, signatures } = shown(app);
   const step = async (name: 'start' | 'arrive' | 'complete') => {
     await app.tasks[name](taskId);
-    return [
-      receipt(
-        `task.${name}`,
-        { taskId },
-        'tasks',
-        (it) => it.id === taskId && it.status !== task.status,
-      ),
-    ];
+    return [stepReceipt(taskId, name)];
   };
   if (task.status !== 'on_site') return step(task.status === 'assigned' ? 'start' : 'arrive');
   if (where(photos, (it) => it.parentId === taskId).length === 0) {
@@ -145,7 +146,7 @@ export const failTask: Deed = async (app) => {
   const taskId = nextTask(app)?.id;
   if (!taskId) return [];
   await app.tasks.fail(taskId, 'Road closed');
-  return [receipt('task.fail', { taskId }, 'tasks', (it) => it.id === taskId && it.finishedAt)];
+  return [stepReceipt(taskId, 'fail')];
 };
 
 export const scanBin: Deed = async (app) => {
