@@ -4,6 +4,7 @@ import type { FleetPosition, FleetTracking } from '../../domain/position/fleet';
 import type { VehicleSession } from '../../domain/records';
 import { SECOND } from '../../domain/time';
 import type { DriverEvents } from '../../domain/wire';
+import { batched } from './batched';
 import { throttleByKey } from './throttleByKey';
 
 /** Each event passes through PostgreSQL to the other servers, so all companies share them. */
@@ -49,11 +50,16 @@ export function createLive(io: Server) {
   }
   io.on('events', (events: string) => emitHere(JSON.parse(events)));
 
-  /** This server's sockets hear at once, and the other servers in one message. */
+  const relay = batched(async (batches: readonly RoomEvent[][]) => {
+    // As text, which the adapter need not search for binary parts and pack field by field.
+    io.serverSideEmit('events', JSON.stringify(batches.flat()));
+    return batches.map(() => null);
+  });
+
+  /** This server's sockets hear at once, and the other servers in one message for each write. */
   function emit(...events: RoomEvent[]) {
     emitHere(events);
-    // As text, which the adapter need not search for binary parts and pack field by field.
-    if (events.length > 0) io.serverSideEmit('events', JSON.stringify(events));
+    if (events.length > 0) void relay(events);
   }
 
   const sendPosition = throttleByKey<CompanyPosition>(

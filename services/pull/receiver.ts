@@ -27,7 +27,7 @@ export function createReceiver(
   snapshot: Snapshot,
   listener: ReceiverListener,
 ) {
-  const { api, device, stores, time } = core;
+  const { api, device, errors, stores, time } = core;
   let lastPullStartedAt = -Infinity;
   let closed = false;
 
@@ -63,8 +63,8 @@ export function createReceiver(
       if (page.operator) listener.onOperator(page.operator);
       listener.onPage(outbox.queued().filter((item) => !pulled.has(item)));
       announceNews(core, before, stores.records.getState());
-      // On a full phone the other pages must still be shown. Storing the last one tries them all again.
-      await (page.more ? stored.catch(() => {}) : stored);
+      // A full phone must still show the other pages. Storing the last tries them all again.
+      await (page.more ? stored.catch(errors.noting('pull.page')) : stored);
     } while (page.more);
     await outbox.retire(delivered);
   }
@@ -73,7 +73,7 @@ export function createReceiver(
     device.clock,
     pull,
     listener.onPullEnded,
-    core.errors.noting('pull'),
+    errors.noting('pull'),
   );
   const liveLink = createLiveLink(core.realtime, device.clock, () => {
     for (const loop of outbox.loops) if (loop.trouble === 'no_answer') void loop.runNow();

@@ -23,7 +23,7 @@ export async function openWorkspace(
   core: Core,
   operator: Operator,
   outbox: Outbox,
-  onOperator: (operator: Operator) => void = () => {},
+  onOperator: (operator: Operator) => void,
 ) {
   const { device, stores, time } = core;
   const keys = KEYS.of(operator.id);
@@ -84,7 +84,7 @@ export async function openWorkspace(
       const stored = snapshot.add(lists);
       show();
       // If this fails, the next pull stores them or reports the phone as full.
-      await stored.catch(() => {});
+      await stored.catch(core.errors.noting('pull.keep'));
     },
 
     /** Resolves once the actions are stored, all or none, by one key write. */
