@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { where } from '../../domain/collections';
-import { droppedFromStandby, NO_HOLDINGS, type Holdings } from '../../domain/holdings';
+import { droppedFromStandby, type Holdings } from '../../domain/holdings';
 import {
   NO_RECORDS,
   RECORD_KINDS,
@@ -13,72 +13,35 @@ import {
 import type { RecordLists, SyncPage } from '../../domain/wire';
 import type { Core } from '../core';
 import { readStored, removeKeys, writeJson } from '../store/json';
-import { isWholePart, splitIntoParts } from './snapshotParts';
+import {
+  manifestShape,
+  NO_MANIFEST,
+  readContents,
+  type Contents,
+  type Manifest,
+} from './snapshotManifest';
+import { splitIntoParts } from './snapshotParts';
 
-const ADDITIONS_BEFORE_REWRITE = 100;
-
-const ids = z.array(z.string());
-const manifestShape = z.object({
-  lastPull: z
-    .object({
-      cursor: z.string().nullable(),
-      day: z.object({ start: z.string(), end: z.string() }),
-      serverTime: z.string(),
-    })
-    .nullable(),
-  holdings: z
-    .object({
-      vehiclesAt: z.string().nullable(),
-      heldVehicleIds: ids,
-      standby: z.object({ vehicleIds: ids, dueBefore: z.string() }).nullable(),
-    })
-    .optional(),
-  parts: z.array(z.number()),
-  /** The last full copy, which lies under `parts` until the next one is whole. */
-  outgoingParts: z.array(z.number()).default([]),
-  additions: z.number(),
-});
-
-type Manifest = z.infer<typeof manifestShape>;
-
-const NO_MANIFEST: Manifest = { lastPull: null, parts: [], outgoingParts: [], additions: 0 };
-
-interface Contents {
-  records: RecordSet;
-  /** As much as has come of a full copy that is under way. */
-  incoming: RecordSet | null;
-  lastPull: Manifest['lastPull'];
-  holdings: Holdings;
-}
+const MOST_ADDITIONS = 100;
+const MOST_REPLACED_RECORDS = 1000;
 
 const asLists = (records: RecordSet): RecordLists =>
   Object.fromEntries(RECORD_KINDS.map((kind) => [kind, [...records[kind].values()]]));
 
-/** Release 1.0 stored no holdings, since it held every vehicle's tasks. */
-const everything = ({ vehicles }: RecordSet, { lastPull }: Manifest): Holdings => ({
-  vehiclesAt: lastPull?.serverTime ?? null,
-  heldVehicleIds: [...vehicles.keys()],
-  standby: null,
-});
+const countOf = (update: RecordUpdate) =>
+  RECORD_KINDS.reduce((count, kind) => count + (update[kind]?.length ?? 0), 0);
 
-async function readContents(
-  manifest: Manifest,
-  readPart: (number: number) => Promise<unknown>,
-): Promise<Contents> {
-  const outgoing = await Promise.all(manifest.outgoingParts.map(readPart));
-  const current = await Promise.all(manifest.parts.map(readPart));
-  const parts = [...outgoing, ...current];
-  const records = withRecords(NO_RECORDS, parts.filter(isWholePart));
-  const incoming =
-    outgoing.length > 0 ? withRecords(NO_RECORDS, current.filter(isWholePart)) : null;
-  const { lastPull, holdings = everything(records, manifest) } = manifest;
-  if (parts.every(isWholePart)) return { records, incoming, lastPull, holdings };
-  // The server has all of this too, so what is left need only serve until it is pulled again.
+/** Many small parts slow the opening down, and replaced records take up room. */
+function isWorthRewriting({ additions, recordCount }: Manifest, records: RecordSet) {
+  const needed = RECORD_KINDS.reduce((count, kind) => count + records[kind].size, 0);
+  return additions >= MOST_ADDITIONS || recordCount - needed >= MOST_REPLACED_RECORDS;
+}
+
+function withUpdate({ records, incoming, ...rest }: Contents, update: RecordUpdate): Contents {
   return {
-    records,
-    incoming,
-    lastPull: lastPull && { ...lastPull, cursor: null },
-    holdings: NO_HOLDINGS,
+    ...rest,
+    records: withRecords(records, [update]),
+    incoming: incoming && withRecords(incoming, [update]),
   };
 }
 
@@ -107,29 +70,22 @@ export async function openSnapshot({ device: { storage }, errors }: Core, key: s
   let nextPart = Math.max(0, ...manifest.outgoingParts, ...manifest.parts) + 1;
   let storedIsCurrent = true;
 
-  async function writeParts(update: RecordUpdate) {
-    const numbers: number[] = [];
+  async function append(update: RecordUpdate, to: Manifest): Promise<Manifest> {
+    const parts = [...to.parts];
     for (const part of splitIntoParts(update)) {
-      numbers.push(nextPart);
+      parts.push(nextPart);
       await writeJson(storage, partKey(nextPart++), part);
     }
-    return numbers;
+    const additions = to.additions + Number(parts.length > to.parts.length);
+    return { ...to, parts, additions, recordCount: to.recordCount + countOf(update) };
   }
 
-  async function append(update: RecordUpdate) {
-    const added = await writeParts(update);
-    const { parts, outgoingParts, additions } = manifest;
-    return { parts: [...parts, ...added], outgoingParts, additions: additions + added.length };
-  }
-
-  const rewrite = async (records: RecordSet) => ({
-    parts: await writeParts(asLists(records)),
-    outgoingParts: [...manifest.outgoingParts, ...manifest.parts],
-    additions: 0,
-  });
+  const listedParts = () => [...manifest.outgoingParts, ...manifest.parts];
+  const rewrite = (records: RecordSet) =>
+    append(asLists(records), { ...NO_MANIFEST, outgoingParts: listedParts() });
 
   function removeUnlistedParts() {
-    const listed = new Set([...manifest.outgoingParts, ...manifest.parts].map(partKey));
+    const listed = new Set(listedParts().map(partKey));
     return removeKeys(storage, (name) => name.startsWith(`${key}/`) && !listed.has(name));
   }
 
@@ -137,11 +93,12 @@ export async function openSnapshot({ device: { storage }, errors }: Core, key: s
   function change(next: Contents, update: RecordUpdate | null) {
     const { records, incoming, lastPull, holdings } = (contents = next);
     return writing.runExclusive(async () => {
-      const canAppend = update && storedIsCurrent && manifest.additions < ADDITIONS_BEFORE_REWRITE;
+      const canAppend =
+        update && storedIsCurrent && !isWorthRewriting(manifest, incoming ?? records);
       const leavesParts = !canAppend || manifest.outgoingParts.length > 0;
       storedIsCurrent = false;
       try {
-        const written = await (canAppend ? append(update) : rewrite(incoming ?? records));
+        const written = await (canAppend ? append(update, manifest) : rewrite(incoming ?? records));
         const listed = { ...written, lastPull, holdings, ...(!incoming && { outgoingParts: [] }) };
         await writeJson(storage, key, listed);
         manifest = listed;
@@ -150,14 +107,6 @@ export async function openSnapshot({ device: { storage }, errors }: Core, key: s
         if (leavesParts || !storedIsCurrent) await removeUnlistedParts();
       }
     });
-  }
-
-  function withUpdate({ records, incoming, ...rest }: Contents, update: RecordUpdate): Contents {
-    return {
-      ...rest,
-      records: withRecords(records, [update]),
-      incoming: incoming && withRecords(incoming, [update]),
-    };
   }
 
   return {

@@ -1,4 +1,5 @@
 import { holdsTasksOf } from '../../domain/holdings';
+import { withRecords } from '../../domain/replay/recordSet';
 import { DAY, MINUTE, toInstant } from '../../domain/time';
 import type { SyncPage } from '../../domain/wire';
 import { ApiFailure } from '../../services/api/api';
@@ -122,6 +123,23 @@ test.each(['{}', '{"tas', '{"tasks":[7]}'])(
     expect([customersOn(reopened).length, hasTasksOf(reopened, vehicle)]).toEqual([2, true]);
   },
 );
+
+test('tasks that change again and again do not pile up in storage', async () => {
+  const { phone, server, task, pass } = await dayBegun();
+  const storedSize = () => [...phone.hardware.stored.values()].join().length;
+  async function officeReorders(sortOrder: number) {
+    const tasks = Array.from({ length: 1000 }, (_, id) => ({ ...task, id: `${id}`, sortOrder }));
+    server.tables.replace(withRecords(server.tables.records, [{ tasks }]));
+    await pass(3 * MINUTE);
+    expect(phone.records().tasks.get('999')?.sortOrder).toBe(sortOrder);
+  }
+  await officeReorders(0);
+  const oneCopy = storedSize();
+  for (let sortOrder = 1; sortOrder <= 4; sortOrder += 1) {
+    await officeReorders(sortOrder);
+    expect(storedSize()).toBeLessThan(2.5 * oneCopy);
+  }
+});
 
 test('the age of the vehicle list outlives a restart', async () => {
   const { phone, clock, restart } = await dayBegun();

@@ -47,10 +47,11 @@ async function moveToHead(write: Write, kind: RecordKind, ids: string[], entries
   );
 }
 
-const audiencesOf = ({ sql }: Scope, id: string) =>
+const audiencesOf = ({ sql, companyId }: Scope, id: string) =>
   sql.rows<Pick<Entry, 'operatorId' | 'vehicleId'>>(
-    'select distinct operator_id as "operatorId", vehicle_id as "vehicleId" from feed where record_id = $1',
-    [id],
+    `select distinct operator_id as "operatorId", vehicle_id as "vehicleId" from feed
+     where record_id = $1 and root_id = $1 and company_id = $2`,
+    [id, companyId],
   );
 
 /** Puts each record's present state, or its removal, in the next pull of the phones that keep it. */
