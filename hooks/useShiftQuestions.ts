@@ -1,4 +1,4 @@
-import { droveOffAt } from '../domain/activity';
+import { droveOffAt } from '../domain/forgottenBreak';
 import { unansweredDoubt } from '../domain/forgottenShift';
 import { useAppStore, useWorkday } from './useAppStore';
 import { useFromTime } from './useNow';

@@ -36,3 +36,11 @@ export function interruptionOf(records: RecordSet & { workday: Workday }): Inter
     ? { cause: 'The office ended your shift', at: last.clockOut, effect: ALL_STOPPED }
     : null;
 }
+
+export function offRoadWarning({ workday: { session, vehicle } }: { workday: Workday }) {
+  if (!session || vehicle?.status !== 'off_road') return null;
+  return {
+    cause: `${vehicle.registration} is off the road`,
+    effect: 'Ask the office before you drive on.',
+  };
+}

@@ -8,7 +8,8 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SetbackPanel } from './SetbackPanel';
 import { TagTarget } from './TagTarget';
-import { NO_NFC, ReasonPicker, VehiclePicker } from './VehiclePicker';
+import { UnknownTagPanel } from './UnknownTagPanel';
+import { NO_NFC, NOT_CHECKED, NOT_REGISTERED, ReasonPicker, VehiclePicker } from './VehiclePicker';
 
 function AwaitingTag({ consequence }: { consequence: string }) {
   const { device, scanner } = useServices();
@@ -49,9 +50,9 @@ export function ScanPrompt() {
   const clocksIn = useWorkday().shift === null;
   const consequence = `${clocksIn ? 'This clocks you in. ' : ''}The office sees your position until you leave the vehicle.`;
 
-  function chooseByHand() {
+  function chooseByHand(reason?: string) {
     scanner.dismiss();
-    setByHand({});
+    setByHand({ reason });
   }
   const wayRound = <Button kind="link" label="Tag won’t read?" onPress={chooseByHand} />;
 
@@ -59,12 +60,20 @@ export function ScanPrompt() {
     return (
       <EmptyState picture={<TagTarget busy />} title="Checking the vehicle…" text={consequence} />
     );
+  if (setback && 'uid' in setback) {
+    const reason = setback.kind === 'unregistered' ? NOT_REGISTERED : NOT_CHECKED;
+    return (
+      <UnknownTagPanel {...setback}>
+        <Button label="Choose from the list" onPress={() => chooseByHand(reason)} />
+        <Button kind="plain" label="Scan again" onPress={scanner.scanAgain} />
+      </UnknownTagPanel>
+    );
+  }
   if (setback) {
-    const isAboutTheTag = 'uid' in setback || setback.kind.startsWith('read_');
     return (
       <>
         <SetbackPanel setback={setback} byHand={byHand !== null || nfc === 'unsupported'} />
-        {isAboutTheTag && wayRound}
+        {setback.kind.startsWith('read_') && wayRound}
       </>
     );
   }

@@ -19,10 +19,12 @@ const MOST_LISTED = 20;
 
 /** The office reads these words as they stand. */
 export const NO_NFC = 'This phone has no NFC';
+export const NOT_REGISTERED = 'The tag is not registered';
+export const NOT_CHECKED = 'The tag could not be checked';
 const REASONS = [
   'The phone will not read it',
   'The tag is missing or damaged',
-  'The tag is not registered',
+  NOT_REGISTERED,
   'The vehicle has no tag',
 ];
 

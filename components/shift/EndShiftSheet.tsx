@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { previewEndShift } from '../../domain/hours/preview';
@@ -14,7 +14,7 @@ import { dotted, hoursAndMinutes } from '../../utils/format';
 import { SyncCheck } from '../sync/SyncCheck';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { colours, tones } from '../ui/theme/tokens';
+import { colours, space, tones } from '../ui/theme/tokens';
 import { ShiftSummarySheet } from './ShiftSummarySheet';
 import { useBreakEnds } from './useBreakEnds';
 import { useFinish } from './useFinish';
@@ -27,7 +27,7 @@ function Outcome({ shift, now }: { shift: ShiftHours; now: number }) {
   const clockOut = shift.clockOut ?? toInstant(now);
   const isLong = isLongShift(shift, toEpochMs(clockOut));
   return (
-    <View accessible aria-live="polite">
+    <View accessible aria-live="polite" style={styles.outcome}>
       <Text variant="action" centre colour={isLong ? tones.warning.ink : colours.text}>
         {hoursAndMinutes(workedMinutes)} worked
       </Text>
@@ -96,3 +96,7 @@ export function EndShiftSheet({ shiftId, signsOut }: { shiftId: string; signsOut
   if (shift?.id === shiftId) return <EndShiftForm shift={shift} />;
   return <ShiftSummarySheet shiftId={shiftId} signsOut={signsOut} />;
 }
+
+const styles = StyleSheet.create({
+  outcome: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colours.hairline },
+});

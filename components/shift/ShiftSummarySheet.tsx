@@ -1,5 +1,6 @@
 import { useOverlay } from '../../contexts/OverlayContext';
 import { sortedBy, where } from '../../domain/collections';
+import { toEpochMs } from '../../domain/time';
 import { useAppStore } from '../../hooks/useAppStore';
 import { counted, dotted } from '../../utils/format';
 import { OfflineWarning, useSignOut } from '../account/signingOut';
@@ -38,7 +39,7 @@ export function ShiftSummarySheet({ shiftId, signsOut }: { shiftId: string; sign
       }
     >
       {parts.map((part) => (
-        <ShiftFigures key={part.id} shift={part} />
+        <ShiftFigures key={part.id} shift={part} dayInView={toEpochMs(parts.at(-1)!.clockIn)} />
       ))}
       <OfflineWarning />
       <Card>

@@ -1,10 +1,9 @@
 import { Fragment, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { droveOffAt } from '../../domain/activity';
 import type { Break, Shift } from '../../domain/records';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
+import { useDroveOffAt } from '../../hooks/useShiftQuestions';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { nothingTyped, TimeField, type TypedTime } from './TimeField';
@@ -13,7 +12,7 @@ import { nothingTyped, TimeField, type TypedTime } from './TimeField';
 export function useBreakEnds(shift: Shift, errorFor: (field: string) => Error | undefined) {
   const { now } = useServices();
   const format = useFormat();
-  const movedOffAt = useAppStore('activity', (activity) => droveOffAt(activity, shift));
+  const movedOffAt = useDroveOffAt();
   const [typed, setTyped] = useState<Record<string, TypedTime | undefined>>({});
   const newEndOf = ({ id, end }: Break) => typed[id] ?? (end ? null : movedOffAt);
 

@@ -38,21 +38,17 @@ export function InterruptionStrip() {
   const { now } = useServices();
   const format = useFormat();
   const interruption = useAppStore('records', interruptionOf);
-  if (!interruption) return null;
+  if (useShiftDoubt() || !interruption) return null;
   const { cause, at, effect } = interruption;
   return <Strip tone="warning" title={`${cause} at ${format.when(at, now())}`} detail={effect} />;
 }
 
 export function OffRoadStrip() {
-  const { session, vehicle } = useWorkday();
-  if (!session || vehicle?.status !== 'off_road') return null;
+  const warning = useAppStore('records', offRoadWarning);
   return (
-    <Strip
-      tone="danger"
-      icon="construct"
-      title={`${vehicle.registration} is off the road`}
-      detail="Ask the office before you drive on."
-    />
+    warning && (
+      <Strip tone="danger" icon="construct" title={warning.cause} detail={warning.effect} />
+    )
   );
 }
 
@@ -77,6 +73,7 @@ export function BreakStrip() {
   const overlay = useOverlay();
   const action = useAction();
   const { shift } = useWorkday();
+  const format = useFormat();
   const droveOffAt = useDroveOffAt();
   const onShiftScreen = useRoute().name.startsWith('Shift');
   // A shift in doubt is mended whole, breaks included.
@@ -89,6 +86,7 @@ export function BreakStrip() {
         tone="warning"
         icon="cafe"
         title="Still on break?"
+        detail={`You moved off at ${format.time(droveOffAt)}.`}
         link={{ label: 'Answer', onPress: ask }}
       />
     );

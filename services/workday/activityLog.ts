@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { departureAfter, NO_ACTIVITY, startOfMinute, type Activity } from '../../domain/activity';
+import { NO_ACTIVITY, startOfMinute, type Activity } from '../../domain/activity';
+import { droveOffAt, findDeparture } from '../../domain/forgottenBreak';
 import { isIdle, unansweredDoubt } from '../../domain/forgottenShift';
+import { openBreak } from '../../domain/shifts';
 import { toEpochMs } from '../../domain/time';
 import type { TrackingState } from '../../stores/trackingStore';
 import type { Core } from '../core';
@@ -10,13 +12,12 @@ import { KEYS } from '../store/format';
 import { readStored, writeJson } from '../store/json';
 import { startReminders } from './reminders';
 
-const instant = z.iso.datetime();
+const instant = z.iso.datetime().nullable();
 const storedActivity = z.object({
-  activeAt: instant.nullable(),
-  movedAt: instant.nullable(),
-  departure: z
-    .object({ lat: z.number(), lng: z.number(), at: instant, isFar: z.boolean() })
-    .nullable(),
+  activeAt: instant,
+  movedAt: instant,
+  droveOffAt: instant,
+  stayedOnBreakAt: instant,
 });
 
 function update({ stores }: Core, changes: Partial<Activity>) {
@@ -39,12 +40,18 @@ export function createActivityLog(core: Core) {
 
   function noteMovement({ moving, latest }: TrackingState, before: TrackingState) {
     if (!moving || !latest || latest === before.latest) return;
-    const { shift } = stores.records.getState().workday;
     noteActivity(core);
-    update(core, {
-      movedAt: startOfMinute(toEpochMs(latest.at)),
-      ...(shift && { departure: departureAfter(stores.activity.getState(), latest, shift) }),
-    });
+    update(core, { movedAt: startOfMinute(toEpochMs(latest.at)) });
+  }
+
+  /** Once found it is kept, since the driver may answer after the trail has gone. */
+  function noteDeparture({ trail }: TrackingState, before: TrackingState) {
+    const { shift } = stores.records.getState().workday;
+    const activity = stores.activity.getState();
+    const rest = shift && openBreak(shift);
+    if (!rest || trail === before.trail || droveOffAt(activity, shift)) return;
+    const fixes = trail.map(({ fix }) => fix);
+    update(core, { droveOffAt: findDeparture(fixes, rest.start, activity) });
   }
 
   const save = (activity: Activity) =>
@@ -63,6 +70,7 @@ export function createActivityLog(core: Core) {
       stores.activity.setState(stored ?? NO_ACTIVITY);
       subscriptions = [
         stores.tracking.subscribe(noteMovement),
+        stores.tracking.subscribe(noteDeparture),
         stores.activity.subscribe(save),
         ...startReminders(core),
       ];

@@ -1,6 +1,9 @@
-import { droveOffAt, type Activity } from '../../domain/activity';
+import type { Activity } from '../../domain/activity';
+import { droveOffAt } from '../../domain/forgottenBreak';
 import { questionDueAt } from '../../domain/forgottenShift';
 import { toEpochMs } from '../../domain/time';
+import type { RecordState } from '../../stores/recordStore';
+import { interruptionOf, offRoadWarning } from '../../utils/sessionWords';
 import type { Core } from '../core';
 import type { Unsubscribe } from '../device/unsubscribe';
 
@@ -18,7 +21,11 @@ const STILL_ON_BREAK = {
   silent: true,
 };
 
-/** Each chime follows from a change in the stored activity, so a restart never repeats one. */
+const BAD_NEWS = 'workday-news';
+
+const badNewsIn = (records: RecordState) => interruptionOf(records) ?? offRoadWarning(records);
+
+/** Each chime follows from a change in what is stored, so a restart never repeats one. */
 export function startReminders({ device, stores, time }: Core): Unsubscribe[] {
   const { alerts, notifications } = device;
   const workday = () => stores.records.getState().workday;
@@ -47,7 +54,22 @@ export function startReminders({ device, stores, time }: Core): Unsubscribe[] {
     if (hasDrivenOff || (movedInDoubt(now) && !movedInDoubt(before))) alerts.chime();
   }
 
+  function announceBadNews(now: RecordState, before: RecordState) {
+    const [news, known] = [badNewsIn(now), badNewsIn(before)];
+    if (news?.cause === known?.cause) return;
+    if (!news) return void notifications.cancel(BAD_NEWS);
+    if (!before.workday.shift) return;
+    alerts.chime();
+    void notifications.schedule({
+      id: BAD_NEWS,
+      title: news.cause,
+      body: news.effect,
+      silent: true,
+    });
+  }
+
   return [
+    stores.records.subscribe(announceBadNews),
     stores.records.subscribe(followQuestions),
     stores.activity.subscribe(followQuestions),
     stores.activity.subscribe(chimeIfDriving),

@@ -93,7 +93,8 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
     },
 
     /** The answer to "Still on break?". It is asked again on driving off from the next halt. */
-    stayOnBreak: async () => stores.activity.setState({ departure: null }),
+    stayOnBreak: async () =>
+      stores.activity.setState({ droveOffAt: null, stayedOnBreakAt: toInstant(time.now()) }),
 
     async confirmStillWorking() {
       const { session } = workday();

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import { interruptionOf } from '../../utils/sessionWords';
 import { dayBegun } from './depot';
 import { atTheCab, UNKNOWN_TAG } from './scannerSetUp';
 
@@ -164,7 +165,7 @@ describe('a vehicle in use', () => {
       session: null,
       lastSession: { endedBy: 'takeover' },
     });
-    expect(phone.toast()).toContain(`took over ${vehicle.registration}`);
+    expect(interruptionOf(phone.records())?.cause).toContain(`took over ${vehicle.registration}`);
     expect([phone.hardware.alerts.at(-1), phone.hardware.streaming]).toEqual(['chime', false]);
     expect(atOffice().tickets.size).toBe(1);
 

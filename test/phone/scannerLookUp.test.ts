@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '../../domain/time';
 import { ApiFailure } from '../../services/api/api';
+import { offRoadWarning } from '../../utils/sessionWords';
 import { standInDepot } from './depot';
 import { atTheCab, UNKNOWN_TAG } from './scannerSetUp';
 
@@ -51,8 +52,8 @@ describe('a list over a minute old', () => {
     await pass(1);
     expect(await tapped).toBeNull();
     await pass(2 * SECOND);
-    expect([phone.toast(), phone.hardware.alerts.at(-1)]).toEqual([
-      'The office has taken this vehicle off the road.',
+    expect([offRoadWarning(phone.records())?.cause, phone.hardware.alerts.at(-1)]).toEqual([
+      expect.stringContaining('is off the road'),
       'chime',
     ]);
   });

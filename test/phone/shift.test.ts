@@ -1,5 +1,6 @@
 import { workedMinutes } from '../../domain/shifts';
 import { HOUR, MINUTE } from '../../domain/time';
+import { interruptionOf } from '../../utils/sessionWords';
 import { dayBegun, listOf, standInDepot } from './depot';
 
 test('07:00 to 15:30 with a 30 min break, offline and restarted, is 480 minutes', async () => {
@@ -93,7 +94,7 @@ describe('a spare phone', () => {
     await phone.set({ online: true });
     expect([atOffice().shifts.size, atOffice().tickets.size]).toEqual([1, 1]);
     expect([phone.hardware.streaming, spare.hardware.streaming]).toEqual([false, true]);
-    expect(phone.toast()).toContain('another phone');
+    expect(interruptionOf(phone.records())?.cause).toContain('another phone');
   });
 
   test('End Shift also ends the shift that the first phone began with no signal', async () => {

@@ -1,7 +1,8 @@
-import { droveOffAt } from '../../domain/activity';
+import { droveOffAt } from '../../domain/forgottenBreak';
 import { likelyFinishes, unansweredDoubt } from '../../domain/forgottenShift';
 import { workedMinutes } from '../../domain/shifts';
 import { HOUR, MINUTE, SECOND, toEpochMs } from '../../domain/time';
+import { readingAt } from '../standIn/samples';
 import { listOf, standInDepot, type TestPhone } from './depot';
 
 const monday = (time: string) => Date.parse(`2027-01-11T${time}Z`);
@@ -175,6 +176,26 @@ describe('driving with a break running', () => {
       { breakId, end: movedOffOn(next)! },
     ]);
     expect(await minutesAtOffice()).toEqual([480]);
+  });
+
+  test('is found in a batch of readings that the system held back', async () => {
+    const { phone, pass, clock } = await lunchFrom1200To1230();
+    const from = clock.now();
+    await pass(3 * MINUTE);
+    await phone.deliver(
+      ...Array.from({ length: 36 }, (_, step) =>
+        readingAt(from + (step + 1) * 5000, (step + 1) * 50, 36),
+      ),
+    );
+    expect(movedOffOn(phone)?.slice(11, 16)).toBe('12:30');
+  });
+
+  test('is not suspected from one wild fix', async () => {
+    const { phone, pass, clock } = await lunchFrom1200To1230();
+    await pass(2 * MINUTE);
+    await phone.deliver(readingAt(clock.now(), 900, 0));
+    await phone.drive(10 * MINUTE, { kmh: 0, everyMs: 30 * SECOND });
+    expect([movedOffOn(phone), chimesOf(phone)]).toEqual([null, []]);
   });
 
   test('to a café is asked about once, and again on leaving it', async () => {

@@ -72,7 +72,7 @@ test('what the office does in mid-task stays on the screen, down to locking the 
   const [shift] = await office.list<Shift>('/shifts', { operatorId: driver.id });
   await office.post(`/shifts/${shift!.id}/end`);
   await expect(app.notice(/ended your shift at 07:0/)).toContainText('hours and tracking have');
-  await expect(app.heading('Aire Valley Joinery')).toBeVisible();
+  await expect(app.text('Aire Valley Joinery')).toBeVisible();
 
   await office.patch(`/operators/${driver.id}`, { name: 'Alex Reyes', email: `x${driver.email}` });
   await app.reload();

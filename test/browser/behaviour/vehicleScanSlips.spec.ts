@@ -11,6 +11,8 @@ test('a new tag does not stop the day, and is enrolled from the driver’s tap',
   await app.signIn();
   await app.tapTag(UNREGISTERED_TAG);
   await expect(app.heading('Tag not registered')).toBeVisible();
+  await app.tap('Choose from the list');
+  await app.tap('Back to the tag');
   await app.tap('Tag won’t read?');
   await app.card('The tag is not registered').click();
   await app.card('HIRE 1').click();

@@ -79,6 +79,9 @@ for (const viewport of SIZES) {
       await tap('Shift', 'tab');
       await tap('Start break');
       await inspect('shift', /On break since/);
+      await tap('End shift');
+      await inspect('usual-end', 'End your shift');
+      await tap('Close');
       await tap('Leave vehicle');
       await inspect('leave-vehicle', 'Leave this vehicle?');
       await tap('Close');
