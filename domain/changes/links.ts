@@ -1,8 +1,8 @@
 import type { RecordKind } from '../records';
 
 export interface ChangeLinks {
-  /** The record that the change is about: what the badge counts, and what a flag points at. */
-  kind: RecordKind;
+  /** What the badge counts, and a flag points at. A report that makes no record has no kind. */
+  kind: RecordKind | null;
   id: string;
   creates: string[];
   /** Records that the server must hold before it can take this change. */
