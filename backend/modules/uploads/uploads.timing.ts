@@ -40,7 +40,7 @@ export async function timedChange(
   ];
   const { kind, id } = linksOf(change);
   for (const [name] of doubts.filter(([, applies]) => applies)) {
-    await raiseFlag(write, kind, id, name);
+    if (kind) await raiseFlag(write, kind, id, name);
     // A scan is also a clock-in.
     if (change.type === 'session.start')
       await raiseFlag(write, 'shifts', change.data.shiftId, name);
