@@ -33,7 +33,7 @@ export function createServices(platform: Platform) {
   const stores = createStores();
   const errors = createErrorLog(device.storage, (): number => time.now());
   platform.onError?.(({ where, error }) => errors.note(where, error));
-  const time = createStampClock(device, platform.api);
+  const time = createStampClock(device, platform.api, errors);
   const core: Core = { ...platform, device, stores, time, errors };
 
   const accounts = createAccounts(core);
