@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     ...centred,
     flexDirection: 'row',
     flexGrow: 1,
+    maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: space.md,
     borderWidth: 1,
