@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { invalid } from '../../backend/core/errors';
+import { pausesTracking } from '../../domain/forgottenShift';
 import type { Track } from '../../domain/position/track';
 import type { VehicleSession } from '../../domain/records';
-import { SECOND } from '../../domain/time';
+import { SECOND, toInstant } from '../../domain/time';
 import { createMemoryDevice } from '../node/memoryDevice';
 import { linkTo, type NodePhone, startNodePhone } from '../node/nodePhone';
 import { createVirtualClock, type VirtualClock } from '../node/virtualClock';
@@ -29,6 +31,12 @@ async function driveSession(phone: NodePhone, clock: VirtualClock, timetable: Ha
     await waitUntil(time);
     phone.hardware.set({ clockErrorMs });
     if (readings.length > 0) await phone.deliver(...readings);
+    const { records, activity } = phone.stores;
+    if (pausesTracking(records.getState().workday, activity.getState(), phone.now())) {
+      throw invalid(
+        `By ${toInstant(time)} the phone has paused tracking, as it does for a forgotten shift. Split the file there.`,
+      );
+    }
   }
   await waitUntil(clock.now() + SECOND);
   await phone.shift.leaveVehicle();

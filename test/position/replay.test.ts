@@ -20,6 +20,11 @@ test("a trace reaches the office through the phone's services and the backend", 
   expect(track.stops).toHaveLength(1);
 });
 
+test('a trace that outlasts a shift is refused, and not cut short in silence', async () => {
+  const rows = readTrace(`${HEADER}\n2027-03-01T06:00Z,53,1,\n2027-03-02T06:00Z,53,1,`);
+  await expect(replay(rows)).rejects.toThrow('By 2027-03-02T06:00:00.000Z the phone has paused');
+});
+
 test.each([
   `${HEADER}\n2027-03-01T06:00:00.000Z,53.5,-1.5,`,
   'Drive 1\r\n\r\nLng; Lat ;Note;TIME;Speed kmh\r\n-1,5;53,5;"a;b";2027-03-01 06:00:00;N/A\r\n;;;;',
