@@ -43,6 +43,24 @@ describe('the Android project', () => {
       .map((permission) => permission['android:name'].replace('android.permission.', ''))
       .sort();
 
+  test('opens for a cab tag but not a bank card, and uses the opening tag once', () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest });
+    const actions = activity['intent-filter']!.map(({ action }) => action![0].$['android:name']);
+    expect(actions).toEqual(
+      expect.arrayContaining(['android.intent.action.MAIN', 'android.nfc.action.TECH_DISCOVERED']),
+    );
+    const lists = read('android/app/src/main/res/xml/cab_tags.xml').split('<tech-list>').slice(1);
+    expect(lists.map((list) => list.match(/(?<=android\.nfc\.tech\.)\w+/g)!.join('+'))).toEqual([
+      'NfcA+Ndef',
+      'NfcA+NdefFormatable',
+      'NfcA+MifareUltralight',
+      'NfcV',
+    ]);
+    expect(read('android/app/src/main/java/example/haulier/binnacle/MainActivity.kt')).toMatch(
+      /onPause\(\) \{\s+intent\.removeExtra.+FROM_HISTORY.+removeExtra.+super\.onCreate/s,
+    );
+  });
+
   test('declares exactly the permissions that the app uses', () => {
     expect(namesWhere(false)).toEqual([
       'ACCESS_COARSE_LOCATION',
