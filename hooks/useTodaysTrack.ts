@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { buildTrack, trackLines } from '../domain/position/track';
+import { trackLines } from '../domain/position/track';
+import { tracksOf } from '../domain/trail';
 import { useAppStore, useWorkday } from './useAppStore';
 import { useCompanyDay } from './useTodaysTasks';
 import { useTrackingOnShow } from './useTrackingOnShow';
@@ -13,18 +14,8 @@ export function useTodaysTrack() {
   const clockIn = useWorkday().shift?.clockIn ?? dayStart;
 
   return useMemo(() => {
-    const today = trail.filter(
-      ({ sessionId, fix: { at } }) =>
-        // A phone goes on recording until it hears that its session has been ended.
-        (at >= dayStart || at >= clockIn) && at <= (sessions.get(sessionId)?.endAt ?? at),
-    );
-    const tracks = [...new Set(today.map(({ sessionId }) => sessionId))].map((id) => {
-      const own = today.filter(({ sessionId }) => sessionId === id);
-      return buildTrack(
-        own.map(({ fix }) => fix),
-        own.flatMap(({ lostAt }) => lostAt ?? []),
-      );
-    });
+    const today = trail.filter(({ fix }) => fix.at >= dayStart || fix.at >= clockIn);
+    const tracks = tracksOf(today, sessions);
     return {
       lines: tracks.flatMap(trackLines),
       distanceM: tracks.reduce((sum, { distanceM }) => sum + distanceM, 0),

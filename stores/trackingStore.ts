@@ -3,17 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import type { PhoneProblem, TrackingReport } from '../domain/changes/telemetry';
 import type { PositionFix } from '../domain/records';
 import type { Instant } from '../domain/time';
+import type { TrailFix } from '../domain/trail';
 
 export interface TrackingHealth extends TrackingReport {
   problem: PhoneProblem | null;
-}
-
-export interface TrailFix {
-  sessionId: string;
-  era: number;
-  fix: PositionFix;
-  /** Tracking was lost at this time, and had come back by this fix. */
-  lostAt?: Instant;
 }
 
 export interface TrackingState extends TrackingHealth {
@@ -22,9 +15,7 @@ export interface TrackingState extends TrackingHealth {
   /** Tracking has had its turn. A prompt before then would pause the app, and fail its start. */
   mayPrompt: boolean;
   moving: boolean;
-  /** When the vehicle last moved, or else when the session began. */
-  movedAt: number | null;
-  /** When it last showed a first sign of moving. */
+  /** When the vehicle last showed a first sign of moving. */
   stirredAt: number | null;
   /** The session's newest plausible reading. */
   latest: PositionFix | null;
@@ -41,7 +32,6 @@ export const createTrackingStore = () =>
     started: false,
     mayPrompt: false,
     moving: false,
-    movedAt: null,
     stirredAt: null,
     latest: null,
     sentUpTo: null,

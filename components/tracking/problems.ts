@@ -1,8 +1,6 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 
-export { TRACKING_PROBLEM_WORDS } from '../../utils/trackingWords';
-
 /** Asks with the system's prompt while it still will, and otherwise opens the right settings page. */
 export function useFixLocation() {
   const { device, restartTracking } = useServices();

@@ -30,7 +30,10 @@ export function useOfficeView(): { chip: ChipProps; lastSeen: string } {
   const seenAt = useLastSeenAt();
   const lastSeen = seenAt ? `Office saw you ${ago(seenAt, now)}` : 'Waiting to send a position';
 
-  if (problem) return { lastSeen, chip: { label: 'No position', tone: 'danger' } };
+  if (problem) {
+    const label = problem === 'approximate_only' ? 'Imprecise' : 'No position';
+    return { lastSeen, chip: { label, tone: 'danger' } };
+  }
   if (trouble)
     return {
       lastSeen,

@@ -16,7 +16,7 @@ import type { Workspace } from '../sync/workspace';
 
 /** Turns the worker tags heard in one session into alerts and recorded events. */
 export function watchWorkers(
-  { device, stores, time }: Core,
+  { device, errors, stores, time }: Core,
   workspace: Workspace,
   sessionId: string,
   isArmed: () => boolean,
@@ -60,9 +60,10 @@ export function watchWorkers(
         type: 'proximity.record',
         data: { sessionId, tagId, rssi: Math.round(rssi), band },
       })
-      .catch((error: unknown) =>
-        stores.toast.setState({ toast: { tone: 'danger', text: messageOf(error) } }),
-      );
+      .catch((error: unknown) => {
+        void errors.note('proximity.save', error);
+        stores.toast.setState({ toast: { tone: 'danger', text: messageOf(error) } });
+      });
   }
 
   function stop() {

@@ -1,6 +1,9 @@
 import type { Clock } from '../device/clock/clock';
 import type { Unsubscribe } from '../device/unsubscribe';
 
+/** Absolute, so that a clock which is set back cannot put anything off. */
+export const timeSince = (clock: Clock, time: number) => Math.abs(clock.now() - time);
+
 /** The work's result, or null if it fails or is late. Late work carries on unheard. */
 export function resultWithin<T>(
   clock: Clock,

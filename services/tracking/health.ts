@@ -4,6 +4,7 @@ import type { TrackingHealth } from '../../stores/trackingStore';
 import type { Core } from '../core';
 import type { LocationAccess } from '../device/location/location';
 import type { Outbox } from '../sync/outbox';
+import { timeSince } from '../time/timers';
 import type { Progress } from './progress';
 
 export const SILENT_AFTER = 3 * MINUTE;
@@ -14,21 +15,21 @@ const gist = ({ problem, batteryPercent, batteryRestricted }: TrackingHealth) =>
 
 /** Finds out whether one session's tracking works, and tells the office. */
 export function watchHealth({ device, stores, time }: Core, outbox: Outbox, progress: Progress) {
-  const since = (ms: number) => Math.abs(time.now() - ms);
+  const since = (ms: number) => timeSince(device.clock, ms);
   /** Silence from before the stream could work is not held against it. */
-  let ableSince = device.lifecycle.isHeadless() ? progress.heardAt : time.now();
+  let ableSince = device.lifecycle.isHeadless() ? progress.quietSince : device.clock.now();
   let hasJustReopened = progress.health !== null;
   let unreported: Silence | undefined;
 
   const causeOfSilence = () => (hasJustReopened ? 'app_closed' : 'no_readings');
   const silenceFrom = (cause: PhoneProblem): Silence => ({
     cause,
-    seconds: Math.floor(since(progress.heardAt) / SECOND),
+    seconds: Math.floor(since(progress.quietSince) / SECOND),
   });
 
   function problemWith(access: LocationAccess): PhoneProblem | null {
     if (access !== 'granted') return access === 'not_asked' ? 'permission_refused' : access;
-    const isSilent = Math.min(since(progress.heardAt), since(ableSince)) > SILENT_AFTER;
+    const isSilent = Math.min(since(progress.quietSince), since(ableSince)) > SILENT_AFTER;
     if (stores.tracking.getState().started) return isSilent ? 'no_readings' : null;
     if (!device.lifecycle.isHeadless()) return 'not_started';
     // A headless run cannot start the stream, and cannot tell whether it is still running.
@@ -44,7 +45,7 @@ export function watchHealth({ device, stores, time }: Core, outbox: Outbox, prog
         device.battery.state(),
       ]);
       const problem = isPaused ? 'paused' : problemWith(access);
-      if (problem && problem !== 'no_readings') ableSince = time.now();
+      if (problem && problem !== 'no_readings') ableSince = device.clock.now();
       return { problem, batteryPercent: battery.percent, batteryRestricted: battery.restricted };
     },
 
@@ -54,6 +55,7 @@ export function watchHealth({ device, stores, time }: Core, outbox: Outbox, prog
       const silence = health.problem && !before?.problem ? silenceFrom(health.problem) : unreported;
       unreported = undefined;
       progress.health = health;
+      if (before?.problem && !health.problem) progress.quietSince = device.clock.now();
       if (before && gist(before) === gist(health) && !silence) return;
 
       const { sessionId } = progress;
@@ -68,7 +70,7 @@ export function watchHealth({ device, stores, time }: Core, outbox: Outbox, prog
     heardReading(afterSilence: boolean) {
       if (afterSilence && !progress.health?.problem) unreported = silenceFrom(causeOfSilence());
       hasJustReopened = false;
-      progress.heardAt = time.now();
+      progress.quietSince = device.clock.now();
     },
   };
 }

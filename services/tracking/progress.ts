@@ -10,15 +10,16 @@ import { readStored } from '../store/json';
 
 /**
  * All that tracking a session must remember. It is stored, so that a new run of the app carries on
- * where the last left off, without the pulled records. Times are on the clock that stamps records.
+ * where the last left off, without the pulled records. Its own times are on the phone's raw clock,
+ * where a correction from the server cannot look like a silence.
  */
-export interface Progress extends Pick<TrackingState, 'latest' | 'movedAt' | 'sentUpTo'> {
+export interface Progress extends Pick<TrackingState, 'latest' | 'sentUpTo'> {
   sessionId: string;
   sampler: SamplerState;
   /** The clock's era in which the sampler last ran. */
   era: number;
-  /** When the last usable reading came. */
-  heardAt: number;
+  /** When the last usable reading came, or the last problem ended. */
+  quietSince: number;
   /** What the office was last told, and when that was last found to be true. */
   health: TrackingHealth | null;
   checkedAt: number;
@@ -27,16 +28,15 @@ export interface Progress extends Pick<TrackingState, 'latest' | 'movedAt' | 'se
   headlessPullAt: number;
 }
 
-export function startProgress({ time }: Core, session: VehicleSession): Progress {
+export function startProgress({ device, time }: Core, session: VehicleSession): Progress {
   const startMs = Math.min(toEpochMs(session.startAt), time.now());
   return {
     sessionId: session.id,
     sampler: startSampling(startMs),
     era: time.era(),
     latest: null,
-    movedAt: startMs,
     sentUpTo: null,
-    heardAt: time.now(),
+    quietSince: device.clock.now(),
     health: null,
     checkedAt: 0,
     warningPostponedAt: 0,

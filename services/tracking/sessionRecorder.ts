@@ -1,7 +1,7 @@
 import type { Reading } from '../../domain/position/reading';
 import { finishSampling, sampleReadings, startSampling } from '../../domain/position/sampler';
 import type { PositionFix } from '../../domain/records';
-import { type Instant, toEpochMs } from '../../domain/time';
+import type { Instant } from '../../domain/time';
 import type { Core } from '../core';
 import type { Outbox } from '../sync/outbox';
 import type { Progress } from './progress';
@@ -51,11 +51,9 @@ export function createSessionRecorder(
       progress.era = time.era();
       if (latest) {
         progress.latest = latest;
-        if (state.moving) progress.movedAt = toEpochMs(latest.at);
         stores.tracking.setState({
           latest,
           moving: state.moving,
-          movedAt: progress.movedAt,
           ...(state.mayBeMoving && { stirredAt: delivery.stampNow }),
         });
       }

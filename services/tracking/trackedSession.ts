@@ -6,6 +6,7 @@ import type { Core } from '../core';
 import { KEYS } from '../store/format';
 import { writeJson } from '../store/json';
 import type { Outbox } from '../sync/outbox';
+import { timeSince } from '../time/timers';
 import { SILENT_AFTER, watchHealth } from './health';
 import type { Progress } from './progress';
 import { createSessionRecorder } from './sessionRecorder';
@@ -22,7 +23,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
   const key = KEYS.of(outbox.credential.operatorId).tracking;
   const recorder = createSessionRecorder(core, outbox, progress, trail);
   const health = watchHealth(core, outbox, progress);
-  const since = (ms: number) => Math.abs(time.now() - ms);
+  const since = (ms: number) => timeSince(device.clock, ms);
   let isOver = false;
 
   const isPaused = () =>
@@ -42,7 +43,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
   });
 
   async function check() {
-    progress.checkedAt = time.now();
+    progress.checkedAt = device.clock.now();
     const found = await health.examine(isPaused());
     if (isOver) return;
     const before = progress.health;
@@ -74,7 +75,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
     async record(readings: Reading[]) {
       // A batch that the system held back is no silence.
       const batchMs = Math.abs((readings.at(-1)?.time ?? 0) - (readings[0]?.time ?? 0));
-      const afterSilence = since(progress.heardAt) - batchMs > SILENT_AFTER;
+      const afterSilence = since(progress.quietSince) - batchMs > SILENT_AFTER;
       if (afterSilence && breaksTheLine(health.causeOfSilence())) recorder.markLost();
       const { items, usable } = recorder.sample(readings);
       if (usable) health.heardReading(afterSilence);
@@ -91,7 +92,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
     /** True once every 2 min, however many headless runs ask. */
     takeTurnToPull() {
       const isDue = since(progress.headlessPullAt) >= HEADLESS_PULL_EVERY;
-      if (isDue) progress.headlessPullAt = time.now();
+      if (isDue) progress.headlessPullAt = device.clock.now();
       return isDue;
     },
 

@@ -6,7 +6,7 @@ import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
 import type { Unsubscribe } from '../device/unsubscribe';
 import type { Outbox } from '../sync/outbox';
-import { every } from '../time/timers';
+import { every, timeSince } from '../time/timers';
 import { SILENT_AFTER } from './health';
 import { type Progress, readProgress, startProgress } from './progress';
 import { HEALTH_CHECK_EVERY, type TrackedSession, trackSession } from './trackedSession';
@@ -18,7 +18,7 @@ const TIME_TO_FIND_SATELLITES = 2 * MINUTE;
 
 /** Keeps the stream of readings running during a vehicle session, and at no other time. */
 export function createTracker(core: Core, accounts: Accounts) {
-  const { errors, time } = core;
+  const { errors } = core;
   const { clock, lifecycle, location, notifications } = core.device;
   const { records, tracking } = core.stores;
   const switching = new Mutex();
@@ -37,8 +37,7 @@ export function createTracker(core: Core, accounts: Accounts) {
     stopChecking = every(clock, HEALTH_CHECK_EVERY, () =>
       needsSwitching(session) ? refresh() : session.checkHealth(),
     );
-    const { latest, movedAt, sentUpTo } = progress;
-    tracking.setState({ latest, movedAt, sentUpTo });
+    tracking.setState({ latest: progress.latest, sentUpTo: progress.sentUpTo });
   }
 
   /** A stream that is not working may only need asking for again. */
@@ -46,7 +45,7 @@ export function createTracker(core: Core, accounts: Accounts) {
     const { started, problem } = tracking.getState();
     if (session.isPaused()) return started;
     if (problem !== 'no_readings') return problem !== null || !started || lastStart.failed;
-    return Math.abs(clock.now() - lastStart.at) >= TIME_TO_FIND_SATELLITES;
+    return timeSince(clock, lastStart.at) >= TIME_TO_FIND_SATELLITES;
   }
 
   async function start(session: TrackedSession) {
@@ -115,7 +114,7 @@ export function createTracker(core: Core, accounts: Accounts) {
       const outbox = accounts.outbox();
       fromLastRun = outbox && (await readProgress(core, outbox.credential.operatorId));
       if (!fromLastRun || fromLastRun.health?.problem === 'paused') return;
-      if (Math.abs(time.now() - fromLastRun.checkedAt) <= SILENT_AFTER) begin(fromLastRun);
+      if (timeSince(clock, fromLastRun.checkedAt) <= SILENT_AFTER) begin(fromLastRun);
     },
 
     async deliver(readings: Reading[]) {

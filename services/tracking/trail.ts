@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { DAY, HOUR, MINUTE, toEpochMs, toInstant, type Instant } from '../../domain/time';
-import type { TrailFix } from '../../stores/trackingStore';
+import type { TrailFix } from '../../domain/trail';
 import type { Core } from '../core';
 import { listChunks, readChunk } from '../store/chunks';
 import { KEYS } from '../store/format';

@@ -1,9 +1,10 @@
 import type { PhoneProblem } from '../../domain/changes/telemetry';
-import { unansweredDoubt } from '../../domain/forgottenShift';
+import { isIdle, unansweredDoubt } from '../../domain/forgottenShift';
 import { MINUTE } from '../../domain/time';
 import { TRACKING_PROBLEM_WORDS } from '../../utils/trackingWords';
 import type { Core } from '../core';
 import type { LocalNotification } from '../device/notifications/notifications';
+import { timeSince } from '../time/timers';
 import type { Progress } from './progress';
 
 /** Android may add three quarters to a delay. */
@@ -47,13 +48,15 @@ export async function warnDriver(
   problem: PhoneProblem | null,
 ) {
   if (problem === 'paused') return void (await cancelWarnings(core));
-  const { alerts, lifecycle, notifications } = core.device;
+  const { alerts, clock, lifecycle, notifications } = core.device;
   const { activity, records, tracking } = core.stores;
   const now = core.time.now();
   const isHeadless = lifecycle.isHeadless();
   const isRunning = !isHeadless || tracking.getState().started;
-  // The driver of a forgotten shift may well be asleep.
-  const hushed = unansweredDoubt(records.getState().workday, activity.getState(), now) !== null;
+  // The driver of a forgotten shift may well be asleep. A headless run may not know of the shift.
+  const hushed =
+    isIdle(activity.getState(), now) ||
+    unansweredDoubt(records.getState().workday, activity.getState(), now) !== null;
   // All are asked for at once, so that the end of the session cannot come between them.
   const calls: Promise<void>[] = [];
 
@@ -70,9 +73,10 @@ export async function warnDriver(
     calls.push(notifications.schedule({ ...about(problem), silent: hushed || !isHeadless }));
   }
 
-  const isDue = problem !== before || Math.abs(now - progress.warningPostponedAt) >= POSTPONE_EVERY;
+  const isDue =
+    problem !== before || timeSince(clock, progress.warningPostponedAt) >= POSTPONE_EVERY;
   if (isRunning && isDue) {
-    progress.warningPostponedAt = now;
+    progress.warningPostponedAt = clock.now();
     if (!problem) postpone({ ...STOPPED, silent: hushed }, STOPPED_AFTER);
     postpone(REMINDER, REMIND_EVERY);
   }

@@ -69,6 +69,10 @@ test('on the real adapters, a driver signs in, scans, is tracked and is warned',
     longitude: -1.55,
   });
 
+  // A tab that react-native-screens has frozen can stick.
+  await press('tab', 'Tasks');
+  expect(screen.UNSAFE_queryAllByProps({ freezeOnBlur: true })).toHaveLength(0);
+
   const frame = Buffer.from(`00EE${workerTag.tagId}`, 'hex').toString('base64');
   const advert = { id: 'AA', rssi: -50, serviceData: { [EDDYSTONE_SERVICE]: frame } };
   for (let reads = 0; reads < 2; reads++) {

@@ -63,13 +63,15 @@ test('a silence that the app slept through is reported when it ends', async () =
   expect(chimes()).toBe(0);
 });
 
-test('the map is told where location was refused for 4 min', async () => {
-  const { phone, pass } = await onTheRoad();
+test('location refused for 4 min breaks the map’s line, and is not reported twice', async () => {
+  const { phone, pass, lastReport } = await onTheRoad();
   const lostAt = phone.tracking().latest!.at;
   await phone.set({ location: 'permission_refused' });
   await pass(4 * MINUTE);
   await phone.set({ location: 'granted' });
+  await pass(15 * SECOND);
   await phone.drive(MINUTE);
+  expect(lastReport()).not.toHaveProperty('silence');
   expect(new Set(phone.tracking().trail.flatMap((each) => each.lostAt ?? []))).toEqual(
     new Set([lostAt]),
   );

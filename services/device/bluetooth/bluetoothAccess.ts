@@ -1,6 +1,7 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import { State } from 'react-native-ble-plx';
 
+import { reportingAs } from '../errors/phoneErrors';
 import { onForeground } from '../lifecycle/onForeground';
 import { createListeners } from '../listeners';
 import type { Unsubscribe } from '../unsubscribe';
@@ -37,7 +38,7 @@ export function watchBluetooth(listener: (state: BluetoothState) => void): Unsub
   let reported: BluetoothState | undefined;
 
   async function report() {
-    const state = await presentState().catch(() => 'off' as const);
+    const state = (await presentState().catch(reportingAs('bluetooth.state'))) ?? 'off';
     if (!watching || state === reported) return;
     reported = state;
     listener(state);

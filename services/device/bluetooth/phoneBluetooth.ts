@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { type Device, ScanMode } from 'react-native-ble-plx';
 
 import type { WakingClock } from '../clock/wakingClock';
+import { reportingAs } from '../errors/phoneErrors';
 import { openSystemSettings } from '../openSystemSettings';
 import { bleManager } from './bleManager';
 import type { Advert, Bluetooth } from './bluetooth';
@@ -37,13 +38,15 @@ export const createPhoneBluetooth = (clock: WakingClock): Bluetooth => ({
   scan(serviceUuids, listeners) {
     const manager = bleManager();
     let scanning = true;
-    const fail = () => {
-      if (scanning) listeners.onError();
+    const fail = (error: unknown) => {
+      if (!scanning) return;
+      reportingAs('bluetooth.scan')(error);
+      listeners.onError();
     };
 
     manager
       .startDeviceScan(serviceUuids, SCAN_OPTIONS, (error, device) => {
-        if (error) fail();
+        if (error) fail(error);
         else if (device) listeners.onAdvert(toAdvert(device));
         clock.runOverdue();
       })
@@ -53,7 +56,7 @@ export const createPhoneBluetooth = (clock: WakingClock): Bluetooth => ({
       // A second call must not stop the scan that has taken the slot since.
       if (!scanning) return;
       scanning = false;
-      manager.stopDeviceScan().catch(() => undefined);
+      manager.stopDeviceScan().catch(reportingAs('bluetooth.stopScan'));
     };
   },
 });

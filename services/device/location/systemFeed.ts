@@ -2,6 +2,7 @@ import type Geolocation from '@react-native-community/geolocation';
 
 import type { Reading } from '../../../domain/position/reading';
 import { SECOND } from '../../../domain/time';
+import { reportingAs } from '../errors/phoneErrors';
 import { toReading } from './toReading';
 
 // Left out, these give the network's rough position, and only once it has moved 100 m.
@@ -30,8 +31,7 @@ export function createSystemFeed(onReading: (reading: Reading) => void) {
       stop();
       watch = geolocation.watchPosition(
         (position) => onReading(toReading(position)),
-        // Tracking health notices the silence, and finds its cause.
-        () => {},
+        reportingAs('location.systemFeed'),
         FROM_SATELLITES,
       );
     },

@@ -6,7 +6,7 @@ test('the desk kills the app: the driver is warned, a tap resumes, and the offic
   app,
   company,
   dispatcher,
-}, testInfo) => {
+}) => {
   const desk = deskOf(app.page);
   const warning = app.page.getByRole('button', { name: /^Tracking has stopped/ });
   await app.startShift();
@@ -18,12 +18,10 @@ test('the desk kills the app: the driver is warned, a tap resumes, and the offic
   await app.advanceClock(7 * MINUTE);
   await expect(warning).toBeVisible();
   await dispatcher.sees('/outages').toMatchObject([{ cause: 'unknown', end: null }]);
-  await app.page.screenshot({ path: testInfo.outputPath('lock-screen.png') });
 
   await warning.click();
   await expect(app.text('Tracking on')).toBeVisible();
   await dispatcher.seesInFleet(company.vehicle).toMatchObject({ tracking: 'live' });
   await desk.open('As the office');
   await expect(desk.panel('Tracking outages')).toContainText(/App closed.*05:30 to 05:37.*86%/);
-  await desk.panel('Tracking outages').screenshot({ path: testInfo.outputPath('outages.png') });
 });
