@@ -2,13 +2,7 @@ import { sortedBy, where } from './collections';
 import { odometerDoubt } from './hours/odometer';
 import type { Shift, Vehicle, VehicleSession } from './records';
 import type { RecordSet } from './replay/recordSet';
-import { isLongShift } from './shifts';
-import { HOUR, toEpochMs, toInstant } from './time';
-
-/** This long without a vehicle, the next scan may well be the start of another day. */
-const LONG_ON_FOOT = 6 * HOUR;
-/** "Still working" is asked again after this long, so one answer cannot cover the night too. */
-const CONFIRMATION_LASTS = 3 * HOUR;
+import { toInstant } from './time';
 
 /** Where a driver's day stands, as one phone sees it. */
 export interface Workday {
@@ -56,16 +50,4 @@ export function doubtAboutOdometer(workday: Workday, value: number, now: number)
     { value, at: toInstant(now) },
     vehicle.odometerUnit,
   );
-}
-
-export function mayBeForgotten({ shift, lastSession }: Workday, now: number): boolean {
-  const onFootFor = lastSession?.endAt ? now - toEpochMs(lastSession.endAt) : 0;
-  return shift !== null && (isLongShift(shift, now) || onFootFor > LONG_ON_FOOT);
-}
-
-/** The driver must say whether the open shift is really still running. */
-export function needsSettling(workday: Workday, now: number): boolean {
-  const confirmedAt = workday.shift?.confirmedAt;
-  const isConfirmed = confirmedAt && now - toEpochMs(confirmedAt) <= CONFIRMATION_LASTS;
-  return mayBeForgotten(workday, now) && !isConfirmed;
 }

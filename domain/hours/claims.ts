@@ -118,7 +118,8 @@ export function oneAtATime(claims: Claim[], per: 'operatorId' | 'vehicleId'): Cl
 
 /** Who held each vehicle and when, given the claims of all who scanned it. */
 export const shareVehicles = (claims: Claim[]): Claim[] =>
-  oneAtATime(claims, 'vehicleId').map((claim) => ({
-    ...claim,
-    startAt: claim.earliestStart ?? claim.startAt,
-  }));
+  oneAtATime(claims, 'vehicleId').map((claim) =>
+    claim.earliestStart && holdsAnything(claim)
+      ? { ...claim, startAt: claim.earliestStart }
+      : claim,
+  );

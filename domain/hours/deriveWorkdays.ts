@@ -117,8 +117,10 @@ function claimOf(scan: Scan, shift: DerivedShift, isFirst: boolean): Claim {
     ({ at, by }) => `${at}${by}`,
   );
 
-  const isShiftMovedBack = !scan.void && !!clockOut && clockOut < scan.startAt;
-  const startAt = isShiftMovedBack ? clockIn : scan.startAt;
+  // The office has moved the whole shift to before the scan, as after a wrong clock.
+  const isLeftBehind =
+    !scan.void && clockOut && (isFirst ? clockOut <= scan.startAt : clockOut < scan.startAt);
+  const startAt = isLeftBehind ? clockIn : scan.startAt;
   const claim: Claim = {
     id: scan.id,
     operatorId: shift.operatorId,

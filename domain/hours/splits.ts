@@ -50,7 +50,7 @@ function endsFrom(first: Scan, ends: EndFacts[]): End[] {
 /** For the last part, when no end of its own has been given. */
 function impliedEnd(ends: EndFacts[], last: Scan): End | undefined {
   // Whoever gives yesterday's finish at End Shift is also finishing today.
-  const pressed = sortedBy(ends, ({ at }) => at).find(({ at }) => at >= last.startAt);
+  const pressed = sortedBy(ends, ({ at, by }) => at + by).find(({ at }) => at >= last.startAt);
   if (pressed) return { ...pressed, trueEnd: undefined, finish: pressed.at };
   const deactivation = last.cutOffAt && ends.find(({ by }) => by === 'deactivation');
   if (!deactivation) return undefined;

@@ -4,6 +4,7 @@ import { CLOCK_TOLERANCE, MINUTE, SECOND, toEpochMs, toInstant } from '../../dom
 import type { Instant } from '../../domain/time';
 import type { Api } from '../api/api';
 import type { Device } from '../device/device';
+import type { ErrorLog } from '../diagnostics/errorLog';
 import { KEYS } from '../store/format';
 import { readStored, writeJson } from '../store/json';
 import { afterBreak, afterCheck, errorOf, FIRST_ERA, storedEras } from './eras';
@@ -19,7 +20,7 @@ const storedClock = z.object({ offsetMs: ms, phoneTime: ms, time: ms, eras: stor
  * The time that the app stamps things with: the phone's clock plus its measured offset from the
  * server's. It goes back only when it proves so far out that the server will shift what it stamped.
  */
-export function createStampClock({ clock, storage }: Device, api: Api) {
+export function createStampClock({ clock, storage }: Device, api: Api, errors: ErrorLog) {
   let state = { offsetMs: 0, phoneTime: 0, time: 0, eras: FIRST_ERA };
   /** Null until the stored state has been read, which a save would overwrite. */
   let saved: typeof state | null = null;
@@ -37,7 +38,7 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
     if (saved && (eras !== saved.eras || time - saved.time >= SAVE_EVERY)) {
       saved = state;
       // Work does not depend on this write: the next pull measures the offset again.
-      writeJson(storage, KEYS.clock, state).catch(() => {});
+      writeJson(storage, KEYS.clock, state).catch(errors.noting('clock.save'));
     }
     return time;
   }
@@ -87,9 +88,6 @@ export function createStampClock({ clock, storage }: Device, api: Api) {
     keepAfter(instant: Instant) {
       const aheadMs = toEpochMs(instant) - now();
       if (aheadMs >= 0 && aheadMs <= CLOCK_TOLERANCE) moveOnTo(toEpochMs(instant));
-    },
-    witness(instant: Instant) {
-      this.keepAfter(instant);
     },
 
     /**

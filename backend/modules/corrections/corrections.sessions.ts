@@ -45,6 +45,11 @@ async function logged(
   change: { asked: CorrectedFields; before?: SessionRecord; after: SessionRecord },
 ) {
   const { asked, before, after } = change;
+  if (!after.endAt) {
+    await refuseIfDeactivated(write, after.operatorId, 'endAt');
+    if (asked.vehicleId && (await vehicles.get(write, asked.vehicleId)).retiredAt)
+      throw clash(`${after.registration} is retired, so give "endAt" as well.`);
+  }
   await logCorrection(write, author, {
     recordKind: 'sessions',
     shiftId: after.shiftId,
@@ -71,7 +76,6 @@ export async function correctSession(
 
   await raiseFlag(write, 'sessions', id, 'corrected_by_office');
   const after = await editSession(write, id, (facts) => withScanCorrected(facts, id, asked));
-  if (!after.endAt) await refuseIfDeactivated(write, after.operatorId, 'endAt');
   return logged(write, author, { asked, before, after });
 }
 
@@ -130,6 +134,5 @@ export async function addSession(write: Write, asked: MissedSession, author: Aut
     withMissedSession(stored, { ...asked, id, shiftId }, write.now),
   );
   const after = await sessions.get(write, id, ANY_OWNER);
-  if (!after.endAt) await refuseIfDeactivated(write, operatorId, 'endAt');
   return logged(write, author, { asked, after });
 }

@@ -81,7 +81,7 @@ async function endNow(write: Write, id: string, by: 'office' | 'deactivation', a
   const edited = withShiftEnd(withFutureScansAt(stored, now), id, { by, at: now, receivedAt: now });
   await saveOfficeFacts(write, stored, edited);
   const after = await shifts.get(write, id, ANY_OWNER);
-  const change = { asked: { clockOut: now }, before: { clockOut: null }, after };
+  const change = { asked: { clockOut: after.clockOut }, before: { clockOut: null }, after };
   await logCorrection(write, author, { recordKind: 'shifts', shiftId: id, ...change });
   return after;
 }
