@@ -141,15 +141,15 @@ export async function openRecordQueue(core: Core, uplink: Uplink, around: Surrou
         if (!(await photoFiles.hasRoom())) await deletion();
     },
 
-    /** Last first, so that a break in the signal frees nothing that would only be refused too. */
+    /** They leave the queue together: a scan that outlasted its own end would start tracking again. */
     async leaveFailed() {
-      for (const item of stuck().reverse()) {
+      const items = stuck();
+      for (const item of items) {
         const error = failureOf(item) ?? HELD_BACK;
         await uplink.leave({ change: item.change, error }, photoIdOf(item));
-        changes.failures.delete(item);
-        files.failures.delete(item);
-        await mark([item], acknowledged, fileSent);
       }
+      for (const { failures } of [changes, files]) items.forEach((item) => failures.delete(item));
+      await mark(items, acknowledged, fileSent);
     },
 
     unsynced(): UnsyncedRecord[] {

@@ -65,7 +65,7 @@ function disagreements(kind: RecordKind, phone: RecordState, server: RecordSet) 
 export function auditPhone({ stores }: NodePhone, { disk }: FrailPhone, copies: Copies) {
   const operatorId = stores.account.getState().operator?.id;
   const copy = operatorId ? copies.get(operatorId)! : NO_RECORDS;
-  const { unsynced, telemetryWaiting, trouble } = stores.sync.getState();
+  const { unsynced, telemetryWaiting, telemetryRefusal, trouble } = stores.sync.getState();
   const queued = [...disk.stored.keys()].filter((key) =>
     /\/(changes|telemetry)\/|^damaged/.test(key),
   );
@@ -73,7 +73,9 @@ export function auditPhone({ stores }: NodePhone, { disk }: FrailPhone, copies: 
   return [
     ...RECORD_KINDS.flatMap((kind) => disagreements(kind, stores.records.getState(), copy)),
     ...unsynced.map(({ change, refusal }) => `${change.type} is unsent (${refusal})`),
-    ...(telemetryWaiting || trouble ? [`${telemetryWaiting} fixes wait (${trouble})`] : []),
+    ...(telemetryWaiting || trouble
+      ? [`${telemetryWaiting} fixes wait (${trouble ?? telemetryRefusal})`]
+      : []),
     ...[...queued, ...tokens].map((key) => `${key} is left on a phone`),
   ];
 }
