@@ -2,7 +2,7 @@ import Joi from 'joi';
 
 import { FLAG_MEANINGS } from '../../../domain/flags';
 import { RECORD_KINDS } from '../../../domain/replay/recordSet';
-import { listRoute, periodOf } from '../../core/readRoutes';
+import { getRoute, listRoute, periodOf } from '../../core/readRoutes';
 import { officeRoute } from '../../core/route';
 import { id, instant, oneOf, shape } from '../../core/schemas';
 import { flags, type Flag } from './flags.model';
@@ -32,6 +32,7 @@ export const flagRoutes = [
       ...periodOf('raised_at'),
     },
   }),
+  getRoute('/v1/office/flags/:id', flags, flagRecord),
   officeRoute('PATCH /v1/office/flags/:id', {
     summary: 'Mark a flag as seen',
     body: shape<{ seen: boolean }>({ seen: Joi.boolean() }),
