@@ -4,10 +4,6 @@ import { NOT_STARTED } from './task';
 
 export const attemptOf = ({ attempt = 1 }: OfAttempt) => attempt;
 
-/** When the office called for the attempt that the task now shows. Null for the first. */
-export const attemptBeganAt = (task: Task) =>
-  task.earlierAttempts?.[attemptOf(task) - 2]?.endedAt ?? null;
-
 export const progressOf = (task: Task, attempt: number): TaskProgress =>
   task.earlierAttempts?.[attempt - 1] ?? task;
 

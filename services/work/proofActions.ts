@@ -2,7 +2,6 @@ import type { Action } from '../../domain/changes';
 import { typedChipCode } from '../../domain/input/codes';
 import { typedText } from '../../domain/input/text';
 import { LIMITS } from '../../domain/limits';
-import type { Task } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
 import { signaturePath, type Stroke } from '../../domain/signature';
 import {

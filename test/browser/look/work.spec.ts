@@ -35,7 +35,7 @@ for (const viewport of SIZES) {
 
       await tap(/^Weigh/);
       await tap('Request gross weigh');
-      await inspect('weigh-pending', 'Waiting for the weighbridge');
+      await inspect('weigh-pending', 'Request not sent yet');
       await phone.advanceClock(WEIGH_TIME_OUT);
       await inspect('weigh-timed-out', 'Timed out');
       await tap('Enter weight by hand');
