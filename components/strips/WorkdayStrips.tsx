@@ -9,7 +9,7 @@ import { useAppStore, useOperator, useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useFromTime } from '../../hooks/useNow';
 import { useDroveOffAt, useShiftDoubt } from '../../hooks/useShiftQuestions';
-import { interruptionOf } from '../../utils/sessionWords';
+import { interruptionOf, offRoadWarning } from '../../utils/sessionWords';
 import { StillOnBreakSheet } from '../shift/StillOnBreakSheet';
 import { Strip } from './Strip';
 
