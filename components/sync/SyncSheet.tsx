@@ -16,7 +16,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { OthersWork } from './OthersWork';
 import { TROUBLE_WORDS } from './syncWords';
-import { UnsyncedRows } from './UnsyncedRows';
+import { FailedRow, UnsyncedRows } from './UnsyncedRows';
 
 /** After this, Sync now can be tapped again to drop a request that hangs. */
 const LONGEST_BUSY = 10 * SECOND;
