@@ -1,4 +1,4 @@
-import { adds, type ChangeTable } from './links';
+import type { ChangeTable } from './links';
 
 export interface VehicleChanges {
   /** A driver tapped a tag that no vehicle has, which is how the office learns its true UID. */
@@ -8,6 +8,6 @@ export interface VehicleChanges {
 export const VEHICLE_CHANGES: ChangeTable<VehicleChanges> = {
   'tag.sighting': {
     label: 'Unregistered tag',
-    links: ({ sightingId }) => adds('vehicles', sightingId),
+    links: ({ sightingId }) => ({ kind: null, id: sightingId, creates: [], needs: [] }),
   },
 };
