@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import request from 'supertest';
 
+import type { VehicleDay } from '../../backend/modules/reports/reports.vehicleDays';
 import { createVirtualClock } from '../../dev/node/virtualClock';
 import { startScratchBackend } from '../../dev/server/loopbackBackend';
 import type { FleetEntry } from '../../domain/position/fleet';
@@ -84,3 +85,14 @@ export function depotForTests(nowMs = START + HOUR) {
 
   return { clock, backend: () => backend, startDriving };
 }
+
+export const MARCH = { from: '2027-03-01', to: '2027-04-01' };
+
+type Lorry = Awaited<ReturnType<ReturnType<typeof depotForTests>['startDriving']>>;
+
+/** At 10 m/s. */
+export const everyQuarterMinute = ({ fix }: Lorry, from: number, to: number) =>
+  Array.from({ length: (to - from) / 15 + 1 }, (_, index) => fix(from + 15 * index));
+
+export const daysOf = ({ company }: Lorry, period: object = MARCH) =>
+  company.office.list<VehicleDay>('/reports/vehicle-days', period);

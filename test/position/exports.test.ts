@@ -63,6 +63,19 @@ test('GeoJSON cuts its line at the date line and at gaps', async () => {
   });
 });
 
+test('a very long line is one GPX segment, and GeoJSON features that meet', async () => {
+  const { company, sessionId, fix, sendAll } = await startDriving({ secondsAgo: 12_000 });
+  await sendAll(Array.from({ length: 12_000 }, (_, second) => fix(second)));
+  const as = (format: string) =>
+    company.office.get<any>(`/sessions/${sessionId}/track`, { format });
+  const gpx = await as('gpx');
+  expect([gpx.match(/<trkseg>/g).length, gpx.match(/<trkpt /g).length]).toEqual([1, 12_000]);
+  const [first, second] = (await as('geojson')).features.map(
+    ({ geometry }) => geometry.coordinates,
+  );
+  expect([first.length + second.length, first.at(-1)]).toEqual([12_001, second[0]]);
+});
+
 test('an unknown format is refused with the known ones', async () => {
   const { answer } = await download('kml');
   expect([answer.status, answer.body.error.message]).toEqual([

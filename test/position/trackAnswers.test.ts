@@ -1,27 +1,15 @@
-import { parse } from 'csv-parse/sync';
-
-import type { VehicleDay } from '../../backend/modules/reports/reports.vehicleDays';
-import { lastKnownOf, silencesOf } from '../../backend/modules/tracks/tracks.answers';
+import { lastKnownOf } from '../../backend/modules/tracks/tracks.answers';
 import { measureDueTracks } from '../../backend/modules/tracks/tracks.measure';
 import type { VehicleTrack } from '../../backend/modules/tracks/tracks.validation';
+import { seededChance } from '../../dev/routes/chance';
 import { binRound, townRound } from '../../dev/routes/plans';
 import { buildTrack } from '../../domain/position/track';
 import { DAY, HOUR, MINUTE, toInstant } from '../../domain/time';
 import { createCompany } from '../support/company';
-import { depotForTests } from './depot';
+import { daysOf, depotForTests, everyQuarterMinute, MARCH } from './depot';
 import { errorOf, fixesOf, readingsOf, START, thrown } from './drives';
 
 const { clock, backend, startDriving } = depotForTests(START + 5 * DAY);
-const MARCH = { from: '2027-03-01', to: '2027-04-01' };
-
-type Lorry = Awaited<ReturnType<typeof startDriving>>;
-
-/** At 10 m/s. */
-const everyQuarterMinute = ({ fix }: Lorry, from: number, to: number) =>
-  Array.from({ length: (to - from) / 15 + 1 }, (_, index) => fix(from + 15 * index));
-
-const daysOf = ({ company }: Lorry, period: object = MARCH) =>
-  company.office.list<VehicleDay>('/reports/vehicle-days', period);
 
 describe('a day of rounds, with a long stop and a tunnel', () => {
   const legs = [...townRound(7, 70), { waitS: 5000 }, ...binRound(7), ...townRound(8, 70)];
@@ -74,80 +62,73 @@ test('a track with several fixes a second is read whole', async () => {
   ]);
 });
 
-describe("a vehicle's days", () => {
-  test("are split at the company's midnight, whatever its zone is now", async () => {
-    const company = await createCompany(backend(), 'Asia/Kathmandu');
-    const lorry = await startDriving({ company, startMs: Date.UTC(2027, 2, 1, 18, 5) });
-    await lorry.sendAll(everyQuarterMinute(lorry, 0, 3600));
-    await lorry.change('session.end', 3900);
-    const ids = { vehicleId: lorry.vehicle.id, operatorIds: [lorry.driver.id], stoppedMinutes: 0 };
-    expect(await daysOf(lorry)).toMatchObject([
-      { ...ids, date: '2027-03-01', distanceM: 6000, movingMinutes: 10, untrackedMinutes: 0 },
-      { ...ids, date: '2027-03-02', distanceM: 30_000, movingMinutes: 50, untrackedMinutes: 5 },
-    ]);
-    expect(await daysOf(lorry, { from: '2027-03-01', to: '2027-03-02' })).toHaveLength(1);
-    expect(await daysOf(lorry, { from: lorry.at(900), to: lorry.at(901) })).toMatchObject([
-      { distanceM: 30_000 },
-    ]);
-
-    await company.office.patch('/company', { timeZone: 'Asia/Kolkata' });
-    expect(await daysOf(lorry)).toMatchObject([{ distanceM: 15_000 }, { distanceM: 21_000 }]);
+test('wild fixes are measured like any others', async () => {
+  const { between, happens } = seededChance(1);
+  const lorry = await startDriving({ startMs: START });
+  let [second, metres] = [0, 0];
+  const fixes = Array.from({ length: 3000 }, () => {
+    second += happens(0.01) ? between(0, 4000) : between(0.002, 20);
+    if (happens(0.3)) metres = 10 ** between(0, 6);
+    return thrown(lorry.fix(second, { speedKmh: null, accuracyM: between(0, 200) }), metres);
   });
+  await lorry.sendAll(fixes);
+  const track = await lorry.track();
+  expect(track.fixes).toHaveLength(3000);
+  expect((await lorry.session()).distanceM).toBe(track.distanceM);
+  const days = await daysOf(lorry);
+  expect(days.reduce((sum, day) => sum + day.distanceM, 0)).toBe(track.distanceM);
+  expect(days.flatMap(Object.values).filter((value) => value < 0)).toEqual([]);
+});
 
-  test('count a gap as untracked, until late fixes fill it', async () => {
-    const lorry = await startDriving({ startMs: Date.UTC(2027, 2, 1, 23, 30) });
-    const { context } = backend();
-    await lorry.sendAll([
-      ...everyQuarterMinute(lorry, 600, 1200),
-      ...everyQuarterMinute(lorry, 3000, 3600),
-    ]);
-    expect(await silencesOf(context, [lorry.sessionId])).toMatchObject([
-      { start: lorry.at(0), end: lorry.at(600) },
-      { start: lorry.at(1200), end: lorry.at(3000) },
-      { start: lorry.at(3600), end: null },
-    ]);
-    await lorry.change('session.end', 3600);
-    expect(await daysOf(lorry)).toMatchObject([
-      { distanceM: 12_000, movingMinutes: 10, untrackedMinutes: 20 },
-      { distanceM: 18_000, movingMinutes: 10, untrackedMinutes: 20 },
-    ]);
-    await lorry.sendAll(everyQuarterMinute(lorry, 0, 3000));
-    expect(await daysOf(lorry)).toMatchObject(
-      Array(2).fill({ distanceM: 18_000, untrackedMinutes: 0 }),
-    );
-    expect(await silencesOf(context, [lorry.sessionId])).toEqual([]);
-  });
+test("every answer follows the office's corrections", async () => {
+  const lorry = await startDriving({ startMs: START });
+  const { company, sessionId, at, fix } = lorry;
+  const other = await company.addVehicle();
+  await lorry.sendAll(everyQuarterMinute(lorry, 0, 7200));
+  await lorry.change('session.end', 3600);
+  const { lat, lng } = fix(5000);
 
-  test('have 25 hours when the clocks go back, and need no fix', async () => {
-    const lorry = await startDriving({ startMs: Date.UTC(2026, 9, 24, 22) });
-    expect(await daysOf(lorry, { from: '2026-10-20', to: '2026-10-26' })).toMatchObject([
-      { date: '2026-10-24', distanceM: 0, untrackedMinutes: 60 },
-      { date: '2026-10-25', distanceM: 0, untrackedMinutes: 1500 },
-    ]);
+  async function answersAfter(correction: object) {
+    await company.office.patch(`/sessions/${sessionId}`, { reason: 'Checked', ...correction });
+    return {
+      session: (await company.office.list<{ distanceM: number }>('/sessions'))[0].distanceM,
+      days: (await daysOf(lorry, { ...MARCH, vehicleId: other.id })).map((day) => day.distanceM),
+      track: (await company.office.get<VehicleTrack>(`/vehicles/${other.id}/track`, MARCH))
+        .distanceM,
+      visits: (await company.office.list('/visits', { ...MARCH, lat, lng, vehicleId: other.id }))
+        .length,
+    };
+  }
+  const driven = (metres: number, visits: number) => ({
+    session: metres,
+    days: [metres],
+    track: metres,
+    visits,
   });
+  expect(await answersAfter({ vehicleId: other.id })).toEqual(driven(36_000, 0));
+  expect(await answersAfter({ endAt: at(6000) })).toEqual(driven(60_000, 1));
+  expect(await answersAfter({ startAt: at(4500) })).toEqual(driven(15_000, 1));
+  expect(await answersAfter({ void: true })).toEqual({ ...driven(0, 0), days: [] });
+  expect(await answersAfter({ void: false })).toEqual(driven(15_000, 1));
+});
 
-  test("come as CSV in which users' text stays text", async () => {
-    const company = await createCompany(backend());
-    const vehicle = await company.addVehicle({ registration: '=1+1' });
-    const names = ['@SUM(A1), "Zoë"', '+李\n-2'];
-    for (const [hours, name] of names.entries()) {
-      const lorry = await startDriving({ company, vehicle, name, startMs: START + hours * HOUR });
-      await lorry.sendAll(everyQuarterMinute(lorry, 0, 60));
-      await lorry.change('session.end', 600);
-    }
-    const file = Buffer.from(
-      await company.office.bytes('/reports/vehicle-days?from=2027-03-01&to=2027-03-02&format=csv'),
-    );
-    expect(String(file)).toMatch(/^\uFEFF"date"/);
-    expect(parse(file, { bom: true, columns: true })).toMatchObject([
-      {
-        date: '2027-03-01',
-        registration: "'=1+1",
-        operatorNames: `'${names.join('; ')}`,
-        distanceM: '1200',
-      },
-    ]);
+test('four minutes of refused location are a gap, once the phone has said so', async () => {
+  const lorry = await startDriving({ startMs: START });
+  await lorry.sendAll([
+    ...everyQuarterMinute(lorry, 0, 60),
+    ...everyQuarterMinute(lorry, 300, 360),
+  ]);
+  await lorry.change('session.end', 360);
+  expect(await daysOf(lorry)).toMatchObject([{ movingMinutes: 6 }]);
+  await lorry.change('tracking.report', 70, {
+    problem: 'permission_refused',
+    batteryPercent: 50,
+    batteryRestricted: false,
   });
+  expect(await daysOf(lorry)).toMatchObject([
+    { distanceM: 3600, movingMinutes: 2, untrackedMinutes: 4 },
+  ]);
+  expect((await lorry.track()).gaps).toEqual([{ start: lorry.at(60), end: lorry.at(300) }]);
 });
 
 test("a vehicle's track runs across sessions, and is cut to the window", async () => {

@@ -5,7 +5,7 @@ import {
   forgetPositionsOf,
 } from '../../backend/modules/tracks/tracks.retention';
 import { DAY, HOUR, SECOND } from '../../domain/time';
-import { depotForTests } from './depot';
+import { depotForTests, everyQuarterMinute } from './depot';
 import { DEPOT } from './drives';
 
 const { clock, backend, startDriving } = depotForTests();
@@ -16,7 +16,7 @@ const onThreeServers = () =>
 /** Three hours at 10 m/s. */
 async function driven(daysAgo: number) {
   const lorry = await startDriving({ secondsAgo: days(daysAgo) });
-  const fixes = Array.from({ length: 721 }, (_, index) => lorry.fix(15 * index));
+  const fixes = everyQuarterMinute(lorry, 0, 10_800);
   await lorry.sendAll(fixes);
   const period = { from: lorry.at(0), to: lorry.at(10_800) };
   return {

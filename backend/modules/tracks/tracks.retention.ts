@@ -7,22 +7,29 @@ import { measureTrack } from './tracks.measure';
 /** The office has this long to dispute a driver's end, before the fixes after it are deleted. */
 const OVERRUN_KEPT_DAYS = 30;
 
+/** What a session keeps: its positions from this time on, and perhaps only until its end. */
 interface Kept {
   id: string;
   from: Instant;
-  until: Instant;
+  untilEnd?: boolean;
 }
 
-/** Deletes a session's positions outside a period, after taking its totals from them. */
-async function keepOnly(sql: Sql, { id, from, until }: Kept) {
+/** Deletes a session's other positions, after taking its totals from them. */
+async function keepOnly(sql: Sql, { id, from, untilEnd = false }: Kept) {
   await measureTrack(sql, id);
-  // Holds back uploads to this session, so that none can slip an old fix past.
-  await sql.rows('select from session_positions where session_id = $1 for update', [id]);
+  // The lock holds back uploads to this session, so that none can slip an old fix past.
+  const [session] = await sql.rows<{ endAt: Instant | null }>(
+    `select end_at as "endAt" from session_positions p join vehicle_sessions on id = session_id
+     where id = $1 for update of p`,
+    [id],
+  );
+  const until = (untilEnd && session?.endAt) || 'infinity';
   await sql.rows(
     `with fixes as (delete from position_fixes where session_id = $1 and at not between $2 and $3),
      lines as (delete from track_lines where session_id = $1 and start_at < $2),
      summary as (
        update track_summaries set
+         overruns = overruns and $3 = 'infinity',
          last_fix = case when (last_fix ->> 'at')::timestamptz >= $2 then last_fix end,
          final_until = greatest(final_until, (
            select max(end_at) from track_totals
@@ -42,7 +49,7 @@ async function keepOnly(sql: Sql, { id, from, until }: Kept) {
 
 const pastRetention = ({ sql, now }: Context) =>
   sql.rows<Kept>(
-    `select session_id as id, "from", 'infinity' as until
+    `select session_id as id, "from"
      from companies c,
        lateral (select $1::timestamptz - position_retention_days * interval '24 hours') kept ("from"),
        unnest(array(
@@ -55,7 +62,7 @@ const pastRetention = ({ sql, now }: Context) =>
 /** The days start again when an end is brought forward, so no phone can erase a past day at once. */
 const pastDriversEnd = ({ sql, now }: Context) =>
   sql.rows<Kept>(
-    `select id, '-infinity' as "from", end_at as until
+    `select id, '-infinity' as "from", true as "untilEnd"
      from track_summaries join vehicle_sessions on id = session_id
      where (overruns or corrected_from is not null)
        and ended_by = 'driver' and not void and end_at < $1
@@ -78,5 +85,5 @@ export async function forgetPositionsOf(sql: Sql, operatorId: string) {
      where operator_id = $1 order by start_at, id`,
     [operatorId],
   );
-  for (const { id } of driven) await keepOnly(sql, { id, from: 'infinity', until: 'infinity' });
+  for (const { id } of driven) await keepOnly(sql, { id, from: 'infinity' });
 }
