@@ -1,6 +1,6 @@
 import type { Change } from '../../domain/changes';
 import type { RecordSet } from '../../domain/replay/recordSet';
-import type { SyncState, SyncTrouble } from '../../stores/syncStore';
+import type { SyncTrouble } from '../../stores/syncStore';
 import { TICKET_CATEGORY_LABELS } from '../../utils/labels';
 
 const NOTES_SHOWN = 40;

@@ -9,7 +9,7 @@ const COPY = /\/sent(Changes|Telemetry)\//;
 /** Damages a phone's stored values, and writes down exactly what that and a lack of room may cost. */
 export function badDisk(world: World, ledger: Ledger, { device, hardware }: MemoryDevice) {
   const { stored } = hardware;
-  const { storage, photoFiles } = device;
+  const { storage } = device;
   const copiesMatter = world.hazards.includes('restore');
   /** What each value held before it was damaged. */
   const lastSound = new Map<string, string>();
@@ -42,7 +42,7 @@ export function badDisk(world: World, ledger: Ledger, { device, hardware }: Memo
     },
 
     /** Goes around the phone's own storage, to see a removal while it is still full. */
-    watching: (inner: { storage: typeof storage; photoFiles: typeof photoFiles }) => ({
+    watching: (inner: Pick<typeof device, 'storage' | 'photoFiles'>) => ({
       storage: {
         ...inner.storage,
         remove(key: string) {

@@ -76,8 +76,10 @@ test('a phone whose clock is hours out still shows and records the true times', 
   await app.set({ clockErrorMs: 5 * HOUR });
   await app.advanceClockTo(at('08:00'));
   await app.bringToFront();
-  await expect(app.text('2 h 00 min')).toBeVisible();
   await dispatcher.seesInFleet(company.vehicle).toMatchObject({ tracking: 'live' });
+  // Until the jump was measured, the shift may have looked forgotten, which closes the tabs.
+  await app.openTab('Shift');
+  await expect(app.text('2 h 00 min').first()).toBeVisible();
   await app.tap('End shift');
   await app.confirmEndOfShift('48210');
   await dispatcher.sees('/shifts').toMatchObject([{ workedMinutes: 120 }]);
