@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -14,8 +14,6 @@ import { useOfficeView } from './useOfficeView';
 
 export function DriveCard({ distanceM }: { distanceM: number }) {
   const overlay = useOverlay();
-  // Larger figures would wrap there, and leave no room for the map.
-  const isNarrow = useWindowDimensions().width < 360;
   const format = useFormat();
   const { chip, lastSeen } = useOfficeView();
   const { speedKmh, accuracyM } = useAppStore('tracking', ({ latest, moving, problem }) => {
@@ -37,7 +35,7 @@ export function DriveCard({ distanceM }: { distanceM: number }) {
         <Icon name="chevron-forward" size={18} colour={colours.muted} />
       </View>
       <Stats
-        variant={isNarrow ? 'heading' : 'title'}
+        variant="title"
         figures={{
           [format.speedUnit]: speedKmh == null ? '–' : format.speed(speedKmh),
           [`${format.distanceUnit} today`]: format.distance(distanceM),

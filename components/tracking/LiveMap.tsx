@@ -127,7 +127,9 @@ export function LiveMap({ Map, tasks, lines, children, onPinPress }: Props) {
 const styles = StyleSheet.create({
   // The map shows behind the header's rounded corners.
   area: { flex: 1, marginTop: -corners.header },
+  // Side by side, or with large text the card covers the second on a small phone.
   controls: {
+    flexDirection: 'row',
     position: 'absolute',
     top: corners.header + space.snug,
     right: space.md,

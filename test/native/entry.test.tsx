@@ -17,7 +17,7 @@ const wait = () => act(() => jest.advanceTimersByTimeAsync(SECOND));
 function loadEntry(): ComponentType {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../../index');
-  return register.mock.calls.find(([name]) => name === 'main')![1]();
+  return register.mock.calls.findLast(([name]) => name === 'main')![1]();
 }
 
 async function press(role: string, name: string) {
