@@ -1,4 +1,5 @@
-import { deriveWorkdays, voidShift } from './deriveWorkdays';
+import { voidShift } from './deriveShifts';
+import { deriveWorkdays } from './deriveWorkdays';
 import type { Facts } from './facts';
 
 export interface Revision<T> {

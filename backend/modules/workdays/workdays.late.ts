@@ -1,4 +1,5 @@
-import type { DerivedSession, DerivedShift } from '../../../domain/hours/deriveWorkdays';
+import type { DerivedShift } from '../../../domain/hours/deriveShifts';
+import type { DerivedSession } from '../../../domain/hours/deriveWorkdays';
 import { isSame, type Revisions } from '../../../domain/hours/revisions';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';

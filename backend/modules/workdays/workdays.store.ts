@@ -1,6 +1,7 @@
 import { flagsWhere, type WorkdayFlag } from '../../../domain/flags/workday';
 import type { Claim } from '../../../domain/hours/claims';
-import type { DerivedSession, DerivedShift } from '../../../domain/hours/deriveWorkdays';
+import type { DerivedShift } from '../../../domain/hours/deriveShifts';
+import type { DerivedSession } from '../../../domain/hours/deriveWorkdays';
 import type { Revision } from '../../../domain/hours/revisions';
 import type { VehicleSession } from '../../../domain/records';
 import type { Write } from '../../core/companyWrite';
