@@ -100,6 +100,7 @@ export async function workingDay(backend: TestBackend) {
   const passwordChanger = await company.signedInDriver();
   const [signIn] = await office.list(`/operators/${colleague.id}/sign-ins`);
   const key = await office.post('/keys', { name: 'Payroll', role: 'read_only' });
+  await office.patch(`/sessions/${sessionId}`, { reason: 'Not typed', startOdometer: 1100 });
   const [flag] = await office.list('/flags');
 
   const operator = () => ({
