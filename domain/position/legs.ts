@@ -62,10 +62,8 @@ function cornerM(before: Sample, from: Sample, to: Sample, after: Sample, paceAr
   const seconds = secondsBetween(from, to);
   if (seconds < UNSEEN_S.least || seconds > UNSEEN_S.most || shortestM < PLACE_M) return 0;
   const bend = Math.min(2, turnAt(before, from, to) * turnAt(from, to, after));
-  return Math.max(
-    0,
-    Math.min((distanceM(from, to) * bend) / 4, -unexplainedM(from, to, paceAround)),
-  );
+  const spareM = -unexplainedM(from, to, paceAround);
+  return Math.max(0, Math.min((distanceM(from, to) * bend) / 4, spareM));
 }
 
 function metresTo(path: Sample[], at: number) {

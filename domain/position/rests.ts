@@ -18,6 +18,8 @@ function isCrawl(samples: Sample[]) {
   return distanceM(first, last) > Math.max(leastM, STRAIGHT * pathLengthM(samples));
 }
 
+const staysPinned = (a: Sample, b = a) => a.speedKmh === 0 && b.ms - a.ms >= SHORTEST_HALT;
+
 /** For each fix, the place where the vehicle then stood, however briefly, if it did. */
 export function findRests(samples: ScatteredSample[]) {
   const places = Array<Coordinates | undefined>(samples.length);
@@ -25,10 +27,7 @@ export function findRests(samples: ScatteredSample[]) {
   for (const { from, to, scatterM } of findClusters(samples)) {
     const members = samples.slice(from, to);
     // A pinned position is sent once, and a session starts on the slow cadence: one fix may do.
-    const isPinned = members.some(
-      ({ speedKmh, ms }, at) =>
-        speedKmh === 0 && (samples[from + at + 1]?.ms ?? 0) - ms >= SHORTEST_HALT,
-    );
+    const isPinned = members.some((fix, at) => staysPinned(fix, samples[from + at + 1]));
     const fewest = isPinned || (from === 0 && reportedMps(members[0]!) < UNDER_WAY_MPS) ? 1 : 2;
     if (members.length < fewest) continue;
     const place = middleOf(members);

@@ -76,6 +76,7 @@ function takeIfDue(state: SamplerState, nowMs: number): Sample[] {
 
 /** It says nothing about movement, but is kept for the office, where it shows as suspect. */
 function stepDoubtful(state: SamplerState, sample: Sample): Sample[] {
+  state.stray = isCoarse(sample) ? null : sample;
   if (sample.ms < Math.max(state.dueMs, state.doubtfulMs + intervalWhen(state.moving))) return [];
   state.doubtfulMs = sample.ms;
   return [...takeLine(state), sample];
@@ -113,7 +114,6 @@ function step(state: SamplerState, sample: Sample): Sample[] {
     return [...sides, ...stepGood(state, sample)];
   }
   if (!withinReach(last, sample) || isLeap(last, sample, motion.paceMps)) {
-    state.stray = sample;
     return stepDoubtful(state, sample);
   }
   // A silence begins at the last reading, which may be 2 min after the last fix.

@@ -1,3 +1,4 @@
+import { sortedBy } from '../collections';
 import type { Coordinates, PositionFix } from '../records';
 import { type Instant, toEpochMs, toInstant } from '../time';
 import { findLegs, type Leg } from './legs';
@@ -32,12 +33,8 @@ const plausibleSamples = (fixes: TrackFix[]) =>
 
 /** Puts fixes in time order and gives each implausible one its reason. */
 export function judgeFixes(given: readonly GivenFix[]) {
-  const fixes = given
-    .map((fix): TrackFix => ({
-      ...fix,
-      suspect: fix.suspect ?? (isCoarse(fix) ? 'inaccurate' : null),
-    }))
-    .sort((a, b) => (a.at < b.at ? -1 : 1));
+  const fixes = sortedBy(given, ({ at }) => at).map((fix): TrackFix => ({ suspect: null, ...fix }));
+  for (const fix of fixes) if (isCoarse(fix)) fix.suspect ??= 'inaccurate';
   const candidates = plausibleSamples(fixes);
   const samples = withoutJumps(candidates);
   const kept = new Set(samples);

@@ -6,7 +6,7 @@ import { Refusal } from '../../../domain/refusal';
 import { CLOCK_TOLERANCE, toEpochMs, toInstant } from '../../../domain/time';
 import type { FixesAnswer } from '../../../domain/wire';
 import { batched } from '../../core/batched';
-import type { Context, Driver } from '../../core/context';
+import type { Context } from '../../core/context';
 import { notFound, toWireError } from '../../core/errors';
 import type { Call } from '../../core/route';
 import { ANY_OWNER } from '../../core/table';
