@@ -71,3 +71,9 @@ test('a phone with no photos yet has none to list, show, read or remove', async 
   expect(await phonePhotoFiles.read('photo')).toBeNull();
   await expect(phonePhotoFiles.remove('photo')).resolves.toBeUndefined();
 });
+
+test('the camera has room while the disk has 100 MB free', async () => {
+  expect(await phonePhotoFiles.hasRoom()).toBe(true);
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(99_000_000);
+  expect(await phonePhotoFiles.hasRoom()).toBe(false);
+});
