@@ -1,5 +1,5 @@
 import { sortedBy, where } from '../domain/collections';
-import type { VehicleSession } from '../domain/records';
+import type { Shift, VehicleSession } from '../domain/records';
 import type { RecordSet } from '../domain/replay/recordSet';
 import type { Instant } from '../domain/time';
 import type { Workday } from '../domain/workday';
@@ -21,6 +21,22 @@ function whySessionEnded({ endedBy, takenOverBy }: VehicleSession, vehicle: stri
     : `You scanned ${vehicle} on another phone`;
 }
 
+function endOfLastShift({ shifts, sessions }: RecordSet): Interruption | null {
+  const wasCancelled = ({ vehicleSessionId }: Shift) => {
+    const scan = sessions.get(vehicleSessionId);
+    return scan?.void === true && scan.endedBy === 'office';
+  };
+  const begun = where(shifts, (each) => !each.void || wasCancelled(each));
+  const last = sortedBy(begun, ({ clockIn }) => clockIn).at(-1);
+  if (last?.void)
+    return { cause: 'The office cancelled your clock-in', at: last.clockIn, effect: ALL_STOPPED };
+  const firstNewEnd = last?.corrections?.find(({ after }) => after.clockOut);
+  const wasRunning = !firstNewEnd?.before.clockOut;
+  return last?.clockOut && last.endedBy === 'office' && wasRunning
+    ? { cause: 'The office ended your shift', at: last.clockOut, effect: ALL_STOPPED }
+    : null;
+}
+
 /** Why this phone is not in a cab, if that was not the driver's doing here. True until they scan. */
 export function interruptionOf(records: RecordSet & { workday: Workday }): Interruption | null {
   const { shift, session, lastSession, vehicle } = records.workday;
@@ -30,11 +46,7 @@ export function interruptionOf(records: RecordSet & { workday: Workday }): Inter
     const cause = whySessionEnded(lastSession, vehicle?.registration ?? 'the vehicle');
     return { cause, at: lastSession.endAt ?? lastSession.startAt, effect: TRACKING_STOPPED };
   }
-  const shifts = where(records.shifts, (each) => !each.void);
-  const last = sortedBy(shifts, ({ clockIn }) => clockIn).at(-1);
-  return last?.clockOut && last.endedBy === 'office'
-    ? { cause: 'The office ended your shift', at: last.clockOut, effect: ALL_STOPPED }
-    : null;
+  return endOfLastShift(records);
 }
 
 export function offRoadWarning({ workday: { session, vehicle } }: { workday: Workday }) {

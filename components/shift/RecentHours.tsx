@@ -15,10 +15,8 @@ export function RecentHours() {
   const overlay = useOverlay();
   const format = useFormat();
   const now = useNow();
-  const shifts = recentShifts(
-    useAppStore('records', (records) => records.shifts),
-    toInstant(now),
-  );
+  const all = useAppStore('records', (records) => records.shifts);
+  const shifts = recentShifts(all, toInstant(now)).filter(({ clockOut }) => clockOut);
   const total = shifts.reduce((sum, { workedMinutes }) => sum + workedMinutes, 0);
 
   return (
@@ -26,7 +24,7 @@ export function RecentHours() {
       <Row
         strong
         title="Last 14 days"
-        trailing={<Text variant="strong">{hoursAndMinutes(total)}</Text>}
+        trailing={shifts.length > 1 && <Text variant="strong">{hoursAndMinutes(total)}</Text>}
       />
       {shifts.map(({ id, clockIn, clockOut, workedMinutes, corrections }) => {
         const span = format.span(clockIn, clockOut, toEpochMs(clockIn));
@@ -46,7 +44,7 @@ export function RecentHours() {
       })}
       {shifts.length === 0 && (
         <Text variant="small" muted>
-          No shifts yet. Scan a vehicle to clock in.
+          Each shift is listed here once it has ended.
         </Text>
       )}
     </Card>

@@ -1,7 +1,11 @@
 import type { NewsCheck } from '../sync/newsCheck';
 
-/** What stops a driver's day is no toast: it has a strip that stays, and a chime of its own. */
+/** Any other end to a driver's day leaves a record, which has its own strip and chime. */
 export const workdayNews: NewsCheck = (before, after) => {
+  if (before.workday.shift && !after.workday.shift && !after.shifts.has(before.workday.shift.id)) {
+    const text = 'The office moved your shift to another driver. Hours and tracking have stopped.';
+    return { tone: 'warning', text };
+  }
   const wasCorrected = [...before.shifts.values()].some(
     ({ id, corrections = [] }) =>
       (after.shifts.get(id)?.corrections?.length ?? 0) > corrections.length,

@@ -54,9 +54,11 @@ test('sign-out does not promise to send work that needs the password', async ({
   await phone.startShift();
   await office.patch(`/operators/${company.driver.id}`, { password: company.otherDriver.password });
   await expect(phone.screen.getByText('Enter your password to sync')).toBeVisible();
-  await phone.advanceClock(5000);
-  await tap('Shift', 'tab');
-  await tap('Start break');
-  await tap('Sign out');
+  // The old token hands in a day's work, and no more.
+  await phone.set({ noReadings: true });
+  await phone.advanceClock(25 * HOUR);
+  await tap('I am still working it');
+  await expect(phone.screen.getByText('Hold your phone to the cab tag')).toBeVisible();
+  await tap('Switch driver');
   await inspect('needs-password', 'Your work is waiting for your password');
 });

@@ -27,7 +27,7 @@ test('a returning driver with no signal opens the app, holds it to the tag and i
   expect(await app.alerts()).toMatchObject({ success: 1, error: 0 });
 
   const scannedBy = await app.now();
-  await app.advanceClock(HOUR);
+  await app.advanceClock(4 * MINUTE);
   await app.set({ offline: false });
   await dispatcher
     .sees('/sessions', { at: new Date(scannedBy + MINUTE) })
