@@ -22,7 +22,6 @@ export type NewTask = Pick<
 
 export function newTask(fields: NewTask, at: Instant): Task {
   return {
-    ...NOT_STARTED,
     externalId: null,
     assignedVehicleId: null,
     lat: null,
@@ -41,6 +40,7 @@ export function newTask(fields: NewTask, at: Instant): Task {
     updatedAt: at,
     cancelledAt: null,
     flags: [],
+    ...NOT_STARTED,
     ...fields,
   };
 }
