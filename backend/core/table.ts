@@ -123,11 +123,12 @@ export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T
 
   /** Adds or replaces one or more rows by their ids, in one statement. All give the same fields. */
   async function saveAll<F>(write: Write, rows: Columns<Row, F>[]): Promise<T[]> {
-    const records = rows.map((row) => {
-      const entries = given({ ...row, companyId: write.companyId });
-      return Object.fromEntries(entries.map(([field, value]) => [columnOf(field), value]));
-    });
-    const columns = Object.keys(records[0]!);
+    const owned = rows.map((row) => ({ ...row, companyId: write.companyId }));
+    const names = new Map(given(owned[0]!).map(([field]) => [field, columnOf(field)]));
+    const records = owned.map((row) =>
+      Object.fromEntries(given(row).map(([field, value]) => [names.get(field), value])),
+    );
+    const columns = [...names.values()];
     const saved = await write.sql.rows<T>(
       `insert into ${name} as r (${columns})
        select ${columns} from json_populate_recordset(null::${name}, $1)
