@@ -11,7 +11,7 @@ import { openStoredAccounts } from './storedAccounts';
 /** The outbox of everyone who has work on this phone, and the note of which of them is signed in. */
 export async function openPhoneQueues(core: Core, onLockedOut: () => void) {
   const { storage, secrets, photoFiles } = core.device;
-  const [stored, damage] = await Promise.all([openStoredAccounts(core), openDamage(core.device)]);
+  const [stored, damage] = await Promise.all([openStoredAccounts(core), openDamage(storage)]);
   const outboxes = new Map<string, Outbox>();
 
   async function outboxOf(operatorId: string) {

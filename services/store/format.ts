@@ -28,6 +28,7 @@ export const KEYS = {
       telemetry: `${all}telemetry/`,
       sentChanges: `${all}sentChanges/`,
       sentTelemetry: `${all}sentTelemetry/`,
+      sentDamage: `${all}sentDamage/`,
       databaseId: `${all}databaseId`,
       trail: `${all}trail/`,
       tracking: `${all}tracking`,

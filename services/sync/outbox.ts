@@ -5,6 +5,7 @@ import type { Core } from '../core';
 import type { Deletion } from '../store/makeRoom';
 import { isFinal, refusalOf } from './batchSender';
 import type { Damage } from './damage';
+import { openDamageReports } from './damageReports';
 import type { QueuedChange } from './queuedChange';
 import { openRecordQueue } from './recordQueue';
 import { openRestoreWatch } from './restoreWatch';
@@ -37,13 +38,14 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
       telemetry.sender.reset();
       await records.stored.requeueSent();
       await telemetry.lane.requeueSent();
+      await reports.requeueSent();
     },
     afterRequeue() {
       recount();
       for (const loop of loops) void loop.runNow();
     },
     async dropExpired(now) {
-      for (const { stored } of [records, telemetry]) await stored.dropExpired(now);
+      for (const keeper of keepers) await keeper.dropExpired(now);
       await records.leaveRoomForCamera();
     },
   });
@@ -74,6 +76,9 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
     onProgress: onChange,
   });
 
+  const reports = await openDamageReports(core, uplink, damage);
+  const keepers = [records.stored, telemetry.stored, reports];
+
   const sendChanges = () =>
     records.changes.sendAll().catch(async (error: unknown) => {
       if (!(error instanceof ApiFailure && error.kind === 'restored')) throw error;
@@ -84,7 +89,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
   const changeLoop = loopFor('changes', sendChanges);
   const fileLoop = loopFor('files', records.files.sendAll);
   const telemetryLoop = loopFor('telemetry', telemetry.sender.sendAll);
-  const damageLoop = loopFor('damage', () => damage.report(uplink));
+  const damageLoop = loopFor('damage', reports.sendAll);
   const loops = [changeLoop, telemetryLoop, fileLoop, damageLoop];
   const senders = [records.changes, records.files, telemetry.sender];
 
@@ -100,11 +105,11 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
     isEmpty: () =>
       records.stored.lane.isEmpty &&
       telemetry.lane.isEmpty() &&
-      !damage.awaits(operatorId) &&
+      damage.of(operatorId).length === 0 &&
       !watch.isRequeueing(),
-    keepsSentWork: () => [records, telemetry].some(({ stored }) => !stored.sent.isEmpty()),
+    keepsSentWork: () => keepers.some(({ sent }) => !sent.isEmpty()),
     queued: () => records.stored.lane.take(),
-    photoIds: records.photoIds,
+    photoIds: async () => [...(await records.photoIds()), ...(await reports.photoIds())],
     delivered: records.delivered,
     retire: records.retire,
     checkDatabase: watch.check,

@@ -100,14 +100,20 @@ test.each(['{}', '[{}]', '[null]'])('%s in a telemetry chunk stops no fixes', as
   expect(listOf(server.tables.leftWork)).toMatchObject([{ change: { data: { text } } }]);
 });
 
-test('photos outlive the loss of all stored values, and go with the next sign-in', async () => {
+test('photos outlive the loss of all stored values, and a restore after that', async () => {
   const { phone, stored, server, driver, restart, pass, jpeg } = await withUnsentWork();
+  const restore = server.backUp();
   await phone.close();
   stored.clear();
   phone.hardware.set({ online: true });
-  await (await restart(await restart(phone))).signIn(driver.email, driver.password);
-  await pass();
-  expect(listOf(server.tables.leftWork)).toMatchObject([{ jpeg: Buffer.from(jpeg) }]);
+  let app = await restart(phone);
+  for (const mishap of [() => {}, restore]) {
+    mishap();
+    app = await restart(app);
+    await app.signIn(driver.email, driver.password);
+    await pass();
+    expect(listOf(server.tables.leftWork)).toMatchObject([{ jpeg: Buffer.from(jpeg) }]);
+  }
 });
 
 test('the sweep takes a photo that was never attached, and spares a draft’s', async () => {

@@ -1,10 +1,10 @@
 import type { MemoryDevice } from '../../dev/node/memoryDevice';
-import { parseJson } from '../../services/store/json';
+import { photoIdIn } from '../../services/sync/damage';
 import type { Ledger } from './ledger';
 import type { World } from './world';
 
 const QUEUE = /\/(changes|telemetry)\//;
-const COPY = /\/sent(Changes|Telemetry)\//;
+const COPY = /\/sent\w+\//;
 
 /** Damages a phone's stored values, and writes down exactly what that and a lack of room may cost. */
 export function badDisk(world: World, ledger: Ledger, { device, hardware }: MemoryDevice) {
@@ -15,13 +15,14 @@ export function badDisk(world: World, ledger: Ledger, { device, hardware }: Memo
   const lastSound = new Map<string, string>();
   let clockIsLost = false;
 
-  function noteLoss(key: string, whatIsLeft: string) {
+  function noteLoss(key: string, whatIsLeft: string, whole = lastSound.get(key) ?? '[]') {
     if (key.startsWith('damaged:') || !(QUEUE.test(key) || (copiesMatter && COPY.test(key))))
       return;
-    for (const entry of parseJson(lastSound.get(key) ?? '[]')) {
+    for (const entry of JSON.parse(whole)) {
       if (whatIsLeft.includes(JSON.stringify(entry))) continue;
       ledger.destroyed.push(entry.item ?? entry);
-      if (entry.item?.change) ledger.photosGivenUp.add(entry.item.change.data.photoId);
+      const photoId = entry.item?.change?.data.photoId ?? photoIdIn(entry.item?.key ?? '');
+      if (photoId) ledger.photosGivenUp.add(photoId);
     }
   }
 
@@ -61,8 +62,11 @@ export function badDisk(world: World, ledger: Ledger, { device, hardware }: Memo
 
     storage: {
       ...storage,
-      set: (key: string, text: string) =>
-        storage.set(key, text).then(() => void lastSound.set(key, text)),
+      async set(key: string, text: string) {
+        if (hardware.get().storageFull && COPY.test(key)) noteLoss(key, '', text);
+        await storage.set(key, text);
+        lastSound.set(key, text);
+      },
     },
   };
 }
