@@ -23,11 +23,12 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
   function waitingIn(outbox: Outbox): WaitingWork | [] {
     const { operatorId } = outbox.credential;
     const { unsynced, telemetryWaiting } = outbox.status();
-    if (unsynced.length + telemetryWaiting === 0) return [];
+    const records = unsynced.length + outbox.countDamaged();
+    if (records + telemetryWaiting === 0) return [];
     return {
       operatorId,
       driver: queues.stored().drivers.find(({ id }) => id === operatorId) ?? null,
-      records: unsynced.length,
+      records,
       positions: telemetryWaiting,
       needsSignIn: outbox.loops.some(({ trouble }) => trouble === 'needs_password'),
     };

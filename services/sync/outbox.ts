@@ -107,6 +107,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
       telemetry.lane.isEmpty() &&
       damage.of(operatorId).length === 0 &&
       !watch.isRequeueing(),
+    countDamaged: () => damage.of(operatorId).length,
     keepsSentWork: () => keepers.some(({ sent }) => !sent.isEmpty()),
     queued: () => records.stored.lane.take(),
     photoIds: async () => [...(await records.photoIds()), ...(await reports.photoIds())],
