@@ -45,7 +45,8 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
     if (loops.has(outbox)) return;
     const { credential } = outbox;
     const { snapshot } = KEYS.of(credential.operatorId);
-    const loop = new RetryLoop(device.clock, finish, () => {}, errors.noting('signedOut.finish'));
+    const job = () => finish().then(() => RESTORE_CHECKED_EVERY);
+    const loop = new RetryLoop(device.clock, job, () => {}, errors.noting('signedOut.finish'));
     let holdsRecords = true;
 
     /** Runs between sign-ins, so that it can never touch the token or the records of a new one. */
@@ -72,7 +73,7 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
       await unlessReturned(credential.forget);
     }
 
-    async function finish() {
+    async function finish(): Promise<void> {
       await retireDelivered();
       if (!outbox.isEmpty() && !outbox.isAtDeadEnd()) return;
       // With no token, a restore could only be shown, and there is no screen.
@@ -81,7 +82,7 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
       if (loops.get(outbox) === loop && outbox.isAtDeadEnd()) await outbox.leaveFailed();
       if (!outbox.isEmpty()) return;
       await revokeToken();
-      if (outbox.keepsSentWork() || !outbox.isEmpty()) return RESTORE_CHECKED_EVERY;
+      if (outbox.keepsSentWork() || !outbox.isEmpty()) return;
       await unlessReturned(() => queues.remove(credential.operatorId).then(() => remove(outbox)));
     }
 

@@ -2,6 +2,7 @@ import { DAY, toEpochMs } from '../../domain/time';
 import type { Credential } from '../account/credential';
 import { ApiFailure } from '../api/api';
 import type { Core } from '../core';
+import { ownerOfKey } from '../store/format';
 import type { Deletion } from '../store/makeRoom';
 import { isFinal, refusalOf } from './batchSender';
 import type { Damage } from './damage';
@@ -107,7 +108,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
       telemetry.lane.isEmpty() &&
       damage.of(operatorId).length === 0 &&
       !watch.isRequeueing(),
-    countDamaged: () => damage.of(operatorId).length,
+    countDamaged: () => damage.of(operatorId).filter(({ key }) => ownerOfKey(key)).length,
     keepsSentWork: () => keepers.some(({ sent }) => !sent.isEmpty()),
     queued: () => records.stored.lane.take(),
     photoIds: async () => [...(await records.photoIds()), ...(await reports.photoIds())],

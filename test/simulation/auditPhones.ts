@@ -8,7 +8,9 @@ import {
   withRecords,
   type RecordSet,
 } from '../../domain/replay/recordSet';
+import { parseJson } from '../../services/store/json';
 import type { RecordState } from '../../stores/recordStore';
+import { QUEUE } from './badDisk';
 import type { Firm } from './firm';
 import type { FrailPhone } from './frailPhone';
 import type { Ledger } from './ledger';
@@ -66,9 +68,12 @@ export function auditPhone({ stores }: NodePhone, { disk }: FrailPhone, copies: 
   const operatorId = stores.account.getState().operator?.id;
   const copy = operatorId ? copies.get(operatorId)! : NO_RECORDS;
   const { unsynced, telemetryWaiting, telemetryRefusal, trouble } = stores.sync.getState();
-  const queued = [...disk.stored.keys()].filter((key) =>
-    /\/(changes|telemetry)\/|^damaged/.test(key),
-  );
+  // A chunk that was damaged on a full phone is mended only at the next start.
+  const queued = [...disk.stored]
+    .filter(
+      ([key, text]) => key.startsWith('damaged:') || (QUEUE.test(key) && parseJson(text)?.length),
+    )
+    .map(([key]) => key);
   const tokens = [...disk.secrets.keys()].filter((key) => !operatorId || !key.includes(operatorId));
   return [
     ...RECORD_KINDS.flatMap((kind) => disagreements(kind, stores.records.getState(), copy)),

@@ -3,7 +3,7 @@ import { photoIdIn } from '../../services/sync/damage';
 import type { Ledger } from './ledger';
 import type { World } from './world';
 
-const QUEUE = /\/(changes|telemetry)\//;
+export const QUEUE = /\/(changes|telemetry)\//;
 const COPY = /\/sent\w+\//;
 
 /** Damages a phone's stored values, and writes down exactly what that and a lack of room may cost. */
