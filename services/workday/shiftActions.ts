@@ -9,6 +9,7 @@ import { HOUR, toEpochMs, toInstant, type Instant } from '../../domain/time';
 import { doubtAboutOdometer } from '../../domain/workday';
 import type { Accounts } from '../account/accounts';
 import type { Core } from '../core';
+import { noteActivity } from './activityLog';
 
 const ODOMETER_DOUBTS = {
   odometer_lower: 'That is lower than the last reading. Check it, or confirm it.',
@@ -24,7 +25,8 @@ export interface OdometerEntry {
   confirmed?: boolean;
 }
 
-export function createShiftActions({ stores, device, time }: Core, accounts: Accounts) {
+export function createShiftActions(core: Core, accounts: Accounts) {
+  const { stores, device, time } = core;
   const workday = () => stores.records.getState().workday;
 
   function openShift() {
@@ -104,6 +106,7 @@ export function createShiftActions({ stores, device, time }: Core, accounts: Acc
         ? [{ type: 'session.end' as const, data: { sessionId: session.id } }]
         : [];
       await accounts.signedIn().commit(confirmation, ...ends);
+      noteActivity(core);
     },
 
     /** `trueEnd` and `breakEnds` mend what was left running. Resolves to the ended shift's id. */
