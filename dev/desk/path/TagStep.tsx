@@ -11,6 +11,8 @@ export function TagStep({ onDone }: { onDone(): void }) {
 
   function tap(uid: string | null) {
     if (!uid) throw new Error('That vehicle has no tag. Choose it through “Tag won’t read?”.');
+    if (document.querySelector('.phone-screen input[autocomplete="username"]'))
+      throw new Error('The phone is not scanning. Sign in on it first.');
     if (!phone.touchTag(uid))
       throw new Error('The phone is not scanning. NFC must be on, and an iPhone’s sheet open.');
     onDone();
