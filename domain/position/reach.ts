@@ -10,6 +10,7 @@ export const STANDSTILL = MINUTE;
 export const SHORTEST_HALT = 20 * SECOND;
 /** However steady the receiver, positions closer than this are one place. */
 export const PLACE_M = 15;
+export const CRAWL_MPS = 0.3;
 export const WALKING_MPS = 1;
 export const UNDER_WAY_MPS = 2;
 /** Reflections between tall buildings throw readings about by less than this. */

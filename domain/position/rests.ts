@@ -1,12 +1,11 @@
 import type { Coordinates } from '../records';
 import { findClusters } from './clusters';
 import { distanceM, median, middleOf, pathLengthM } from './geometry';
-import { paceMps, PLACE_M, reportedMps, SHORTEST_HALT, UNDER_WAY_MPS } from './reach';
+import { CRAWL_MPS, paceMps, PLACE_M, reportedMps, SHORTEST_HALT, UNDER_WAY_MPS } from './reach';
 import type { Sample } from './reading';
 import type { ScatteredSample } from './scatter';
 
 const HALTED_M = 7;
-const CRAWL_MPS = 0.3;
 const STRAIGHT = 0.9;
 
 /** Drift doubles back on itself; a vehicle at walking pace keeps going one way. */

@@ -92,6 +92,16 @@ test('coming back is another visit, whatever the order of uploads, until the ses
   expect(await visitsTo(CUSTOMER)).toEqual([]);
 });
 
+test('ten minutes under a roof are one visit, stopped throughout', async () => {
+  const { fixes, sendAll, visitsTo } = await lorryOn([
+    northbound(2000),
+    { waitS: 600 },
+    northbound(900),
+  ]);
+  await sendAll(fixes.filter((fix) => secondOf(fix) < 215 || secondOf(fix) > 800));
+  expect(await visitsTo(CUSTOMER)).toMatchObject([{ stoppedSeconds: expect.closeTo(600, -1.5) }]);
+});
+
 test('the straight line across a gap visits nothing, but a lone fix does', async () => {
   const { fix, send, visitsTo, at } = await lorryOn([northbound(1)]);
   await send([0, 600, 1200].map((second) => fix(second)));

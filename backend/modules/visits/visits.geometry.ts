@@ -1,6 +1,6 @@
 import { distanceM, offsetM } from '../../../domain/position/geometry';
 import type { Leg } from '../../../domain/position/legs';
-import { SHORTEST_HALT } from '../../../domain/position/reach';
+import { CRAWL_MPS, SHORTEST_HALT } from '../../../domain/position/reach';
 import { splitWhere } from '../../../domain/position/runs';
 import { haltsOf, type Span } from '../../../domain/position/track';
 import type { Coordinates } from '../../../domain/records';
@@ -29,10 +29,15 @@ export function boxesAround({ lat, lng, radiusM }: Circle) {
   );
 }
 
-/** Of a gap or a leap, only the two ends are known. */
-function knownPartsOf(leg: Leg): Leg[] {
-  if (leg.kind === 'driven' || leg.kind === 'halted') return [leg];
-  return [leg.from, leg.to].map((end) => ({ ...leg, from: end, to: end }));
+/** Only the ends of a gap or leap are known. With both inside, as under a roof, the visit goes on. */
+function knownPartsOf(circle: Circle, leg: Leg): Leg[] {
+  const { kind, from, to } = leg;
+  if (kind === 'driven' || kind === 'halted') return [leg];
+  if (Math.max(distanceM(circle, from), distanceM(circle, to)) > circle.radiusM) {
+    return [from, to].map((end) => ({ ...leg, from: end, to: end }));
+  }
+  const stood = distanceM(from, to) < (CRAWL_MPS * (to.ms - from.ms)) / SECOND;
+  return [{ ...leg, kind: stood ? 'halted' : 'driven' }];
 }
 
 /** When a leg lay within the circle, and how near it came to the centre. */
@@ -59,25 +64,24 @@ function crossingOf(circle: Circle, { from, to }: Leg) {
 
 /** A session's visits between two times. Legs far from the circle may be left out. */
 export function staysIn(circle: Circle, legs: Leg[], fromMs: number, toMs: number): Stay[] {
-  const halts = haltsOf(legs, SHORTEST_HALT);
+  const known = legs.flatMap((leg) => knownPartsOf(circle, leg));
+  const halts = haltsOf(known, SHORTEST_HALT);
   const hasLeft = (a: Leg, b: Leg) =>
     a.to.ms !== b.from.ms ||
     (a.kind !== 'halted' && distanceM(circle, a.to) > circle.radiusM + DRIFT_M);
 
-  return splitWhere(clipLegs(legs.flatMap(knownPartsOf), fromMs, toMs), hasLeft).flatMap(
-    ({ items }) => {
-      const crossings = items.map((leg) => crossingOf(circle, leg)).filter((each) => each !== null);
-      if (crossings.length === 0) return [];
-      const [{ inMs }, { outMs }] = [crossings[0]!, crossings.at(-1)!];
-      const stoppedMs = durationOf(clipLegs(halts, inMs, outMs));
-      return {
-        start: toInstant(inMs),
-        end: toInstant(outMs),
-        stoppedSeconds: Math.round(stoppedMs / SECOND),
-        nearestM: Math.round(
-          crossings.reduce((least, { nearestM }) => Math.min(least, nearestM), Infinity),
-        ),
-      };
-    },
-  );
+  return splitWhere(clipLegs(known, fromMs, toMs), hasLeft).flatMap(({ items }) => {
+    const crossings = items.map((leg) => crossingOf(circle, leg)).filter((each) => each !== null);
+    if (crossings.length === 0) return [];
+    const [{ inMs }, { outMs }] = [crossings[0]!, crossings.at(-1)!];
+    const stoppedMs = durationOf(clipLegs(halts, inMs, outMs));
+    return {
+      start: toInstant(inMs),
+      end: toInstant(outMs),
+      stoppedSeconds: Math.round(stoppedMs / SECOND),
+      nearestM: Math.round(
+        crossings.reduce((least, { nearestM }) => Math.min(least, nearestM), Infinity),
+      ),
+    };
+  });
 }
