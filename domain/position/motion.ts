@@ -1,7 +1,15 @@
 import type { Coordinates } from '../records';
 import { MINUTE, SECOND } from '../time';
 import { distanceM, partWay } from './geometry';
-import { paceMps, PLACE_M, reportedMps, STANDSTILL, WALKING_MPS } from './reach';
+import {
+  CRAWL_MPS,
+  paceMps,
+  PLACE_M,
+  reportedMps,
+  STANDSTILL,
+  UNDER_WAY_MPS,
+  WALKING_MPS,
+} from './reach';
 import type { Sample } from './reading';
 
 /** What the readings so far say about whether the vehicle is going anywhere. */
@@ -16,6 +24,8 @@ export interface Motion {
   centre: Coordinates;
   /** How many readings in a row have reported a walking pace or more. */
   rolling: number;
+  /** The speed has been unknown since it was last above 0. */
+  lacksSpeed: boolean;
   drift: Drift;
 }
 
@@ -47,10 +57,16 @@ export const isMoving = (motion: Motion | null, nowMs: number): boolean =>
   motion !== null && motion.hasMoved && nowMs - motion.sinceMs < STANDSTILL;
 
 /** The first sign of movement, which comes long before `isMoving` is sure and may be false. */
-export const mayBeMoving = (motion: Motion | null, sample: Sample): boolean =>
-  isMoving(motion, sample.ms) ||
-  reportedMps(sample) >= WALKING_MPS ||
-  (motion !== null && distanceM(motion.centre, sample) > 2 * (motion.drift.metres + 1));
+export function mayBeMoving(motion: Motion | null, sample: Sample): boolean {
+  if (isMoving(motion, sample.ms) || reportedMps(sample) > CRAWL_MPS) return true;
+  if (!motion) return false;
+  // With no speed to go by, drift would hide the first metres, so drift itself must count.
+  const { centre, drift, lacksSpeed } = motion;
+  return (lacksSpeed && drift.metres > 1) || distanceM(centre, sample) > 2 * (drift.metres + 1);
+}
+
+export const comesToRest = (last: Sample, sample: Sample) =>
+  !!last.speedKmh && reportedMps(last) < UNDER_WAY_MPS && sample.speedKmh === 0;
 
 const isDriving = (sample: Sample) => reportedMps(sample) >= DRIVING_MPS;
 
@@ -107,6 +123,7 @@ export function followMotion(motion: Motion | null, sample: Sample): Motion {
     hasMoved: motion !== null || hasSpeed,
     centre: { lat: sample.lat, lng: sample.lng },
     rolling,
+    lacksSpeed: sample.speedKmh === 0 ? !!motion?.lacksSpeed : sample.speedKmh === null,
     drift: driftWith(drift, sample),
   };
   if (!motion || hasLeft(motion, sample, hasSpeed)) return next;

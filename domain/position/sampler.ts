@@ -1,7 +1,14 @@
 import type { PositionFix } from '../records';
 import { MINUTE, SECOND, toInstant } from '../time';
 import { distanceM } from './geometry';
-import { DRIVING_MPS, followMotion, isMoving, mayBeMoving, type Motion } from './motion';
+import {
+  comesToRest,
+  DRIVING_MPS,
+  followMotion,
+  isMoving,
+  mayBeMoving,
+  type Motion,
+} from './motion';
 import { isCoarse, isGap, isLeap, isRepeat, paceMps, STANDSTILL, withinReach } from './reach';
 import { cleanReading, type Reading, type Sample } from './reading';
 import { type Delivery, FRESH, type ReceiverClock, stampReadings } from './readingTime';
@@ -98,10 +105,10 @@ function step(state: SamplerState, sample: Sample): Sample[] {
   state.moving = isMoving(motion, sample.ms);
   if (isCoarse(sample)) return stepDoubtful(state, sample);
 
-  // Some phones repeat a position while they drive on, so it must last, or the speed fall to 0.
+  // Some phones repeat a position while they drive on, so it must last, or come with a halt.
   const previous = stray ?? motion?.last;
   if (!previous || !isRepeat(previous, sample)) state.standingMs = sample.ms + STANDSTILL;
-  else if (previous.speedKmh && sample.speedKmh === 0) state.standingMs = sample.ms;
+  else if (comesToRest(previous, sample)) state.standingMs = sample.ms;
   else if (sample.ms < state.standingMs) return takeIfDue(state, sample.ms);
 
   state.stray = null;

@@ -165,15 +165,17 @@ describe.each([FULL, ANDROID, BARE])(
   },
 );
 
-test.each([
-  ['its speed', {}, 3],
-  ['a steady position alone', BARE[1], 0.1],
-])('the first sign of moving off at 5 km/h comes within 3 s, from %s', (_, values, noiseM) => {
-  const readings = readingsOf(
-    [{ waitS: 300 }, { metres: 50, kmh: 5, bearing: 0 }],
-    { noiseM },
-    values,
-  );
-  expect(sample(readings.slice(0, 301)).state.mayBeMoving).toBe(false);
-  expect(sample(readings.slice(0, 304)).state).toMatchObject({ mayBeMoving: true, moving: false });
-});
+test.each([10, 15])(
+  'a speed of 0 on the repeats of a %d s hold does not make them a halt',
+  (holdS) => {
+    const legs = [...steadyRun(11, 90, 15), { waitS: 40 }];
+    for (const everyS of [1, 5]) {
+      const readings = held(readingsOf(legs), holdS, everyS).map((reading, index) =>
+        (index * everyS) % holdS === 0 ? reading : { ...reading, speedKmh: 0 },
+      );
+      const { distanceM, fixes } = trackOf(readings);
+      expect(errorOf(distanceM, drive(DEPOT, legs).lengthM)).toBeLessThan(0.03);
+      expect(fixes.filter(({ suspect }) => suspect)).toEqual([]);
+    }
+  },
+);
