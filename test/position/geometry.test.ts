@@ -1,4 +1,4 @@
-import { onGoogleRoadMap } from '../../domain/position/chinaOffset';
+import { onGoogleRoadMap } from '../../domain/map/chinaOffset';
 import { distanceM, regionAround, unwrapLongitudes } from '../../domain/position/geometry';
 
 describe('the date line', () => {
