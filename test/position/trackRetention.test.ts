@@ -90,6 +90,27 @@ test('totals outlive their fixes, also when those go by the hour or are sent aga
   expect((await lorry.session()).distanceM).toBe(40_000);
 });
 
+test('an outage that fixes ended keeps its end when they go', async () => {
+  const lorry = await startDriving({ secondsAgo: days(9) });
+  const { office } = lorry.company;
+  await lorry.sendAll([
+    ...everyQuarterMinute(lorry, 0, 60),
+    ...everyQuarterMinute(lorry, 180, 6000),
+  ]);
+  await lorry.change('tracking.report', 70, {
+    problem: 'location_off',
+    batteryPercent: 50,
+    batteryRestricted: false,
+  });
+  await lorry.change('session.end', 6000);
+  await office.patch('/company', { positionRetentionDays: 7 });
+  await onThreeServers();
+  expect(await lorry.stored()).toEqual([]);
+  expect(await office.list('/outages')).toMatchObject([
+    { start: lorry.at(70), end: lorry.at(180) },
+  ]);
+});
+
 test("fixes after a driver's own end go after 30 days, and those after the office's stay", async () => {
   const [own, office] = [await driven(29), await driven(29)];
   await own.change('session.end', 3600);

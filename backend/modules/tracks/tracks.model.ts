@@ -1,9 +1,10 @@
+import { SILENCE } from '../../../domain/position/reach';
 import type { VehicleSession } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { Scope } from '../../core/context';
 import type { Sql } from '../../core/database';
 import type { Period } from '../../core/period';
-import type { SessionSpan } from '../positions/positions.model';
+import { PRECISE, type SessionSpan } from '../positions/positions.model';
 
 export interface NamedSession
   extends SessionSpan, Pick<VehicleSession, 'vehicleId' | 'operatorId'> {
@@ -51,6 +52,17 @@ export async function lossesOf(sql: Sql, sessionId: string) {
   );
   return losses.map(({ at }) => at);
 }
+
+/** SQL for the time of a session's next good fix. Once that is deleted, the totals bound it. */
+export const nextFixAfter = (sessionId: string, moment: string) => `least(
+  (select min(f.at) from position_fixes f
+   where f.session_id = ${sessionId} and f.at > ${moment} and ${PRECISE}),
+  (select min(case
+     when t.start_at > ${moment} then t.start_at
+     when is_gap then t.end_at
+     else least(t.end_at, ${moment} + interval '${SILENCE} ms') end)
+   from track_totals t join track_summaries using (session_id)
+   where t.session_id = ${sessionId} and t.end_at > ${moment} and final_until > ${moment}))`;
 
 /** SQL for the sum of a column of the `track_totals` rows `t`, up to a moment. */
 const sumUntil = (column: string, moment: string) =>
