@@ -3,7 +3,7 @@ import type { Outage, OutageSpan } from '../../../domain/outages';
 import { SILENCE } from '../../../domain/position/reach';
 import type { Instant } from '../../../domain/time';
 import type { Sql } from '../../core/database';
-import { PRECISE } from '../positions/positions.model';
+import { nextFixAfter } from '../tracks/tracks.model';
 
 export function saveReport(
   sql: Sql,
@@ -23,8 +23,7 @@ export function saveReport(
 export const reportedOutagesOf = (sql: Sql, sessionIds: string[]) =>
   sql.rows<OutageSpan & { sessionId: string }>(
     `select session_id as "sessionId", cause, start_at as start,
-       least(end_at, (select min(f.at) from position_fixes f
-         where f.session_id = o.session_id and f.at > o.start_at and ${PRECISE})) as end
+       least(end_at, ${nextFixAfter('o.session_id', 'o.start_at')}) as end
      from reported_outages o where session_id = any($1)`,
     [sessionIds],
   );

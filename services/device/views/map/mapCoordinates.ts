@@ -1,6 +1,6 @@
 import type { LatLng, Region } from 'react-native-maps';
 
-import { onGoogleRoadMap } from '../../../../domain/position/chinaOffset';
+import { onGoogleRoadMap } from '../../../../domain/map/chinaOffset';
 import { regionAround } from '../../../../domain/position/geometry';
 import type { Coordinates } from '../../../../domain/records';
 
