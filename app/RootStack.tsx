@@ -30,14 +30,14 @@ const Stack = createNativeStackNavigator<Routes>();
 function Home({ navigation }: ScreenProps<'Home'>) {
   const { shift, session } = useWorkday();
   const doubt = useShiftDoubt();
-  const sessionId = session?.id;
+  const vehicleId = session?.vehicleId;
   // A vehicle taken from another screen opens at its own task list.
   useEffect(() => {
-    if (sessionId && !navigation.isFocused()) navigation.popToTop();
-  }, [sessionId, navigation]);
+    if (vehicleId && !navigation.isFocused()) navigation.popToTop();
+  }, [vehicleId, navigation]);
 
   if (shift && doubt) return <StillWorkingScreen shift={shift} doubt={doubt} />;
-  return session ? <Tabs key={session.id} /> : <VehicleScanScreen />;
+  return session ? <Tabs key={vehicleId} /> : <VehicleScanScreen />;
 }
 
 function Screens() {

@@ -13,26 +13,40 @@ export interface Interruption {
 
 const TRACKING_STOPPED = 'Tracking has stopped, but not your hours. Scan a vehicle to carry on.';
 const ALL_STOPPED = 'Your hours and tracking have stopped. Scan a vehicle to clock in.';
+const NOT_TRACKING = 'Your hours are running. Scan its tag to start tracking.';
 
-function whySessionEnded({ endedBy, takenOverBy }: VehicleSession, vehicle: string) {
-  if (endedBy === 'takeover') return `${takenOverBy ?? 'Another driver'} took over ${vehicle}`;
+const wasAdded = ({ flags }: VehicleSession) => flags.includes('added_by_office');
+
+function lossOfVehicle(session: VehicleSession, vehicle = 'the vehicle'): Interruption | null {
+  const { startAt, endAt, endedBy, takenOverBy, facts } = session;
+  const told = (cause: string, effect = TRACKING_STOPPED) => ({
+    cause,
+    at: endAt ?? startAt,
+    effect,
+  });
+  if (endedBy === 'driver' || facts?.leftAt) return null;
+  if (endedBy === 'takeover')
+    return told(`${takenOverBy ?? 'Another driver'} took over ${vehicle}`);
+  if (wasAdded(session))
+    return endAt ? null : told(`The office put you in ${vehicle}`, NOT_TRACKING);
   return endedBy === 'office'
-    ? `The office ended your session in ${vehicle}`
-    : `You scanned ${vehicle} on another phone`;
+    ? told(`The office ended your session in ${vehicle}`)
+    : told(`You scanned ${vehicle} on another phone`);
 }
 
-function endOfLastShift({ shifts, sessions }: RecordSet): Interruption | null {
-  const wasCancelled = ({ vehicleSessionId }: Shift) => {
-    const scan = sessions.get(vehicleSessionId);
-    return scan?.void === true && scan.endedBy === 'office';
-  };
-  const begun = where(shifts, (each) => !each.void || wasCancelled(each));
+/** What the office does to a shift that its driver has ended is a correction, and stops nothing. */
+function lossOfShift({ shifts, sessions }: RecordSet): Interruption | null {
+  const lastScanOf = ({ vehicleSessionId }: Shift) => sessions.get(vehicleSessionId);
+  const wasCancelled = (scan?: VehicleSession) => scan?.void === true && scan.endedBy === 'office';
+  const begun = where(shifts, (each) => !each.void || wasCancelled(lastScanOf(each)));
   const last = sortedBy(begun, ({ clockIn }) => clockIn).at(-1);
-  if (last?.void)
+  const scan = last && lastScanOf(last);
+  if (!last?.clockOut || !scan || wasAdded(scan)) return null;
+  if (last.facts?.ends.some(({ by, at }) => by === 'driver' && at >= last.clockIn)) return null;
+
+  if (last.void)
     return { cause: 'The office cancelled your clock-in', at: last.clockIn, effect: ALL_STOPPED };
-  const firstNewEnd = last?.corrections?.find(({ after }) => after.clockOut);
-  const wasRunning = !firstNewEnd?.before.clockOut;
-  return last?.clockOut && last.endedBy === 'office' && wasRunning
+  return last.endedBy === 'office'
     ? { cause: 'The office ended your shift', at: last.clockOut, effect: ALL_STOPPED }
     : null;
 }
@@ -41,12 +55,8 @@ function endOfLastShift({ shifts, sessions }: RecordSet): Interruption | null {
 export function interruptionOf(records: RecordSet & { workday: Workday }): Interruption | null {
   const { shift, session, lastSession, vehicle } = records.workday;
   if (session) return null;
-  if (shift) {
-    if (!lastSession || lastSession.endedBy === 'driver') return null;
-    const cause = whySessionEnded(lastSession, vehicle?.registration ?? 'the vehicle');
-    return { cause, at: lastSession.endAt ?? lastSession.startAt, effect: TRACKING_STOPPED };
-  }
-  return endOfLastShift(records);
+  if (!shift) return lossOfShift(records);
+  return lastSession && lossOfVehicle(lastSession, vehicle?.registration);
 }
 
 export function offRoadWarning({ workday: { session, vehicle } }: { workday: Workday }) {

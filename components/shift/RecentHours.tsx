@@ -1,6 +1,6 @@
 import { useOverlay } from '../../contexts/OverlayContext';
-import { recentShifts } from '../../domain/shifts';
-import { toEpochMs, toInstant } from '../../domain/time';
+import { pastShifts } from '../../domain/pastShifts';
+import { toEpochMs } from '../../domain/time';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -16,7 +16,7 @@ export function RecentHours() {
   const format = useFormat();
   const now = useNow();
   const all = useAppStore('records', (records) => records.shifts);
-  const shifts = recentShifts(all, toInstant(now)).filter(({ clockOut }) => clockOut);
+  const shifts = pastShifts(all, now);
   const total = shifts.reduce((sum, { workedMinutes }) => sum + workedMinutes, 0);
 
   return (
@@ -26,13 +26,14 @@ export function RecentHours() {
         title="Last 14 days"
         trailing={shifts.length > 1 && <Text variant="strong">{hoursAndMinutes(total)}</Text>}
       />
-      {shifts.map(({ id, clockIn, clockOut, workedMinutes, corrections }) => {
+      {shifts.map(({ id, clockIn, clockOut, workedMinutes, corrections, void: isVoid }) => {
         const span = format.span(clockIn, clockOut, toEpochMs(clockIn));
+        const detail = corrections?.length ? `${span}\nCorrected by the office` : span;
         return (
           <Row
             key={id}
             title={format.day(clockIn)}
-            detail={corrections?.length ? `${span}\nCorrected by the office` : span}
+            detail={isVoid ? 'Cancelled by the office' : detail}
             trailing={
               <Text variant="label" colour={colours.accent}>
                 {hoursAndMinutes(workedMinutes)}

@@ -1,7 +1,7 @@
 import { unansweredDoubt } from '../../domain/forgottenShift';
 import type { Vehicle } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
-import { MINUTE } from '../../domain/time';
+import { MINUTE, SECOND, toEpochMs } from '../../domain/time';
 import { findVehicle, isRegistrableTag, type VehicleQuery } from '../../domain/vehicles';
 import type { Claim, ScanQuestion, ScanSetback } from '../../stores/scanStore';
 import type { Accounts } from '../account/accounts';
@@ -11,6 +11,7 @@ import { hasNoSignal, lookUpVehicle } from './vehicleLookUp';
 
 /** A scan says that the driver is in the cab, which an old one no longer shows. */
 export const QUESTION_LASTS = 2 * MINUTE;
+const DOUBLE_READ = 10 * SECOND;
 
 interface Consent {
   /** False for a tag that touched the phone on another screen, perhaps by accident. */
@@ -53,14 +54,16 @@ export function createVehicleClaims(core: Core, accounts: Accounts) {
     device.alerts.haptic('success');
   }
 
+  function isDoubleRead({ vehicle }: Claim) {
+    const { session } = records().workday;
+    return (
+      session?.vehicleId === vehicle.id && time.now() - toEpochMs(session.startAt) < DOUBLE_READ
+    );
+  }
+
   async function claim(wanted: Claim, consent: Consent): Promise<ScanSetback | null> {
     const current = () => records().vehicles.get(wanted.vehicle.id) ?? wanted.vehicle;
-    const otherHolder = () => {
-      const { holder } = current();
-      return holder?.operatorId === accounts.signedIn().operator.id ? null : holder;
-    };
-
-    if (records().workday.session?.vehicleId === current().id && !otherHolder()) return null;
+    if (isDoubleRead(wanted)) return null;
     if (current().status === 'off_road') return { kind: 'off_road', vehicle: current() };
     const problem = await locationProblem();
     if (Math.abs(device.clock.now() - wanted.madeAt) > QUESTION_LASTS) return { kind: 'lapsed' };
@@ -69,8 +72,9 @@ export function createVehicleClaims(core: Core, accounts: Accounts) {
       throw new Refusal('shift_in_doubt', advice);
     }
     if (problem) return { kind: 'location', claim: wanted, problem };
-    const holder = otherHolder();
-    if (holder && holder.sessionId !== consent.displacing)
+    const { holder } = current();
+    const isAnothers = holder && holder.operatorId !== accounts.signedIn().operator.id;
+    if (isAnothers && holder.sessionId !== consent.displacing)
       return { kind: 'in_use', claim: wanted, holder };
     if (!consent.isWanted) return { kind: 'offer', claim: wanted };
     await startSession(wanted);
@@ -90,10 +94,13 @@ export function createVehicleClaims(core: Core, accounts: Accounts) {
 
     async claimByTag(nfcTagUid: string, consent: Consent) {
       const madeAt = device.clock.now();
-      const { vehicle, askedServer } = await lookUp({ nfcTagUid });
-      return vehicle
-        ? claim({ vehicle, madeAt }, consent)
-        : reportUnknownTag(nfcTagUid, askedServer);
+      const { vehicle, isCurrent } = await lookUp({ nfcTagUid });
+      if (!vehicle) return reportUnknownTag(nfcTagUid, isCurrent);
+      const { session, vehicle: held } = records().workday;
+      if (session?.vehicleId !== vehicle.id) return claim({ vehicle, madeAt }, consent);
+      // Someone may have had the vehicle unknown to this phone, and only a new scan takes it back.
+      const isSurelyHeld = isCurrent && held?.holder?.sessionId === session.id;
+      return isSurelyHeld ? null : claim({ vehicle, madeAt }, { isWanted: true });
     },
 
     async claimFromList(chosen: Vehicle, manualReason: string) {

@@ -26,20 +26,26 @@ async function waitForFirstPull({ device, stores }: Core) {
   unsubscribe();
 }
 
+interface Finding {
+  vehicle: Vehicle | null;
+  /** From the server, or from a fresh list on a phone that would have heard of any change. */
+  isCurrent: boolean;
+}
+
 /** The vehicle as well as it can be known now: from a fresh list, from the server, or as last seen. */
 export async function lookUpVehicle(
   core: Core,
   workspace: Workspace,
   query: VehicleQuery,
-): Promise<{ vehicle: Vehicle | null; askedServer: boolean }> {
+): Promise<Finding> {
   const { api, device, errors, stores, time } = core;
   const listed = () => ({
     vehicle: findVehicle(stores.records.getState().vehicles, query) ?? null,
-    askedServer: false,
+    isCurrent: false,
   });
   const ask = async () => ({
     vehicle: await workspace.outbox.credential.use((token) => api.findVehicle(token, query)),
-    askedServer: true,
+    isCurrent: true,
   });
 
   await waitForFirstPull(core);
@@ -47,7 +53,8 @@ export async function lookUpVehicle(
   const before = listedAt();
   const isFresh = before !== null && Math.abs(time.now() - toEpochMs(before)) <= FRESH_FOR;
   const known = listed();
-  if (known.vehicle && (isFresh || hasNoSignal(core))) return known;
+  if (known.vehicle && hasNoSignal(core)) return known;
+  if (known.vehicle && isFresh) return { ...known, isCurrent: !stores.sync.getState().trouble };
 
   const asking = ask().catch(errors.noting('vehicle.lookUp'));
   const answer = await resultWithin(device.clock, known.vehicle ? SHORT_WAIT : LONG_WAIT, asking);

@@ -1,9 +1,16 @@
+import { recentShifts } from '../../domain/shifts';
+import { toEpochMs } from '../../domain/time';
+import { ago } from '../../utils/format';
 import type { NewsCheck } from '../sync/newsCheck';
 
 /** Any other end to a driver's day leaves a record, which has its own strip and chime. */
 export const workdayNews: NewsCheck = (before, after) => {
-  if (before.workday.shift && !after.workday.shift && !after.shifts.has(before.workday.shift.id)) {
-    const text = 'The office moved your shift to another driver. Hours and tracking have stopped.';
+  const now = after.holdings.vehiclesAt;
+  const moved = now && recentShifts(before.shifts, now).find(({ id }) => !after.shifts.has(id));
+  if (moved) {
+    const text = moved.clockOut
+      ? `The office moved your shift of ${ago(moved.clockIn, toEpochMs(now))} to another driver.`
+      : 'The office moved your shift to another driver. Hours and tracking have stopped.';
     return { tone: 'warning', text };
   }
   const wasCorrected = [...before.shifts.values()].some(

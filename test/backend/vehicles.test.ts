@@ -63,7 +63,7 @@ describe('scans', () => {
     const { sessionId } = await ada.scans(lorry, today('06:00'));
     const holder = { sessionId, operatorId: ada.id, operatorName: 'Ada', since: today('06:00') };
     expect(await lorryNow()).toMatchObject({ status: 'in_use', holder });
-    expect(await office.hears('fleet:session')).toEqual((await sessions())[0]);
+    expect(await sessions()).toEqual([{ ...(await office.hears('fleet:session')), distanceM: 0 }]);
 
     await ada.does('session.end', { sessionId, endOdometer: 1200 }, today('09:00'));
     expect(await lorryNow()).toMatchObject({

@@ -43,9 +43,26 @@ describe('a tag touched on another screen', () => {
     return { ...day, other, touch };
   }
 
-  test('is ignored in the cab that is held', async () => {
+  test('is ignored in the cab that the server says is held', async () => {
     const { vehicle, touch, atOffice } = await driving();
     expect([await touch(vehicle.nfcTagUid), atOffice().sessions.size]).toEqual([null, 1]);
+  });
+
+  test('with no signal is a scan even in that cab, which takes it back from a borrower', async () => {
+    const { phone, vehicle, touch, atWork, office, atOffice, pass } = await driving();
+    await phone.set({ online: false });
+    const borrower = await atWork(await office.addDriver('Driver Two'));
+    await pass(5 * MINUTE);
+    await borrower.shift.leaveVehicle();
+    await pass(MINUTE);
+    expect([await touch(vehicle.nfcTagUid), await touch(vehicle.nfcTagUid)]).toEqual([null, null]);
+    await phone.drive(MINUTE);
+    await phone.set({ online: true });
+
+    const { id } = phone.workday().session!;
+    expect(atOffice().vehicles.get(vehicle.id)?.holder?.sessionId).toBe(id);
+    expect(atOffice().sessions.size).toBe(3);
+    expect((await office.fixesOf(id)).length).toBeGreaterThan(2);
   });
 
   test('offers another cab, and changes to it in the same shift only on a yes', async () => {

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { createVirtualClock } from '../../dev/node/virtualClock';
 import { startScratchBackend } from '../../dev/server/loopbackBackend';
-import { recentShifts } from '../../domain/shifts';
+import { pastShifts } from '../../domain/pastShifts';
 import { DAY, HOUR, MINUTE, toEpochMs, toInstant } from '../../domain/time';
 import { correctionLines } from '../../utils/correctionWords';
 import { createFormat } from '../../utils/format';
@@ -82,11 +82,72 @@ test('corrections of an ended shift are no interruption, and can be read 13 days
   await later.sync.runNow();
 
   const { shifts, vehicles } = later.records();
-  const [{ workedMinutes, corrections }] = recentShifts(shifts, toInstant(later.now()));
+  const [{ workedMinutes, corrections }] = pastShifts(shifts, later.now());
   const format = createFormat(later.device.locale());
   expect([workedMinutes, interruptionOf(later.records())]).toEqual([60, null]);
   expect(corrections.flatMap((each) => correctionLines(each, { format, vehicles, day }))).toEqual([
     expect.stringContaining(`Clock-out: ${format.when(clockOut, day)} (was `),
     'End reading: 154,754 (was 1,547,540)',
   ]);
+});
+
+describe('after a shift that the driver ended', () => {
+  async function threeHoursLater(act: (day: Day) => Promise<unknown>) {
+    const day = await tenMinutesIn();
+    await day.phone.shift.endShift({ typed: '100' });
+    await day.pass();
+    const phone = await day.restart(day.phone, 3 * HOUR);
+    await act(day);
+    await phone.sync.runNow();
+    return {
+      toast: phone.toast(),
+      notice: interruptionOf(phone.records())?.cause ?? null,
+      listed: pastShifts(phone.records().shifts, phone.now()),
+    };
+  }
+  const hoursAgo = (hours: number) => toInstant(clock.now() - hours * HOUR);
+  const reason = 'Gate log';
+
+  test('a longer session is only a correction', async () => {
+    const seen = await threeHoursLater(({ client, session }) =>
+      client.patch(`/sessions/${session.id}`, { reason, endAt: hoursAgo(2) }),
+    );
+    expect(seen).toMatchObject({ notice: null, listed: [{ workedMinutes: 70 }] });
+  });
+
+  test('a cancelled one stays in the list, with its reason', async () => {
+    const seen = await threeHoursLater(({ client, session }) =>
+      client.patch(`/sessions/${session.id}`, { reason, void: true }),
+    );
+    expect(seen).toMatchObject({
+      notice: null,
+      listed: [{ void: true, workedMinutes: 0, corrections: [{ reason }] }],
+    });
+  });
+
+  test('one given to another driver is announced', async () => {
+    const seen = await threeHoursLater(async ({ client, office, shift }) =>
+      client.patch(`/shifts/${shift.id}`, { reason, operatorId: (await office.addDriver()).id }),
+    );
+    expect(seen.toast).toBe('The office moved your shift of 3 h ago to another driver.');
+  });
+
+  test.each([
+    [false, expect.stringMatching(/^The office put you in YX24/)],
+    [true, null],
+  ])(
+    'a session that the office adds is not called a scan (finished: %s)',
+    async (isOver, notice) => {
+      const seen = await threeHoursLater(({ client, driver, vehicle }) =>
+        client.post('/sessions', {
+          reason,
+          operatorId: driver.id,
+          vehicleId: vehicle.id,
+          startAt: hoursAgo(2),
+          endAt: isOver ? hoursAgo(1) : undefined,
+        }),
+      );
+      expect(seen.notice).toEqual(notice);
+    },
+  );
 });
