@@ -102,6 +102,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
   return {
     credential,
     loops,
+    changeLoop,
     listen: (next: OutboxListener) => void (listener = next),
     isEmpty: () =>
       records.stored.lane.isEmpty &&
