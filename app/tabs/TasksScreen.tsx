@@ -18,7 +18,7 @@ import type { Task } from '../../domain/records';
 import { useAppStore, useWorkday } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { useFromTime } from '../../hooks/useNow';
-import { useCompanyDay, useTodaysTasks } from '../../hooks/useTodaysTasks';
+import { useTodaysTasks, useWorkingDay } from '../../hooks/useTodaysTasks';
 import { dotted } from '../../utils/format';
 import { useOpenTask, useStack } from '../routes';
 
@@ -83,7 +83,7 @@ export function TasksScreen() {
   const isCutOff = useAppStore('sync', ({ trouble }) => trouble !== null);
   const holdings = useAppStore('records', (records) => records.holdings);
   const isLoaded = useFromTime((time) => !vehicle || holdsTasksOf(holdings, vehicle.id, time));
-  const dayStart = useCompanyDay()?.start;
+  const day = useWorkingDay();
   const { open, done, stopNumbers } = useTodaysTasks();
   const [filter, setFilter] = useState<'open' | 'done'>('open');
   const [query, setQuery] = useState<string | null>(null);
@@ -140,12 +140,7 @@ export function TasksScreen() {
       <FlatList
         data={shown}
         renderItem={({ item }) => (
-          <TaskCard
-            task={item}
-            stopNumber={stopNumbers.get(item.id)}
-            dayStart={dayStart}
-            onOpen={openTask}
-          />
+          <TaskCard task={item} stopNumber={stopNumbers.get(item.id)} day={day} onOpen={openTask} />
         )}
         initialNumToRender={7}
         windowSize={5}

@@ -70,7 +70,7 @@ export function mayBeDone(records: Records, seen: Task, day: WorkingDay | null) 
 
 /**
  * Open tasks due by today in the office's order, and those finished today or in this shift. One that
- * was cancelled after its proof was taken stays open to be completed. Stops keep their numbers as
+ * was withdrawn after its proof was taken stays open to be completed. Stops keep their numbers as
  * others are finished.
  */
 export function tasksOfTheDay(records: Records, day: WorkingDay | null) {
@@ -78,12 +78,15 @@ export function tasksOfTheDay(records: Records, day: WorkingDay | null) {
   const since = earlierOf(day.start, day.clockIn);
   const round: Task[] = [];
   const done: Task[] = [];
-  for (const task of records.tasks.values()) {
+  for (const stored of records.tasks.values()) {
+    const task = asSeenOn(stored, day);
     const { finishedAt, cancelledAt } = task;
-    if ((finishedAt ?? cancelledAt ?? since) < since) continue;
+    const movedAt = task === stored ? null : task.earlierAttempts?.at(-1)?.endedAt;
+    if ((finishedAt ?? movedAt ?? cancelledAt ?? since) < since) continue;
     const isOwn = task.assignedVehicleId === day.vehicleId || task.finishedBy === day.operatorId;
     if (finishedAt && isOwn) done.push(task);
-    if (isDue(task, day) && (!cancelledAt || hasProof(records, task))) round.push(task);
+    if (!movedAt && !isDue(task, day)) continue;
+    if (!(movedAt ?? cancelledAt) || hasProof(records, task)) round.push(task);
   }
   const stops = sortedBy(
     sortedBy(round, (task) => task.createdAt + task.id),

@@ -14,9 +14,9 @@ function pinAfter(task: Task, { lat, lng, address = task.address }: Partial<Task
 /** The task after an edit by the office. `today` is the company's date. */
 export function editedTask(task: Task, fields: Partial<Task>, now: Instant, today: string): Task {
   const edited = { ...task, ...fields, ...pinAfter(task, fields) };
-  const leavesVehicle =
-    task.assignedVehicleId !== null && edited.assignedVehicleId !== task.assignedVehicleId;
-  const isPostponed =
-    task.assignedVehicleId !== null && (edited.scheduledDate ?? '') > (task.scheduledDate ?? today);
-  return leavesVehicle || isPostponed ? { ...edited, ...anotherAttempt(task, now) } : edited;
+  const isPostponed = [task.scheduledDate ?? today, today].every(
+    (day) => (edited.scheduledDate ?? today) > day,
+  );
+  const isMoved = isPostponed || edited.assignedVehicleId !== task.assignedVehicleId;
+  return isMoved && task.assignedVehicleId ? { ...edited, ...anotherAttempt(task, now) } : edited;
 }

@@ -1,5 +1,5 @@
 import { sortedBy, where } from '../collections';
-import type { BinScan, Proof, Signature, Task } from '../records';
+import type { BinScan, OfAttempt, Proof, Signature, Task } from '../records';
 import type { RecordSet } from '../replay/recordSet';
 import { attemptOf, progressOf } from './attempts';
 import { isFinished } from './task';
@@ -14,25 +14,25 @@ export const chipMatches = (task: Task, chipCode: string) =>
 export const isMatched = (task: Task, scan: BinScan) =>
   isFinished(task) ? scan.matched : chipMatches(task, scan.chipCode);
 
-const counts = (proof: Proof, task: Task) =>
+export const countsFor = (proof: Proof, task: OfAttempt) =>
   !proof.removedAt && attemptOf(proof) === attemptOf(task);
 
 export const photosOf = ({ photos }: Pick<RecordSet, 'photos'>, task: Task) =>
   sortedBy(
-    where(photos, (photo) => photo.parentId === task.id && counts(photo, task)),
+    where(photos, (photo) => photo.parentId === task.id && countsFor(photo, task)),
     ({ takenAt }) => takenAt,
   );
 
 export const scansOf = ({ binScans }: Pick<RecordSet, 'binScans'>, task: Task) =>
   sortedBy(
-    where(binScans, (scan) => scan.taskId === task.id && counts(scan, task)),
+    where(binScans, (scan) => scan.taskId === task.id && countsFor(scan, task)),
     ({ scannedAt }) => scannedAt,
   );
 
 /** The latest, if the customer signed again. */
 export const signatureOf = ({ signatures }: Pick<RecordSet, 'signatures'>, task: Task) =>
   sortedBy(
-    where(signatures, (signature) => signature.taskId === task.id && counts(signature, task)),
+    where(signatures, (signature) => signature.taskId === task.id && countsFor(signature, task)),
     ({ signedAt }) => signedAt,
   ).at(-1);
 
@@ -40,7 +40,7 @@ export const signatureOf = ({ signatures }: Pick<RecordSet, 'signatures'>, task:
 export function signatureEffect(task: Task, signature: Signature): Partial<Task> {
   const signed = progressOf(task, attemptOf(signature));
   return {
-    noOneOnSite: task.noOneOnSite && !counts(signature, task),
+    noOneOnSite: task.noOneOnSite && !countsFor(signature, task),
     earlierAttempts: task.earlierAttempts?.map((each) =>
       each === signed ? { ...each, noOneOnSite: false } : each,
     ),

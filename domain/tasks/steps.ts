@@ -1,7 +1,7 @@
 import type { Change } from '../changes';
 import type { Task, TaskProgress } from '../records';
-import { attemptFor } from './attempts';
-import { isFinished } from './task';
+import { attemptFor, attemptOf } from './attempts';
+import { isFinished, NOT_STARTED } from './task';
 
 export type TaskStep = Change<
   'task.start' | 'task.arrive' | 'task.noOneOnSite' | 'task.complete' | 'task.fail'
@@ -41,7 +41,9 @@ export function stepEffect(task: Task, step: TaskStep, operatorId: string): Part
   const { earlierAttempts = [] } = task;
   const attempt = attemptFor(task, step);
   const earlier = earlierAttempts[attempt - 1];
-  const effect = progressAfter(task, step, operatorId);
+  // Of two completed attempts the later holds, whenever each was done, and with it its weights.
+  const lead = task.completedAt && step.type === 'task.complete' ? attempt - attemptOf(task) : 0;
+  const effect = lead < 0 ? {} : progressAfter(lead > 0 ? NOT_STARTED : task, step, operatorId);
   if (!earlier) return effect.finishedAt ? { ...effect, attempt } : effect;
 
   const isWantedAgain = earlierAttempts.slice(attempt - 1).some((each) => each.completedAt);

@@ -6,7 +6,7 @@ import type { TaskMark } from '../../stores/taskMarkStore';
 import type { Core } from '../core';
 import { KEYS } from '../store/format';
 import { readStored, writeJson } from '../store/json';
-import { officeChanges } from './taskNews';
+import { listChanges } from './taskNews';
 
 const storedMarks = z.record(z.string(), z.enum(['new', 'changed']));
 
@@ -39,7 +39,7 @@ export function createTaskMarks({ device: { storage }, stores, errors }: Core) {
   }
 
   function markChanges(after: RecordState, before: RecordState) {
-    const added = officeChanges(before, after).map(({ task, news }): [string, TaskMark] => [
+    const added = listChanges(before, after).map(({ task, news }): [string, TaskMark] => [
       task.id,
       news === 'new' ? news : (current()[task.id] ?? 'changed'),
     ]);

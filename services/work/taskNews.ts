@@ -6,11 +6,12 @@ import type { RecordState } from '../../stores/recordStore';
 import type { NewsCheck } from '../sync/newsCheck';
 
 const WORDS = {
-  cancelled: (what: string) => `cancelled ${what}`,
-  reassigned: (what: string) => `took ${what} off this vehicle`,
-  postponed: (what: string) => `moved ${what} to a later day`,
-  changed: (what: string) => `changed ${what}`,
-  new: (what: string) => `added ${what}`,
+  cancelled: (what: string) => `The office cancelled ${what}.`,
+  reassigned: (what: string) => `The office took ${what} off this vehicle.`,
+  postponed: (what: string) => `The office moved ${what} to a later day.`,
+  finished: (what: string) => `Another driver finished ${what}.`,
+  changed: (what: string) => `The office changed ${what}.`,
+  new: (what: string) => `The office added ${what}.`,
 };
 
 type News = keyof typeof WORDS;
@@ -31,8 +32,8 @@ const isRebriefed = (was: Task, task: Task) =>
   attemptOf(was) !== attemptOf(task) ||
   BRIEF.some((field) => String(was[field]) !== String(task[field]));
 
-/** What the office did to the driver's list between two states of the records. */
-export function officeChanges(before: RecordState, after: RecordState) {
+/** What others did to the driver's list between two states of the records. */
+export function listChanges(before: RecordState, after: RecordState) {
   const { session } = after.workday;
   const day = workingDayOf(after.workday, after.day);
   if (!session || !day || before.tasks === after.tasks) return [];
@@ -40,6 +41,7 @@ export function officeChanges(before: RecordState, after: RecordState) {
 
   const newsOf = (task: Task, was?: Task): News | null => {
     if (was && isOnList(was, day)) {
+      if (task.finishedAt && task.finishedBy !== day.operatorId) return 'finished';
       if (!isOnList(task, day)) return withdrawalOf(task, day);
       return isRebriefed(was, task) ? 'changed' : null;
     }
@@ -56,11 +58,11 @@ export function officeChanges(before: RecordState, after: RecordState) {
 }
 
 export const taskNews: NewsCheck = (before, after) => {
-  const changes = officeChanges(before, after);
+  const changes = listChanges(before, after);
   const parts = Object.entries(WORDS).flatMap(([kind, words]) => {
     const alike = changes.filter(({ news }) => news === kind);
     if (alike.length === 0) return [];
     return words(alike.length > 1 ? `${alike.length} tasks` : alike[0]!.task.customerName);
   });
-  return parts.length > 0 ? { tone: 'warning', text: `The office ${parts.join(', ')}.` } : null;
+  return parts.length > 0 ? { tone: 'warning', text: parts.join(' ') } : null;
 };

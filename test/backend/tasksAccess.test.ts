@@ -61,7 +61,7 @@ test('work from a token that was cut off is taken, but replaces no outcome', asy
   await complete(today('10:00'));
   expect(await task()).toMatchObject({
     status: 'failed',
-    flags: ['after_cut_off', 'finished_twice'],
+    flags: ['after_cut_off', 'finished_twice', 'outcome_not_applied'],
     steps: [{ type: 'fail' }, { type: 'complete' }],
   });
 });
@@ -70,6 +70,53 @@ test("a token that was cut off gains nothing by scanning a colleague's lorry", a
   const { company, office, lorry, taskId } = await oneTask(backend);
   const leaver = await company.signedInDriver();
   await office.patch(`/operators/${leaver.id}`, { active: false });
+  backend.advance(HOUR);
   await leaver.scans(lorry);
   expect((await leaver.attempt('task.fail', { taskId, reason: 'No' })).status).toBe('refused');
+});
+
+test.each([
+  ['parked', '18:00'],
+  ['held', '05:00'],
+  ['held', '07:00'],
+])("a deactivated driver's scan of a %s lorry, dated %s, fails no task", async (state, time) => {
+  const { company, office, ...day } = await oneTask(backend);
+  const lorry = state === 'held' ? day.lorry : await company.addVehicle();
+  const { id: taskId } = await company.addTask(lorry);
+  const leaver = await company.signedInDriver();
+  await office.patch(`/operators/${leaver.id}`, { active: false });
+  await leaver.scans(lorry, today(time));
+  await leaver.does('task.fail', { taskId, reason: 'No' });
+  expect(await office.get(`/tasks/${taskId}`)).toMatchObject({
+    status: 'assigned',
+    flags: ['after_cut_off', 'outcome_not_applied'],
+    steps: [{ type: 'fail' }],
+  });
+});
+
+test('a takeover and a task done offline stand, though the password was reset since', async () => {
+  const { company, office, lorry, task, complete } = await oneTask(backend);
+  const relief = await company.signedInDriver();
+  await office.patch(`/operators/${relief.id}`, { password: randomUUID() });
+  await relief.scans(lorry, today('10:00'));
+  await complete(today('11:00'), {}, relief);
+  expect(await task()).toMatchObject({ status: 'completed', flags: ['after_cut_off'] });
+});
+
+test('queued work still lands after the office corrects its vehicle and its driver', async () => {
+  const { company, office, scan, task, complete } = await oneTask(backend);
+  const [lorry, driver] = [await company.addVehicle(), await company.signedInDriver()];
+  await office.patch(`/sessions/${scan.sessionId}`, { reason: 'Wrong tag', vehicleId: lorry.id });
+  await office.patch(`/shifts/${scan.shiftId}`, { reason: 'Wrong phone', operatorId: driver.id });
+  await complete(today('09:00'));
+  expect(await task()).toMatchObject({ status: 'completed', flags: [] });
+});
+
+test("a signature over another driver's is flagged", async () => {
+  const { company, lorry, taskId, task, complete } = await oneTask(backend);
+  const night = await company.signedInDriver();
+  await night.scans(lorry, today('01:00'));
+  await complete(today('08:00'));
+  await night.does('signature.add', signatureFor(taskId));
+  expect((await task()).flags).toEqual(['signed_again']);
 });

@@ -33,7 +33,7 @@ describe('another attempt', () => {
   test('does not begin when a task is dated today, brought forward or reworded', async () => {
     const { driver, taskId, edit } = await oneTask(backend);
     await driver.does('task.arrive', { taskId });
-    for (const scheduledDate of ['2027-06-14', '2027-06-13', null]) {
+    for (const scheduledDate of ['2027-06-14', '2027-06-10', '2027-06-14', null]) {
       expect(await edit({ scheduledDate, instructions: 'Ring first' })).toMatchObject({
         status: 'on_site',
         attempt: 1,
@@ -106,6 +106,17 @@ describe('another attempt', () => {
     expect(await task()).toMatchObject({ status: 'assigned', flags: ['earlier_attempt'] });
   });
 
+  test.each([
+    [1, 2],
+    [2, 1],
+  ])('that is completed outranks the first, arriving as %i then %i', async (...attempts) => {
+    const { task, edit, complete } = await oneTask(backend);
+    await edit({ scheduledDate: TOMORROW });
+    for (const attempt of attempts)
+      await complete(today(attempt === 1 ? '11:00' : '10:00'), { attempt });
+    expect(await task()).toMatchObject({ attempt: 2, completedAt: today('10:00') });
+  });
+
   test('brings back a cancelled task', async () => {
     const { office, taskId, reopen } = await oneTask(backend);
     await office.post(`/tasks/${taskId}/cancel`);
@@ -135,6 +146,23 @@ describe('attendance', () => {
     const { driver, taskId, task } = await oneTask(backend);
     await driver.does('task.fail', { taskId, reason: 'No access', ...YORK });
     expect(await task()).toMatchObject({ status: 'failed', flags: ['far_from_site'] });
+  });
+
+  test('follows a pin that is added or corrected afterwards', async () => {
+    const { driver, taskId, task, edit } = await oneTask(backend, { lat: null, lng: null });
+    await driver.does('task.fail', { taskId, reason: 'No access', ...YORK });
+    expect((await edit(LEEDS)).flags).toEqual(['far_from_site']);
+    await edit(YORK);
+    expect(await task()).toMatchObject({ flags: [], steps: [{ distanceM: 0 }] });
+  });
+
+  test.each([
+    [{ lat: null, lng: null }, ['no_position']],
+    [{}, []],
+  ])('of a failure placed at %j has the flags %j', async (place, flags) => {
+    const { driver, taskId, task } = await oneTask(backend);
+    await driver.does('task.fail', { taskId, reason: 'No access', ...place });
+    expect((await task()).flags).toEqual(flags);
   });
 });
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE } from '../../domain/time';
-import { refusal } from '../support/apiClient';
+import { asType, refusal } from '../support/apiClient';
 import { oneTask } from './oneTask';
-import { LEEDS, photoOf } from './samples';
+import { JPEG, LEEDS, newTicket, photoOf } from './samples';
 import { backendForTests } from './testBackend';
 
 const backend = backendForTests();
@@ -64,7 +64,7 @@ describe('an import', () => {
 
   test('refuses each bad job by itself, and takes a repeated one in order', async () => {
     const jobs = [
-      job(1),
+      job(1, { source: 'office', status: 'assigned', failReason: null }),
       null,
       job(2, { externalId: undefined }),
       { externalId: 'JOB-3' },
@@ -121,6 +121,21 @@ test('the office hears of a step and of new proof', async () => {
     const office = await backend.listen(day.company.officeKey);
     await driver.does(type, data);
     await office.hears('office:changed', { kind: 'task', id: taskId });
+  }
+});
+
+test("the office hears of a ticket's later photo, and again when its file arrives", async () => {
+  const { driver, company } = day;
+  const ticket = newTicket();
+  const photo = photoOf('ticket', ticket.ticketId);
+  await driver.does('ticket.create', ticket);
+  for (const send of [
+    () => driver.does('photo.add', photo),
+    () => driver.http.put(`/v1/photos/${photo.photoId}/file`, JPEG, asType('image/jpeg')),
+  ]) {
+    const office = await backend.listen(company.officeKey);
+    await send();
+    await office.hears('office:changed', { kind: 'ticket', id: ticket.ticketId });
   }
 });
 

@@ -7,6 +7,7 @@ import type { ChangeHandler } from '../../core/changeHandler';
 import type { Write } from '../../core/companyWrite';
 import type { Scope } from '../../core/context';
 import { HttpRefusal, invalid, notFound } from '../../core/errors';
+import { tellOffice } from '../../core/officeEvents';
 import { type Call, FileAnswer } from '../../core/route';
 import { ANY_OWNER, ownedBy } from '../../core/table';
 import { publish } from '../feed/feed.model';
@@ -17,6 +18,8 @@ import { tickets } from '../tickets/tickets.model';
 import { weighs } from '../weighing/weighing.model';
 import { keepFile, photoFiles, photos } from './photos.model';
 import { photoMediaType } from './photos.validation';
+
+const PARENT_KINDS = { task: 'task', ticket: 'ticket', weigh: 'weigh_request' } as const;
 
 /** A ticket's photos are its author's alone. The others go with their task. */
 async function audienceOf(
@@ -46,7 +49,8 @@ export const addPhoto: ChangeHandler<'photo.add'> = async (write, sent, { operat
   const { parentType, parentId } = sent.data;
   if (parentType !== 'task') {
     await (parentType === 'ticket' ? tickets : weighs).get(write, parentId, ownedBy(operatorId));
-    return keepPhoto(write, newPhoto(sent, operatorId));
+    await keepPhoto(write, newPhoto(sent, operatorId));
+    return tellOffice(write, PARENT_KINDS[parentType], parentId);
   }
   const { task, change } = await workOnTask(write, operatorId, parentId, sent);
   await keepPhoto(write, newPhoto(change, operatorId, task));
@@ -75,12 +79,16 @@ const fileWriters = new Semaphore(2);
 
 /** Proof cannot be swapped: the first file stands, and sending it again changes nothing. */
 export async function storePhotoFile({ scope, write, driver, id, body }: Call<'uploader', Buffer>) {
-  const audience = await audienceOf(scope, await photos.get(scope, id, ownedBy(driver.operatorId)));
+  const photo = await photos.get(scope, id, ownedBy(driver.operatorId));
+  const audience = await audienceOf(scope, photo);
   const mediaType = photoMediaType(body);
   // Outside the company's lock. A failure after this is not acknowledged, and the retry publishes.
   if (!(await fileWriters.runExclusive(() => keepFile(scope.sql, id, mediaType, body))))
     throw new HttpRefusal(409, 'already_exists', 'This photo already has another file.');
-  await write((tx) => publish(tx, 'photos', id, audience));
+  await write(async (tx) => {
+    await publish(tx, 'photos', id, audience);
+    tellOffice(tx, PARENT_KINDS[photo.parentType], photo.parentId);
+  });
   return photos.get(scope, id, ANY_OWNER);
 }
 

@@ -1,7 +1,8 @@
 import { newBinScan, newSignature } from '../../../domain/newRecords';
-import { attemptOf, signatureEffect } from '../../../domain/tasks';
+import { attemptOf, progressOf, signatureEffect } from '../../../domain/tasks';
 import type { ChangeHandler } from '../../core/changeHandler';
 import { publish } from '../feed/feed.model';
+import { raiseFlag } from '../flags/flags.model';
 import { taskOfDriver, workOnTask } from '../tasks/tasks.access';
 import { refuseIfProofStands } from '../tasks/tasks.proof';
 import { updateTask } from '../tasks/tasks.save';
@@ -40,6 +41,14 @@ export const removeBinScan: ChangeHandler<'bin.remove'> = async (
 export const addSignature: ChangeHandler<'signature.add'> = async (write, sent, { operatorId }) => {
   const { task, change } = await workOnTask(write, operatorId, sent.data.taskId, sent);
   const signature = await signatures.insert(write, newSignature(change, operatorId, task));
+  const signed = await signatures.all(write, {
+    'r.task_id = ?': task.id,
+    'r.attempt = ?': attemptOf(signature),
+  });
+  const { finishedBy } = progressOf(task, attemptOf(signature));
+  const authors = [...signed.map((each) => each.operatorId), finishedBy ?? operatorId];
+  if (authors.some((id) => id !== operatorId))
+    await raiseFlag(write, 'tasks', task.id, 'signed_again');
   await publish(write, 'signatures', signature.id, { rootId: task.id });
   await noteProof(write, await updateTask(write, task, signatureEffect(task, signature)));
 };

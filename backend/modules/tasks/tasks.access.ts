@@ -11,20 +11,46 @@ const HELD_BY_ANOTHER = `exists (
   where vehicle_id = scan.vehicle_id and start_at < scan.start_at
     and tstzrange(start_at, end_at) @> scan.start_at)`;
 
-/** The vehicle that a driver was in. Refuses unless the task is or was on one they held lately. */
-export async function vehicleWorking({ sql }: Scope, operatorId: string, task: Task, at: Instant) {
-  const held = await sql.rows<{ vehicleId: string }>(
-    `select vehicle_id as "vehicleId" from vehicle_sessions scan
-     where $1 in (operator_id, scanned_by) and not void
+/** A cut-off phone's scan displaces nobody, but one made before the cut-off put its driver in the cab. */
+const MADE_BEFORE_CUT_OFF = `facts ->> 'at' <= facts ->> 'cutOffAt'
+  and facts ->> 'undoneAt' is null and facts #>> '{corrected,void}' is null`;
+
+export interface Holding {
+  /** As scanned, and as the office may since have corrected it. */
+  vehicleIds: string[];
+  /** Only a cut-off phone vouches for it, and it is dated later or its driver has been deactivated. */
+  isDoubtful: boolean;
+}
+
+/** What a driver has held since 24 h before a time, and first what they held at it. */
+export const vehiclesHeld = ({ sql }: Scope, operatorId: string, at: Instant, since = at) =>
+  sql.rows<Holding>(
+    `select array[vehicle_id::text, coalesce(facts ->> 'vehicleId', vehicle_id::text)] as "vehicleIds",
+       facts ->> 'cutOffAt' is not null and (facts ->> 'at' > facts ->> 'cutOffAt'
+         or not (select active from operators where id = $1)) as "isDoubtful"
+     from vehicle_sessions scan
+     where $1 in (operator_id, scanned_by)
        and coalesce(end_at, 'infinity') >= $3::timestamptz - interval '24 hours'
-       and (end_at is distinct from start_at or not ${HELD_BY_ANOTHER})
+       and (not void and (end_at is distinct from start_at or not ${HELD_BY_ANOTHER})
+         or ${MADE_BEFORE_CUT_OFF})
      order by start_at > $2, start_at desc, id desc`,
-    // A date from before the task existed must not bring back a vehicle held long ago.
-    [operatorId, at, laterOf(at, task.createdAt)],
+    [operatorId, at, since],
   );
+
+/** Refuses unless the task is or was on a vehicle that the driver held lately. */
+export async function holdOnTask(scope: Scope, operatorId: string, task: Task, at: Instant) {
+  // A date from before the task existed must not bring back a vehicle held long ago.
+  const held = await vehiclesHeld(scope, operatorId, at, laterOf(at, task.createdAt));
   const wasOn = [task, ...(task.earlierAttempts ?? [])].map((each) => each.assignedVehicleId);
-  if (held.some(({ vehicleId }) => wasOn.includes(vehicleId))) return held[0]!.vehicleId;
-  throw notFound('task on a vehicle that you held in the 24 hours before');
+  const withTask = ({ vehicleIds }: Holding) => vehicleIds.find((id) => wasOn.includes(id));
+  const grounds = held.filter(withTask);
+  if (grounds.length === 0)
+    throw notFound('task on a vehicle that you held in the 24 hours before');
+  return {
+    /** The vehicle that the driver was in. */
+    vehicleId: withTask(held[0]!) ?? held[0]!.vehicleIds[0]!,
+    isDoubtful: grounds.every(({ isDoubtful }) => isDoubtful),
+  };
 }
 
 /** A task that this driver may change at this time, or read the proof of. */
@@ -35,7 +61,7 @@ export async function taskOfDriver(
   at = scope.now,
 ) {
   const task = await tasks.get(scope, taskId);
-  await vehicleWorking(scope, operatorId, task, at);
+  await holdOnTask(scope, operatorId, task, at);
   return task;
 }
 
@@ -47,7 +73,10 @@ export async function workOnTask<C extends { at: Instant; data: OfAttempt }>(
   sent: C,
 ) {
   const task = await tasks.get(scope, taskId);
-  const vehicleId = await vehicleWorking(scope, operatorId, task, sent.at);
-  const change: C = { ...sent, data: { ...sent.data, attempt: attemptFor(task, sent, vehicleId) } };
-  return { task, vehicleId, change };
+  const hold = await holdOnTask(scope, operatorId, task, sent.at);
+  const change: C = {
+    ...sent,
+    data: { ...sent.data, attempt: attemptFor(task, sent, hold.vehicleId) },
+  };
+  return { ...hold, task, change };
 }

@@ -13,18 +13,15 @@ import type { ChangeHandler } from '../../core/changeHandler';
 import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
 import { raiseFlag } from '../flags/flags.model';
-import { vehicleWorking, workOnTask } from './tasks.access';
+import { holdOnTask, workOnTask } from './tasks.access';
 import { flagMissingProof, storedProof } from './tasks.proof';
 import { insertTask, updateTask } from './tasks.save';
-import { keepStep, metresFromSite, type PlacedStep } from './tasks.steps';
+import { isFarFromSite, keepStep, type PlacedStep } from './tasks.steps';
 import { noOneOnSite, taskCreated, taskFailed, taskStep } from './tasks.validation';
-
-/** Allows for a large site, and for a pin in the middle of a postcode. */
-const NEAR_SITE_M = 500;
 
 const addDriverTask: ChangeHandler<'task.create'> = async (write, change, { operatorId }) => {
   const task = newTask(driverTask(change, write.companyId), change.at);
-  await vehicleWorking(write, operatorId, task, change.at);
+  await holdOnTask(write, operatorId, task, change.at);
   await insertTask(write, task);
 };
 
@@ -35,31 +32,39 @@ async function flagClashes(write: Write, task: Task, outcome: PlacedStep, vehicl
   if (vehicleId !== task.assignedVehicleId) await flag('done_but_reassigned');
   else if (attemptFor(task, outcome) < attemptOf(task)) await flag('earlier_attempt');
   if (isFinished(task)) await flag('finished_twice');
-  if ((metresFromSite(task, outcome) ?? 0) > NEAR_SITE_M) await flag('far_from_site');
+  if (isFarFromSite(task, outcome.data)) await flag('far_from_site');
+  // Null says that the phone had no position. An app that never sends one leaves it out.
+  const isUnplaced = outcome.data.lat === null && task.lat !== null;
+  if (outcome.type === 'task.fail' && isUnplaced) await flag('no_position');
 }
 
-async function applyStep(write: Write, task: Task, step: TaskStep, driver: Driver) {
-  // A token that has been cut off hands in its work, but replaces no outcome.
-  const effect =
-    driver.cutOffAt && isFinished(task) ? {} : stepEffect(task, step, driver.operatorId);
+/** A cut-off token hands in work, but replaces no outcome and takes on no vehicle's tasks. */
+const isHeeded = ({ cutOffAt }: Driver, work: { task: Task; isDoubtful: boolean }) =>
+  !cutOffAt || !(isFinished(work.task) || work.isDoubtful);
+
+async function applyStep(write: Write, task: Task, step: TaskStep, operatorId: string) {
+  const effect = stepEffect(task, step, operatorId);
   await flagMissingProof(write, { ...task, ...effect });
   await updateTask(write, task, effect);
 }
 
 const takeStep: ChangeHandler<PlacedStep['type']> = async (write, sent, driver) => {
   const { operatorId } = driver;
-  const { task, vehicleId, change } = await workOnTask(write, operatorId, sent.data.taskId, sent);
+  const work = await workOnTask(write, operatorId, sent.data.taskId, sent);
+  const { task, change } = work;
+  const isOutcome = change.type === 'task.complete' || change.type === 'task.fail';
   await keepStep(write, task, change, operatorId);
-  if (change.type === 'task.complete' || change.type === 'task.fail') {
-    await flagClashes(write, task, change, vehicleId);
-  }
-  await applyStep(write, task, change, driver);
+  if (isOutcome) await flagClashes(write, task, change, work.vehicleId);
+  if (isHeeded(driver, work)) return applyStep(write, task, change, operatorId);
+  if (isOutcome) await raiseFlag(write, 'tasks', task.id, 'outcome_not_applied');
+  await updateTask(write, task, {});
 };
 
 const markNoOneOnSite: ChangeHandler<'task.noOneOnSite'> = async (write, sent, driver) => {
-  const { task, change } = await workOnTask(write, driver.operatorId, sent.data.taskId, sent);
+  const work = await workOnTask(write, driver.operatorId, sent.data.taskId, sent);
+  const { task, change } = work;
   const { signature } = await storedProof(write, task, change.data.attempt);
-  if (!signature) await applyStep(write, task, change, driver);
+  if (!signature && isHeeded(driver, work)) await applyStep(write, task, change, driver.operatorId);
 };
 
 export const taskChanges = {

@@ -9,7 +9,7 @@ import { toWireError } from '../../core/errors';
 import type { Call } from '../../core/route';
 import { checked } from '../../core/schemas';
 import { companyDate, rowOf, tasks } from './tasks.model';
-import { afterSaving } from './tasks.save';
+import { afterSaving, beforeSaving } from './tasks.save';
 import { refuseIfClosedAndMoved, vehicleCheck } from './tasks.service';
 import { importedTask, neededByNewTask, type ImportResult } from './tasks.validation';
 
@@ -67,12 +67,10 @@ async function importSome(write: Write, items: unknown[]): Promise<ImportResult[
     return result instanceof Refusal ? refusedResult(items[index], result) : result;
   });
   if (changed.size === 0) return results;
+  const withBefore = (task: Task) => ({ task, before: before.get(task.externalId) });
+  await beforeSaving(write, [...changed.values()].map(withBefore));
   const rows = [...changed.values()].map((task) => rowOf(write, task));
-  const saved = await tasks.saveAll(write, rows);
-  await afterSaving(
-    write,
-    saved.map((task) => ({ task, before: before.get(task.externalId) })),
-  );
+  await afterSaving(write, (await tasks.saveAll(write, rows)).map(withBefore));
   return results;
 }
 

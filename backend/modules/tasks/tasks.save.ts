@@ -8,8 +8,9 @@ import { forgetUnusedAddresses, rememberAddresses } from '../addresses/addresses
 import { publishTasks } from '../feed/feed.model';
 import { rowOf, tasks } from './tasks.model';
 import { matchScansAgain } from './tasks.proof';
+import { measureStepsAgain } from './tasks.steps';
 
-/** A task as it was just stored, and as it was before unless it is new. */
+/** A task as it is being stored, and as it was before unless it is new. */
 export interface Saved {
   task: Task;
   before?: Task;
@@ -53,12 +54,16 @@ function eventsFor({ task, before }: Saved) {
   return events;
 }
 
+/** Judges the work on edited tasks afresh. It comes first, so that they are saved with their flags. */
+export async function beforeSaving(write: Write, edits: Saved[]) {
+  const edited = edits.filter(({ before }) => before);
+  for (const { task } of changing(edited, 'expectedBinChips')) await matchScansAgain(write, task);
+  for (const { task } of changing(edited, 'lat', 'lng')) await measureStepsAgain(write, task);
+}
+
 /** All that follows from storing tasks, for one or for many. */
 export async function afterSaving(write: Write, saved: Saved[]) {
   await updateAddresses(write, changing(saved, 'customerName', 'address', 'lat', 'lng'));
-  for (const { task, before } of changing(saved, 'expectedBinChips')) {
-    if (before) await matchScansAgain(write, task);
-  }
   const stored = saved.map(({ task }) => task);
   await publishTasks(write, stored);
   write.announce((live) => live.toDriversInBulk(saved.flatMap(eventsFor)));
@@ -72,7 +77,9 @@ export async function insertTask(write: Write, fields: Task) {
 }
 
 export async function updateTask(write: Write, before: Task, fields: Partial<Task>) {
-  const task = await tasks.update(write, before.id, rowOf(write, { ...before, ...fields }));
+  const edited = { ...before, ...fields };
+  await beforeSaving(write, [{ task: edited, before }]);
+  const task = await tasks.update(write, before.id, rowOf(write, edited));
   await afterSaving(write, [{ task, before }]);
   return task;
 }

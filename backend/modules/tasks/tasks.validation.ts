@@ -13,6 +13,7 @@ import {
 import type { WireError } from '../../../domain/wire';
 import {
   calendarDate,
+  coordinates,
   edits,
   flagNames,
   id,
@@ -89,13 +90,19 @@ const officeFields = {
     .description('Lowest first, null last'),
 };
 
+// A program may send a whole Task, with the fields that the server sets.
+const SET_BY_SERVER = ['companyId', 'updatedAt', 'completedAt', 'failReason'];
+const asNew = {
+  source: Joi.valid('office').default('office'),
+  status: Joi.valid('assigned').default('assigned'),
+};
+
 export const newOfficeTask = ignoring(
-  ['companyId', 'updatedAt', 'completedAt', 'failReason'],
+  SET_BY_SERVER,
   withRealPlace(
     shape<OfficeTaskFields & { id?: string; source: 'office'; status: 'assigned' }>({
       ...officeFields,
-      source: Joi.valid('office').default('office'),
-      status: Joi.valid('assigned').default('assigned'),
+      ...asNew,
       id: id
         .optional()
         .description('Give your own, and a repeated request cannot add the task twice'),
@@ -105,9 +112,12 @@ export const newOfficeTask = ignoring(
 export const taskEdits = withRealPlace(edits<OfficeTaskFields>(officeFields));
 export const newPlan = edits<TaskPlan>(planFields).min(0);
 
-export const importedTask = taskEdits
-  .keys({ externalId: name.required() })
-  .required() as Joi.ObjectSchema<Partial<OfficeTaskFields> & { externalId: string }>;
+export const importedTask = ignoring(SET_BY_SERVER, taskEdits)
+  .append<Partial<OfficeTaskFields> & { externalId: string }>({
+    externalId: name.required(),
+    ...{ source: asNew.source.strip(), status: asNew.status.strip() },
+  })
+  .required();
 export const neededByNewTask = shape<Pick<Task, 'type' | 'customerName' | 'address'>>({
   type: Joi.any(),
   customerName: Joi.any(),
@@ -134,7 +144,12 @@ export const taskCreated = withRealPlace(
     pinnedByDriver: Joi.boolean().optional().description('False if the pin came with a suggestion'),
   }),
 );
-const stepFields = { taskId: id, ...ofAttempt, ...place };
+const stepFields = {
+  taskId: id,
+  ...ofAttempt,
+  lat: coordinates.lat.allow(null).optional(),
+  lng: coordinates.lng.allow(null).optional(),
+};
 export const taskStep = withRealPlace(shape<StepData>(stepFields));
 export const taskFailed = withRealPlace(
   shape<ChangeData['task.fail']>({ ...stepFields, reason: text(LIMITS.notes) }),
