@@ -54,20 +54,28 @@ export interface Hours {
 }
 
 export type ShiftHours = Shift & Hours;
-export type TimedShift = ShiftTimes & { id: string };
+export type TimedShift = ShiftTimes & Pick<Shift, 'id' | 'flags'>;
 
 export const clockInOrder = ({ clockIn, id }: Pick<Shift, 'clockIn' | 'id'>) => clockIn + id;
 
+const isOfficeTimed = ({ flags }: TimedShift) =>
+  flags.includes('corrected_by_office') || flags.includes('added_by_office');
+
+const precedence = (shift: TimedShift) => (isOfficeTimed(shift) ? 0 : 1) + clockInOrder(shift);
+
 /**
- * A shift's hours among its driver's others. An earlier shift gets the minutes that they share. One
- * left open counts only until the next begins, or it would take all later hours.
+ * A shift's hours among its driver's others. Where two overlap, one that the office timed has the
+ * last word, breaks included, and otherwise the earlier gets the minutes. One left open counts only
+ * until the next begins, or it would take all later hours.
  */
 export function hoursOf(shift: TimedShift, others: TimedShift[], now: Instant): Hours {
   const ordered = sortedBy(others, clockInOrder);
-  const earlier = ordered.filter((it) => it.clockOut && clockInOrder(it) < clockInOrder(shift));
+  const countedFirst = ordered
+    .filter((it) => it.clockOut && (!shift.clockOut || precedence(it) < precedence(shift)))
+    .map((it) => (isOfficeTimed(it) ? { ...it, breaks: [] } : it));
   const until = ordered.find((it) => clockInOrder(it) > clockInOrder(shift))?.clockIn ?? now;
   return {
-    workedMinutes: workedMinutes(shift, until, earlier),
+    workedMinutes: workedMinutes(shift, until, countedFirst),
     breakMinutes: breakMinutes(shift, until),
   };
 }

@@ -15,6 +15,8 @@ export interface Claim extends Span {
   earliestStart?: Instant;
   /** The office corrected its end, so no scan cuts it short. */
   fixedEnd?: boolean;
+  /** The office moved its start earlier. Up to this, its real scan, no other scan has a turn. */
+  realScanAt?: Instant;
   /** It is void rather than take the vehicle from anyone. */
   yields?: boolean;
   conflict?: boolean;
@@ -59,17 +61,22 @@ const giveWay = (claim: Claim) =>
     voided(claim, (claim.endedBy ?? 'office') === 'office' ? 'office' : 'driver'),
   );
 
-function waitForFixedEnds(queue: Claim[]) {
+/** What is left of a later claim, if it falls in the time that the office gave to this one. */
+function overruled(claim: Claim, { fixedEnd, endAt, realScanAt }: Claim) {
+  if (realScanAt && realScanAt > claim.startAt) return emptied(claim);
+  return fixedEnd && endAt && endAt > claim.startAt ? postponed(claim, endAt) : undefined;
+}
+
+function waitForCorrectedClaims(queue: Claim[]) {
   let fixed: Claim | undefined;
   for (const claim of queue.filter(holdsAnything)) {
-    if (fixed?.endAt && fixed.endAt > claim.startAt) {
-      if (claim.yields) giveWay(claim);
-      else {
-        Object.assign(claim, postponed(claim, fixed.endAt), { overruledById: fixed.id });
-        claim.conflict = fixed.conflict = true;
-      }
+    const left = fixed && overruled(claim, fixed);
+    if (left && claim.yields) giveWay(claim);
+    else if (fixed && left) {
+      Object.assign(claim, left, { overruledById: fixed.id });
+      claim.conflict = fixed.conflict = true;
     }
-    if (claim.fixedEnd && holdsAnything(claim)) fixed = claim;
+    if ((claim.fixedEnd || claim.realScanAt) && holdsAnything(claim)) fixed = claim;
   }
 }
 
@@ -109,7 +116,7 @@ export function oneAtATime(claims: Claim[], per: 'operatorId' | 'vehicleId'): Cl
   const ordered = sortedBy(claims, ({ scannedAt, id }) => scannedAt + id).map((it) => ({ ...it }));
   for (const key of new Set(ordered.map((claim) => claim[per]))) {
     const queue = ordered.filter((claim) => claim[per] === key);
-    waitForFixedEnds(queue);
+    waitForCorrectedClaims(queue);
     dropOvertaken(queue);
     handOver(queue);
   }

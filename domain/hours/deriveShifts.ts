@@ -1,6 +1,7 @@
 import { sortedBy } from '../collections';
 import { flagsWhere, type WorkdayFlag } from '../flags/workday';
 import type { Shift } from '../records';
+import { UNDO_WINDOW } from '../sessions';
 import { clockInOrder, isLongShift } from '../shifts';
 import { laterOf, toEpochMs } from '../time';
 import { breaksWithin, correctedBreaks, isStarted } from './breaks';
@@ -60,8 +61,11 @@ export function shiftsOf(facts: ShiftFacts, parts: ShiftPart[]): DerivedShift[] 
       ),
       facts,
     };
-    // A shift that the office has corrected stands until the office itself voids its scans.
-    const isVouchedFor = facts.corrected?.[id] && scans.some((scan) => !scan.corrected?.void);
+    // A shift that was worked to its end, or corrected, stands until the office voids its scans.
+    const wasWorked =
+      end?.by === 'driver' && toEpochMs(end.finish) - toEpochMs(clockIn) > UNDO_WINDOW;
+    const isVouchedFor =
+      (wasWorked || facts.corrected?.[id]) && scans.some((scan) => !scan.corrected?.void);
     return counted.length > 0 || isVouchedFor ? shift : voidShift(shift);
   });
 }

@@ -70,14 +70,19 @@ function claimOf(scan: Scan, shift: DerivedShift, isFirst: boolean): Claim {
     endedBy: end?.by ?? null,
     earliestStart: isFirst && !corrected.startAt && clockIn < startAt ? clockIn : undefined,
     fixedEnd: fixedEnd ? true : undefined,
+    realScanAt: startAt < scan.at && (!end?.at || scan.at < end.at) ? scan.at : undefined,
   };
   if (!scan.void) return postponed(claim, clockIn);
   return voided(claim, scan.undoneAt && !corrected.void ? 'driver' : 'office');
 }
 
 /** A mis-tap takes a vehicle from nobody. Nor does the scan of a phone that has been cut off. */
-function yields({ scannedAt, endAt, endedBy }: Claim, scan: ScanFacts) {
-  const isMisTap = endedBy !== 'office' && isSoonAfter(scannedAt, endAt);
+function yields({ scannedAt, endAt, endedBy }: Claim, scan: ScanFacts, { shifts }: Facts) {
+  // The driver's own end tells, whatever the office has made of the shift since.
+  const clockedOutAtOnce = shifts
+    .find(({ id }) => id === scan.shiftId)!
+    .ends.some(({ by, at }) => by === 'driver' && at >= scan.at && isSoonAfter(scan.at, at));
+  const isMisTap = clockedOutAtOnce || (endedBy !== 'office' && isSoonAfter(scannedAt, endAt));
   return scan.corrected?.void !== false && (isMisTap || !!scan.cutOffAt);
 }
 
@@ -124,7 +129,10 @@ export function deriveWorkdays(facts: Facts): Workdays {
     ),
     sessions: oneAtATime(claims, 'operatorId').map((claim) => {
       const session = sessions.get(claim.id)!;
-      return { ...session, claim: { ...claim, yields: yields(claim, session.facts) || undefined } };
+      return {
+        ...session,
+        claim: { ...claim, yields: yields(claim, session.facts, facts) || undefined },
+      };
     }),
   };
 }

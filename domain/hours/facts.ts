@@ -39,6 +39,7 @@ export interface ScanFacts extends Sender {
   vehicleId: string;
   method: VehicleSession['method'];
   manualReason?: string;
+  addedByOffice?: boolean;
   at: Instant;
   leftAt?: Instant;
   undoneAt?: Instant;

@@ -1,5 +1,5 @@
 import type { Break, Shift } from '../records';
-import { toInstant, type Instant } from '../time';
+import type { Instant } from '../time';
 import { withScan, withShiftEnd } from './driverFacts';
 import { editScan, editShift, type Facts, type ScanCorrections } from './facts';
 
@@ -17,6 +17,17 @@ export interface MissedSession {
   endAt?: Instant;
 }
 
+/** When a new clock-out splits a shift, the office's earlier one still ends what is split off. */
+function withEndPassedOn(facts: Facts, shiftId: string, clockOut?: Instant) {
+  const [replaced] = facts.shifts.flatMap(({ corrected }) => corrected?.[shiftId]?.clockOut ?? []);
+  if (!replaced || !clockOut) return facts;
+  const { value: at, receivedAt } = replaced;
+  const splits = facts.scans
+    .map((scan) => scan.corrected?.startAt ?? scan.at)
+    .some((startAt) => clockOut < startAt && startAt <= at);
+  return splits ? withShiftEnd(facts, shiftId, { by: 'office', at, receivedAt }) : facts;
+}
+
 export function withShiftCorrected(
   facts: Facts,
   shift: Pick<Shift, 'id' | 'clockOut'>,
@@ -24,7 +35,7 @@ export function withShiftCorrected(
   now: Instant,
 ): Facts {
   const upTo = clockOut ?? shift.clockOut ?? now;
-  return editShift(facts, shift.id, ({ corrected }) => ({
+  return editShift(withEndPassedOn(facts, shift.id, clockOut), shift.id, ({ corrected }) => ({
     corrected: {
       ...corrected,
       [shift.id]: {
@@ -58,16 +69,8 @@ export function withMissedSession(
   now: Instant,
 ): Facts {
   const corrected = { void: false, endAt };
-  const added = withScan(facts, {
-    ...scan,
-    method: 'manual',
-    at: startAt,
-    receivedAt: now,
-    corrected,
-  });
-  if (!endAt || added.shifts.length === facts.shifts.length) return added;
-  // No shift ends before a corrected session does, so the new one follows this session's end.
-  return withShiftEnd(added, scan.shiftId, { by: 'office', at: toInstant(0), receivedAt: now });
+  const given = { method: 'manual', addedByOffice: true, at: startAt, receivedAt: now } as const;
+  return withScan(facts, { ...scan, ...given, corrected });
 }
 
 /** Left at its date, a scan in the future could not be ended now. */

@@ -37,11 +37,11 @@ const officeEnd = (at: Instant, receivedAt?: Instant): End => ({
 });
 
 /** In order of effect. No end precedes the first scan, and a deactivation before it ends nothing. */
-function endsFrom(first: Scan, ends: EndFacts[]): End[] {
+function endsFrom(start: Instant, ends: EndFacts[]): End[] {
   const timed = ends
-    .filter(({ by, at }) => by !== 'deactivation' || at >= first.startAt)
+    .filter(({ by, at }) => by !== 'deactivation' || at >= start)
     .map((end) => {
-      const finish = laterOf(first.startAt, earlierOf(end.trueEnd ?? end.at, end.at));
+      const finish = laterOf(start, earlierOf(end.trueEnd ?? end.at, end.at));
       return { ...end, finish };
     });
   return sortedBy(timed, ({ finish, by, at, trueEnd = '' }) => finish + by + at + trueEnd);
@@ -57,11 +57,22 @@ function impliedEnd(ends: EndFacts[], last: Scan): End | undefined {
   return { ...deactivation, finish: laterOf(last.startAt, last.leftAt ?? last.startAt) };
 }
 
+/** No phone will end a shift whose sessions the office put there, so it ends with the last. */
+function endOfOfficeSessions({ scans }: ShiftPart, before?: End) {
+  const counted = scans.filter((scan) => !scan.void);
+  const endAt = counted.at(-1)?.corrected?.endAt;
+  const isPutThere = ({ addedByOffice, at }: Scan) =>
+    addedByOffice || (before && at <= before.finish);
+  return endAt && counted.every(isPutThere)
+    ? officeEnd(endAt, counted.at(-1)!.receivedAt)
+    : undefined;
+}
+
 /** A shift runs from a scan to the first end after it. A scan after that end starts another. */
 export function splitAtEnds(facts: ShiftFacts, scans: Scan[]): ShiftPart[] {
   if (!scans[0]) return [];
-  const ends = endsFrom(scans[0], facts.ends);
   const hasFirstScan = scans.some(({ at }) => at <= (facts.firstScanAt ?? at));
+  const ends = endsFrom(hasFirstScan ? scans[0].startAt : facts.firstScanAt!, facts.ends);
 
   function idOfPartFrom(index: number, end?: End) {
     if (index === 0 && hasFirstScan) return facts.id;
@@ -99,7 +110,10 @@ export function splitAtEnds(facts: ShiftFacts, scans: Scan[]): ShiftPart[] {
 
   return parts.map((part, index) => {
     const isPassedOn = part.givenEnd === parts[index + 1]?.givenEnd;
-    const end = part.end ?? impliedEnd(facts.ends, part.scans.at(-1)!);
+    const end =
+      part.end ??
+      endOfOfficeSessions(part, parts[index - 1]?.end) ??
+      impliedEnd(facts.ends, part.scans.at(-1)!);
     return { ...part, end, givenEnd: isPassedOn ? undefined : part.givenEnd };
   });
 }

@@ -20,20 +20,25 @@ const storedClock = z.object({ offsetMs: ms, phoneTime: ms, time: ms, eras: stor
  * The time that the app stamps things with: the phone's clock plus its measured offset from the
  * server's. It goes back only when it proves so far out that the server will shift what it stamped.
  */
-export function createStampClock({ clock, storage }: Device, api: Api, errors: ErrorLog) {
+export function createStampClock(
+  { clock, lifecycle, storage }: Device,
+  api: Api,
+  errors: ErrorLog,
+) {
   let state = { offsetMs: 0, phoneTime: 0, time: 0, eras: FIRST_ERA };
   /** Null until the stored state has been read, which a save would overwrite. */
   let saved: typeof state | null = null;
   let lastStamp = 0;
 
   /** `hiddenMs` is taken to have passed if the clock has been set back. */
-  function advance(hiddenMs: number): number {
+  function advance(hiddenMs: number, wasClosed = false): number {
     const phoneTime = clock.now();
     const stepMs = phoneTime - state.phoneTime;
     const elapsed = stepMs >= 0 ? stepMs : hiddenMs;
     const offsetMs = state.offsetMs + elapsed - stepMs;
     const time = Math.floor(Math.max(phoneTime + offsetMs, state.time + elapsed * CATCH_UP_RATE));
-    const eras = Math.abs(stepMs) > CLOCK_TOLERANCE ? afterBreak(state.eras, stepMs) : state.eras;
+    const isBreak = wasClosed || Math.abs(stepMs) > CLOCK_TOLERANCE;
+    const eras = isBreak ? afterBreak(state.eras, stepMs) : state.eras;
     state = { offsetMs, phoneTime, time, eras };
     if (saved && (eras !== saved.eras || time - saved.time >= SAVE_EVERY)) {
       saved = state;
@@ -77,8 +82,8 @@ export function createStampClock({ clock, storage }: Device, api: Api, errors: E
     async open() {
       saved = state = (await readStored(storage, KEYS.clock, storedClock)) ?? state;
       lastStamp = state.time;
-      // The latest stamps may not have been saved.
-      advance(SAVE_EVERY);
+      // The latest stamps may not have been saved. Headless runs follow each other within seconds.
+      advance(SAVE_EVERY, !lifecycle.isHeadless());
     },
 
     /** Later than every stamp before it, so that a driver's actions keep their order. */

@@ -52,6 +52,7 @@ async function clockIn(clockErrorMs = 0) {
       }
     },
     async expectLive(app: TestPhone) {
+      await depot.pass();
       const [{ position, tracking }] = await client.list<FleetEntry>('/fleet');
       expect([tracking, position?.lat]).toEqual(['live', app.tracking().trail.at(-1)!.fix.lat]);
     },
@@ -137,7 +138,12 @@ describe.each(ERRORS)('a clock %s', (_name, clockErrorMs) => {
 });
 
 describe('with no signal, a clock that is put right before the phone reconnects', () => {
-  async function workedOffline(errorAtScan: number, errorAtEnd: number, workedMs: number) {
+  async function workedOffline(
+    errorAtScan: number,
+    errorAtEnd: number,
+    workedMs: number,
+    closedMs: number,
+  ) {
     const depot = await realDepot();
     let phone = await depot.signedIn();
     await phone.set({ online: false });
@@ -148,11 +154,11 @@ describe('with no signal, a clock that is put right before the phone reconnects'
       phone = await depot.restart(phone, afterMs);
     }
 
-    await reopen(12 * HOUR, errorAtScan);
+    await reopen(closedMs, errorAtScan);
     await phone.tapTag(depot.vehicle.nfcTagUid);
     await reopen(workedMs, errorAtEnd);
     await phone.shift.endShift({ typed: '1' });
-    if (errorAtEnd) await reopen(4 * HOUR, 0);
+    if (errorAtEnd) await reopen(closedMs, 0);
     await phone.set({ online: true });
     return (await depot.server.client.list<Shift>('/shifts'))[0];
   }
@@ -163,7 +169,11 @@ describe('with no signal, a clock that is put right before the phone reconnects'
     ['3 h back for the scan', -3 * HOUR, 0, 8 * HOUR],
     ['3 h on for End Shift', 0, 3 * HOUR, 8 * HOUR],
   ])('is flagged, if it was %s', async (_name, atScan, atEnd, workedMs) => {
-    expect((await workedOffline(atScan, atEnd, workedMs)).flags).toContain('clock_unchecked');
+    // Closed for just as long as the clock was moved, the app sees no step at all.
+    for (const closedMs of [12 * HOUR, Math.min(Math.abs(atScan + atEnd), DAY)]) {
+      const { flags } = await workedOffline(atScan, atEnd, workedMs, closedMs);
+      expect(flags).toContain('clock_unchecked');
+    }
   });
 
   test('is not suspected of a start with no signal that the app watched until there was', async () => {

@@ -1,13 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { FlagName } from '../../../domain/flags';
 import type { Facts } from '../../../domain/hours/facts';
+import { isSame } from '../../../domain/hours/revisions';
 import type { CorrectedFields, Correction } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import { HttpRefusal, invalid } from '../../core/errors';
 import { ANY_OWNER } from '../../core/table';
+import { raiseFlag } from '../flags/flags.model';
 import { operators } from '../operators/operators.model';
 import { sessions } from '../sessions/sessions.model';
+import { hoursIn } from '../workdays/workdays.late';
 import { publishWorkdays } from '../workdays/workdays.publish';
 import { deriveInContext, saveRevisions } from '../workdays/workdays.service';
 import { corrections } from './corrections.model';
@@ -31,19 +35,27 @@ export async function refuseIfDeactivated(write: Write, operatorId: string, endF
   if (!active) throw clash(`${name} is deactivated, so give "${endField}" as well.`);
 }
 
-/** A corrected end outranks a scan that arrives later, but moves none that the office can see. */
-export async function saveOfficeFacts(write: Write, stored: Facts, edited: Facts) {
-  const outcomes = await saveRevisions(write, await deriveInContext(write, stored, edited));
+/**
+ * A corrected time outranks a scan that arrives later, but moves none that the office can see.
+ * `flag` goes on each shift whose hours change.
+ */
+export async function saveOfficeFacts(write: Write, stored: Facts, edited: Facts, flag?: FlagName) {
+  const revisions = await deriveInContext(write, stored, edited);
+  for (const { before, after } of revisions.shifts)
+    if (flag && !isSame(hoursIn(before), hoursIn(after)))
+      await raiseFlag(write, 'shifts', after.id, flag);
+  const outcomes = await saveRevisions(write, revisions);
   for (const { before, after } of outcomes) {
     if (!after.overruledById || after.overruledById === before?.overruledById) continue;
     const moved = await sessions.get(write, after.id, ANY_OWNER);
     const fixed = await sessions.get(write, after.overruledById, ANY_OWNER);
     throw clash(
-      `${fixed.operatorName} would have ${fixed.registration} until ${fixed.endAt} (session ${fixed.id}), ` +
+      `${fixed.operatorName} would have ${fixed.registration} from ${fixed.startAt} to ${fixed.endAt ?? 'now'} (session ${fixed.id}), ` +
         `but ${moved.operatorName} starts in ${moved.registration} at ${after.scannedAt} (session ${moved.id}). ` +
         'First correct or void the other session, with PATCH /sessions/:id.',
     );
   }
+  return outcomes;
 }
 
 interface Corrected {

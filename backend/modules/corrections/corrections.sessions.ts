@@ -35,7 +35,7 @@ function refuseEndBeforeStart(startAt: Instant, endAt: Instant | null | undefine
 
 async function editSession(write: Write, id: string, edit: (facts: Facts) => Facts) {
   const stored = await factsOfSession(write, id);
-  await saveOfficeFacts(write, stored, edit(stored));
+  await saveOfficeFacts(write, stored, edit(stored), 'corrected_by_office');
   return sessions.get(write, id, ANY_OWNER);
 }
 
@@ -132,6 +132,7 @@ export async function addSession(write: Write, asked: MissedSession, author: Aut
     write,
     stored,
     withMissedSession(stored, { ...asked, id, shiftId }, write.now),
+    'added_by_office',
   );
   const after = await sessions.get(write, id, ANY_OWNER);
   return logged(write, author, { asked, after });

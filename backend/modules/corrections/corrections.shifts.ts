@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { sortedBy } from '../../../domain/collections';
 import type { FlagName } from '../../../domain/flags';
+import type { Claim } from '../../../domain/hours/claims';
 import { withShiftEnd } from '../../../domain/hours/driverFacts';
+import type { Facts } from '../../../domain/hours/facts';
 import { withFutureScansAt, withShiftCorrected } from '../../../domain/hours/officeFacts';
+import type { Revision } from '../../../domain/hours/revisions';
 import type { Break } from '../../../domain/records';
 import type { ShiftTimes } from '../../../domain/shifts';
 import type { Instant } from '../../../domain/time';
@@ -12,6 +15,7 @@ import { invalid } from '../../core/errors';
 import { ANY_OWNER, ownedBy } from '../../core/table';
 import { raiseFlag } from '../flags/flags.model';
 import { operators } from '../operators/operators.model';
+import { sessions } from '../sessions/sessions.model';
 import { shifts, type ShiftRecord } from '../shifts/shifts.model';
 import { factsOfShift } from '../workdays/workdays.model';
 import {
@@ -45,6 +49,23 @@ function checkedBreaks(write: Write, given: Omit<Break, 'id'>[], shift: ShiftTim
   });
 }
 
+async function refuseIfAnyoneDisplaced(
+  write: Write,
+  { scans }: Facts,
+  outcomes: Revision<Claim>[],
+) {
+  const isOwn = (id?: string) => scans.some((scan) => scan.id === id);
+  for (const { before, after } of outcomes) {
+    const isCutShort = after.endAt && (!before?.endAt || after.endAt < before.endAt);
+    if (!isCutShort || isOwn(after.id) || !isOwn(after.takenOverById)) continue;
+    const { operatorName, registration } = await sessions.get(write, after.id, ANY_OWNER);
+    throw clash(
+      `This would take ${registration} from ${operatorName} at ${after.endAt}. ` +
+        `First correct session ${after.id}, with PATCH /sessions/:id.`,
+    );
+  }
+}
+
 export async function correctShift(
   write: Write,
   id: string,
@@ -68,7 +89,8 @@ export async function correctShift(
   const asked = { ...fields, ...(breaks && { breaks: checkedBreaks(write, breaks, times) }) };
   const stored = await factsOfShift(write, id);
   await raiseFlag(write, 'shifts', id, flag);
-  await saveOfficeFacts(write, stored, withShiftCorrected(stored, before, asked, write.now));
+  const edited = withShiftCorrected(stored, before, asked, write.now);
+  await refuseIfAnyoneDisplaced(write, stored, await saveOfficeFacts(write, stored, edited));
   const after = await shifts.get(write, id, ANY_OWNER);
   await logCorrection(write, author, { recordKind: 'shifts', shiftId: id, asked, before, after });
   return after;

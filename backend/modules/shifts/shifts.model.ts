@@ -5,20 +5,21 @@ import { flagsOn } from '../flags/flags.model';
 
 export type ShiftRecord = Omit<Shift, 'facts' | 'corrections'> & Hours;
 
-/** The driver's shifts that can take minutes from this one: the earlier that overlap, and the next. */
+/** The driver's shifts that can take minutes from this one: those that overlap, and the next. */
 const NEIGHBOURS = `array(
   select json_build_object(
-    'id', id, 'clockIn', iso(clock_in), 'clockOut', iso(clock_out), 'breaks', breaks)
+    'id', id, 'clockIn', iso(clock_in), 'clockOut', iso(clock_out), 'breaks', breaks,
+    'flags', ${flagsOn('shifts')})
   from (
     select * from shifts
     where operator_id = r.operator_id and clock_out is not null and id <> r.id
-      and tstzrange(clock_in, clock_out) @> r.clock_in
+      and tstzrange(clock_in, clock_out) && tstzrange(r.clock_in, r.clock_out)
     union all (
       select * from shifts
       where r.clock_out is null and operator_id = r.operator_id and not void
         and (clock_in, id) > (r.clock_in, r.id)
       order by clock_in, id limit 1)
-  ) other)`;
+  ) r)`;
 
 const CORRECTIONS = `array(
   select json_build_object('id', id, 'recordKind', record_kind, 'recordId', record_id,

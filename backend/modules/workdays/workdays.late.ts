@@ -6,7 +6,8 @@ import type { Write } from '../../core/companyWrite';
 import { raiseFlag } from '../flags/flags.model';
 import { isLongAgo } from '../uploads/uploads.timing';
 
-const hoursIn = (shift?: DerivedShift) => shift && [shift.clockIn, shift.clockOut, shift.breaks];
+export const hoursIn = (shift?: DerivedShift) =>
+  shift && [shift.clockIn, shift.clockOut, shift.breaks];
 
 const drivingIn = (session?: DerivedSession) =>
   session && [session.claim, session.startOdometer, session.endOdometer];

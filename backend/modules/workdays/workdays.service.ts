@@ -28,7 +28,13 @@ function periodsByVehicle(claims: Claim[]) {
   return [...new Set(claims.map(({ vehicleId }) => vehicleId))].map((vehicleId) => {
     const times = claims
       .filter((claim) => claim.vehicleId === vehicleId)
-      .flatMap((it) => [it.scannedAt, it.earliestStart, it.startAt, it.fixedEnd ? it.endAt : null]);
+      .flatMap((it) => [
+        it.scannedAt,
+        it.earliestStart,
+        it.startAt,
+        it.realScanAt,
+        it.fixedEnd ? it.endAt : null,
+      ]);
     return { vehicleId, period: periodOver(times) };
   });
 }
@@ -45,7 +51,7 @@ export async function deriveInContext(write: Write, stored: Facts, edited: Facts
   const claims = [...alone.before.sessions, ...alone.after.sessions].map(({ claim }) => claim);
   const period = periodOver([
     ...shifts.flatMap(({ clockIn, clockOut }) => [clockIn, clockOut]),
-    ...claims.flatMap(({ scannedAt, endAt }) => [scannedAt, endAt]),
+    ...claims.flatMap(({ scannedAt, realScanAt, endAt }) => [scannedAt, realScanAt, endAt]),
   ]);
 
   const ownIds = new Set([...edited.shifts, ...edited.scans].map(({ id }) => id));
