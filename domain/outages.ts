@@ -1,8 +1,6 @@
-import { TRACKING_PROBLEMS, type TrackingProblem } from './changes/telemetry';
+import type { OutageCause } from './changes/telemetry';
 import { sortedBy } from './collections';
 import { type Instant, toEpochMs, toInstant } from './time';
-
-export const OUTAGE_CAUSES = [...TRACKING_PROBLEMS, 'unknown'] as const;
 
 interface Span {
   start: Instant;
@@ -11,7 +9,7 @@ interface Span {
 }
 
 export interface OutageSpan extends Span {
-  cause: (typeof OUTAGE_CAUSES)[number];
+  cause: OutageCause;
 }
 
 /** A span of a session without tracking. */
@@ -23,7 +21,7 @@ export interface Outage extends OutageSpan {
 }
 
 /** A short tunnel is still a road. After any other problem, nobody knows which way the vehicle went. */
-export const breaksTheLine = (problem: TrackingProblem | null | undefined) =>
+export const breaksTheLine = (problem: OutageCause | null | undefined) =>
   !!problem && problem !== 'no_readings';
 
 const inMs = ({ start, end }: Span) => ({

@@ -15,6 +15,9 @@ export const TRACKING_PROBLEMS = [
 ] as const;
 
 export type TrackingProblem = (typeof TRACKING_PROBLEMS)[number];
+
+export const OUTAGE_CAUSES = [...TRACKING_PROBLEMS, 'unknown'] as const;
+export type OutageCause = (typeof OUTAGE_CAUSES)[number];
 export type PhoneProblem = Exclude<TrackingProblem, 'no_play_services'>;
 
 /** What the phone tells the office about its own tracking. */
@@ -26,7 +29,7 @@ export interface TrackingReport {
 
 /** No reading came for this long before a report. A locked or dead app learns of it only afterwards. */
 export interface Silence {
-  cause: TrackingProblem;
+  cause: OutageCause;
   seconds: number;
 }
 

@@ -8,6 +8,8 @@ import { timeSince } from '../time/timers';
 import type { Progress } from './progress';
 
 export const SILENT_AFTER = 3 * MINUTE;
+/** An app that has made no check for this long was dead or asleep. */
+const ABSENT_AFTER = MINUTE;
 
 /** The office hears of the battery in steps of ten. */
 const gist = ({ problem, batteryPercent, batteryRestricted }: TrackingHealth) =>
@@ -21,11 +23,25 @@ export function watchHealth({ device, stores, time }: Core, outbox: Outbox, prog
   let hasJustReopened = progress.health !== null;
   let unreported: Silence | undefined;
 
-  const causeOfSilence = () => (hasJustReopened ? 'app_closed' : 'no_readings');
-  const silenceFrom = (cause: PhoneProblem): Silence => ({
+  const wasAbsent = () => since(progress.checkedAt) > ABSENT_AFTER;
+  /** A sleeping app cannot tell a tunnel from location having been switched off and on. */
+  const causeOfSilence = () =>
+    hasJustReopened ? 'app_closed' : wasAbsent() ? 'unknown' : 'no_readings';
+  const silenceFrom = (cause: Silence['cause']): Silence => ({
     cause,
     seconds: Math.floor(since(progress.quietSince) / SECOND),
   });
+
+  // Said at once, since no reading may follow, or another problem may take the blame.
+  const wasClosed =
+    hasJustReopened &&
+    !device.lifecycle.isHeadless() &&
+    wasAbsent() &&
+    progress.health?.problem !== 'paused';
+  if (wasClosed) {
+    unreported = silenceFrom('app_closed');
+    progress.quietSince = device.clock.now();
+  }
 
   function problemWith(access: LocationAccess): PhoneProblem | null {
     if (access !== 'granted') return access === 'not_asked' ? 'permission_refused' : access;
@@ -37,6 +53,7 @@ export function watchHealth({ device, stores, time }: Core, outbox: Outbox, prog
   }
 
   return {
+    wasClosed,
     causeOfSilence,
 
     async examine(isPaused: boolean): Promise<TrackingHealth> {
@@ -52,7 +69,8 @@ export function watchHealth({ device, stores, time }: Core, outbox: Outbox, prog
     /** Queues a report if there is news. One that cannot be stored is still sent. */
     async report(health: TrackingHealth) {
       const before = progress.health;
-      const silence = health.problem && !before?.problem ? silenceFrom(health.problem) : unreported;
+      const began = before?.problem ? null : health.problem;
+      const silence = unreported ?? (began && silenceFrom(began));
       unreported = undefined;
       progress.health = health;
       if (before?.problem && !health.problem) progress.quietSince = device.clock.now();

@@ -4,6 +4,7 @@ import type { PositionFix } from '../../domain/records';
 import type { Instant } from '../../domain/time';
 import type { Core } from '../core';
 import type { Outbox } from '../sync/outbox';
+import { troubleOf } from '../sync/trouble';
 import type { Progress } from './progress';
 import type { Trail } from './trail';
 
@@ -23,10 +24,16 @@ export function createSessionRecorder(
   async function save(items: ReturnType<typeof asItems>) {
     const drawn = items.map((item) => ({ ...item, ...(lostAt && { lostAt }) }));
     lostAt = undefined;
-    const saved = await outbox.addTelemetry(items).then(() => true, errors.noting('fixes.save'));
+    const hadRoom = await outbox.addTelemetry(items).then(
+      () => true,
+      (error: unknown) => {
+        void errors.note('fixes.save', error);
+        return troubleOf(error) !== 'phone_storage';
+      },
+    );
     // The trail is only for the map, and the driver is warned of a full phone already.
     await trail.add(drawn).catch(errors.noting('trail.add'));
-    return saved === true;
+    return hadRoom;
   }
 
   /** Empties the sampler, which holds back the readings at turns until the next fix. */

@@ -25,8 +25,13 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
   const health = watchHealth(core, outbox, progress);
   const since = (ms: number) => timeSince(device.clock, ms);
   let isOver = false;
+  let checksSinceMoving = Infinity;
+  if (health.wasClosed) recorder.markLost();
 
+  // A clock that leaps makes the last movement look old, so a moving vehicle gets time to
+  // show that it still is.
   const isPaused = () =>
+    checksSinceMoving > 2 &&
     pausesTracking(records.getState().workday, activity.getState(), time.now());
 
   // On a full phone, all that is lost is a smooth restart.
@@ -44,6 +49,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
 
   async function check() {
     progress.checkedAt = device.clock.now();
+    checksSinceMoving += 1;
     const found = await health.examine(isPaused());
     if (isOver) return;
     const before = progress.health;
@@ -53,7 +59,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
       health.report(found),
       warnDriver(core, progress, before?.problem ?? null, found.problem),
     ]);
-    if (found.problem !== before?.problem) await saveProgress();
+    await saveProgress();
   }
 
   // A check that fails is soon made again.
@@ -79,6 +85,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
       if (afterSilence && breaksTheLine(health.causeOfSilence())) recorder.markLost();
       const { items, usable } = recorder.sample(readings);
       if (usable) health.heardReading(afterSilence);
+      if (usable && progress.sampler.moving) checksSinceMoving = 0;
       if (items.length > 0) {
         const cannotSave = !(await recorder.save(items));
         if (!isOver) tracking.setState({ cannotSave });

@@ -12,9 +12,12 @@ const STOPPED_AFTER = 6 * MINUTE;
 const REMIND_EVERY = 10 * MINUTE;
 const POSTPONE_EVERY = MINUTE;
 
+/** Not the id of the warning that the app has died, which stays armed during any other problem. */
+const PROBLEM_ID = 'tracking.problem';
+
 function about(problem: PhoneProblem): LocalNotification {
   const { title, advice } = TRACKING_PROBLEM_WORDS[problem];
-  return { id: 'tracking.problem', title, body: advice };
+  return { id: problem === 'app_closed' ? 'tracking.stopped' : PROBLEM_ID, title, body: advice };
 }
 
 const STOPPED = about('app_closed');
@@ -35,7 +38,11 @@ const NO_ALERTS: LocalNotification = {
 };
 
 export const cancelWarnings = ({ device }: Core) =>
-  Promise.all([STOPPED, REMINDER, NO_ALERTS].map(({ id }) => device.notifications.cancel(id)));
+  Promise.all(
+    [PROBLEM_ID, STOPPED.id, REMINDER.id, NO_ALERTS.id].map((id) =>
+      device.notifications.cancel(id),
+    ),
+  );
 
 /**
  * Tells the driver of a problem, once. A dead app can tell nobody, so it leaves a notification with
@@ -73,11 +80,13 @@ export async function warnDriver(
     calls.push(notifications.schedule({ ...about(problem), silent: hushed || !isHeadless }));
   }
 
+  if (before && !problem) calls.push(notifications.cancel(PROBLEM_ID));
+
   const isDue =
     problem !== before || timeSince(clock, progress.warningPostponedAt) >= POSTPONE_EVERY;
   if (isRunning && isDue) {
     progress.warningPostponedAt = clock.now();
-    if (!problem) postpone({ ...STOPPED, silent: hushed }, STOPPED_AFTER);
+    postpone({ ...STOPPED, silent: hushed }, STOPPED_AFTER);
     postpone(REMINDER, REMIND_EVERY);
   }
 

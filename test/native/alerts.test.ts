@@ -5,7 +5,7 @@ import { Vibration } from 'react-native';
 
 import { phoneAlerts } from '../../services/device/alerts/phoneAlerts';
 import { onPhoneError } from '../../services/device/errors/phoneErrors';
-import { setAppState, settle } from './phone/system';
+import { setAppState, flushPromises } from './phone/system';
 
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
@@ -17,9 +17,9 @@ jest.mocked(createAudioPlayer).mockReturnValue(player as unknown as AudioPlayer)
 
 test('the alarm sounds on a silenced, locked phone, from its start each time', async () => {
   phoneAlerts.alarm();
-  await settle();
+  await flushPromises();
   phoneAlerts.alarm();
-  await settle();
+  await flushPromises();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
@@ -36,7 +36,7 @@ test('the alarm still vibrates for seconds when the sound fails', async () => {
   onPhoneError(logged);
   jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('In a call'));
   phoneAlerts.alarm();
-  await settle();
+  await flushPromises();
 
   const pattern = vibrate.mock.lastCall![0] as number[];
   expect(pattern.reduce((total, ms) => total + ms)).toBeGreaterThan(2000);
@@ -45,7 +45,7 @@ test('the alarm still vibrates for seconds when the sound fails', async () => {
 
 test('the chime sounds and buzzes', async () => {
   phoneAlerts.chime();
-  await settle();
+  await flushPromises();
   expect(player.play).toHaveBeenCalledTimes(1);
   expect(vibrate).toHaveBeenCalledTimes(1);
 });
@@ -66,9 +66,9 @@ test('the screen is held once, afresh on each return to the front, until release
 
   [false, true, true].forEach((on) => phoneAlerts.keepScreenOn(on));
   setAppState('active');
-  await settle();
+  await flushPromises();
   phoneAlerts.keepScreenOn(false);
   setAppState('active');
-  await settle();
+  await flushPromises();
   expect(calls).toEqual(['hold', 'let go', 'hold', 'let go']);
 });

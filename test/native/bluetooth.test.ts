@@ -4,7 +4,7 @@ import { BleErrorCode, ScanMode } from 'react-native-ble-plx';
 import { createPhoneDevice } from '../../services/device/phoneDevice';
 import { bleError, bleModule, emitBle } from './phone/bleRadio';
 import { APP_PAGE, openedPage, systemPage } from './phone/settingsPage';
-import { isAndroid, setAndroidApiLevel, setAppState, settle } from './phone/system';
+import { isAndroid, setAndroidApiLevel, setAppState, flushPromises } from './phone/system';
 
 const EDDYSTONE = '0000feaa-0000-1000-8000-00805f9b34fb';
 const UART = {
@@ -28,13 +28,13 @@ describe('state', () => {
     states = [];
     bleModule.state.mockResolvedValue(radio);
     stopWatching = phoneBluetooth.watch((state) => states.push(state));
-    await settle();
+    await flushPromises();
   }
 
   async function switchTo(radio: string) {
     bleModule.state.mockResolvedValue(radio);
     emitBle('StateChangeEvent', radio);
-    await settle();
+    await flushPromises();
   }
 
   afterEach(() => stopWatching());
@@ -68,7 +68,7 @@ describe('state', () => {
       await watch('PoweredOn');
       jest.mocked(PermissionsAndroid.check).mockResolvedValue(true);
       await comeBack();
-      await settle();
+      await flushPromises();
       expect(states).toEqual(['permission_refused', 'on']);
     });
 
@@ -135,7 +135,7 @@ describe('scanning', () => {
     const error = bleError(BleErrorCode.ScanStartFailed);
     bleModule.startDeviceScan.mockRejectedValueOnce(new Error(error));
     const stop = phoneBluetooth.scan([EDDYSTONE], listeners);
-    await settle();
+    await flushPromises();
     expect(listeners.onError).toHaveBeenCalledTimes(1);
     emitBle('ScanEvent', [error, null]);
     expect(listeners.onError).toHaveBeenCalledTimes(2);
@@ -167,7 +167,7 @@ describe('a reader', () => {
     emitBle('ReadEvent', [null, { value: 'MDA3DQ==' }, transaction()]);
     disconnect();
     emitBle('ReadEvent', [null, { value: 'MDA4DQ==' }, transaction()]);
-    await settle();
+    await flushPromises();
 
     expect(bleModule.connectToDevice).toHaveBeenCalledWith('R1', { timeout: 10_000 });
     expect(listeners.onPacket.mock.calls).toEqual([[Uint8Array.of(0x30, 0x30, 0x37, 0x0d)]]);
@@ -179,7 +179,7 @@ describe('a reader', () => {
     await connect();
     emitBle('DisconnectionEvent', [null, { id: 'R1' }]);
     emitBle('ReadEvent', [bleError(BleErrorCode.DeviceDisconnected), null, transaction()]);
-    await settle();
+    await flushPromises();
     expect(listeners.onDisconnect).toHaveBeenCalledTimes(1);
   });
 

@@ -1,7 +1,7 @@
 import { createPhoneDevice } from '../../services/device/phoneDevice';
 import { allowLocation, location, permission, position } from './phone/gps';
 import { APP_PAGE, openedPage, systemPage } from './phone/settingsPage';
-import { isAndroid, settle } from './phone/system';
+import { isAndroid, flushPromises } from './phone/system';
 import { runTask } from './phone/tasks';
 
 const TASK = 'binnacle.location';
@@ -55,7 +55,7 @@ describe('the stream', () => {
 
     const locations = [position(1000), { ...position(6000), mocked: true }];
     void runTask(TASK, { locations }).then(suspended);
-    await settle();
+    await flushPromises();
     const reading = { lat: 53.8, lng: -1.55, speedKmh: 36, heading: 90, accuracyM: 5 };
     expect(handler).toHaveBeenCalledWith([
       { ...reading, time: 1000, mocked: false },
@@ -64,7 +64,7 @@ describe('the stream', () => {
     expect(suspended).not.toHaveBeenCalled();
 
     finishSaving();
-    await settle();
+    await flushPromises();
     expect(suspended).toHaveBeenCalled();
     unsubscribe();
   });

@@ -84,7 +84,8 @@ describe('the stream', () => {
     expect(reopened.tracking().trail).toEqual(trail);
     await reopened.drive(MINUTE);
     await reopened.set({ online: true });
-    expect(await office.fixesOf(sessionId)).toHaveLength(2 * trail.length);
+    // The one more is the last reading before the app died.
+    expect(await office.fixesOf(sessionId)).toHaveLength(2 * trail.length + 1);
   });
 
   test.each<[string, (day: Day) => Promise<unknown>]>([

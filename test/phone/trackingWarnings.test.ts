@@ -37,6 +37,27 @@ test('a killed app warns the driver within 6 min, with one sound, and reopening 
   expect(lastReport()).toMatchObject({ problem: null, silence: { cause: 'app_closed' } });
 });
 
+test('an app that dies during another problem still warns the driver', async () => {
+  const { phone, pass, shown, sounds } = await onTheRoad();
+  await pass(4 * MINUTE);
+  expect([phone.tracking().problem, sounds()]).toEqual(['no_readings', 0]);
+  await phone.close();
+  await pass(6 * MINUTE);
+  expect([shown().at(-1), sounds()]).toEqual(['Tracking has stopped', 1]);
+});
+
+test.each([
+  ['no reading follows', 150 * SECOND, 'granted'],
+  ['its permission has lapsed', 2 * HOUR, 'not_asked'],
+])('reopening says that the app was closed, though %s', async (_name, closedMs, location) => {
+  const { phone, restart, lastReport } = await onTheRoad();
+  await phone.close();
+  phone.hardware.set({ location });
+  await restart(phone, closedMs);
+  expect(lastReport().silence.cause).toBe('app_closed');
+  expect(lastReport().silence.seconds - closedMs / SECOND).toBeLessThanOrEqual(15);
+});
+
 test('a problem while the app is alive gives one chime, however long it lasts or it changes', async () => {
   const { phone, pass, chimes, sounds, shown, lastReport } = await onTheRoad();
   await phone.set({ location: 'location_off' });
@@ -58,7 +79,7 @@ test('a silence that the app slept through is reported when it ends', async () =
   await phone.drive(5 * SECOND);
   expect(lastReport()).toMatchObject({
     problem: null,
-    silence: { cause: 'no_readings', seconds: 245 },
+    silence: { cause: 'unknown', seconds: 245 },
   });
   expect(chimes()).toBe(0);
 });

@@ -1,8 +1,8 @@
 import Joi from 'joi';
 
 import type { ChangeData } from '../../../domain/changes';
-import { type Silence, TRACKING_PROBLEMS } from '../../../domain/changes/telemetry';
-import { type Outage, OUTAGE_CAUSES } from '../../../domain/outages';
+import { OUTAGE_CAUSES, type Silence, TRACKING_PROBLEMS } from '../../../domain/changes/telemetry';
+import type { Outage } from '../../../domain/outages';
 import { periodQuery } from '../../core/period';
 import { id, instant, oneOf, pageQuery, shape, wholeNumber } from '../../core/schemas';
 
@@ -16,7 +16,7 @@ export const trackingReport = shape<ChangeData['tracking.report']>({
   sessionId: id,
   ...reportedFields,
   silence: shape<Silence>({
-    cause: oneOf(TRACKING_PROBLEMS),
+    cause: oneOf(OUTAGE_CAUSES),
     seconds: wholeNumber(Number.MAX_SAFE_INTEGER),
   })
     .optional()

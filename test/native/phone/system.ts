@@ -24,4 +24,4 @@ export function setAndroidApiLevel(level: number): void {
 }
 
 /** Lets every native call made so far answer. Needs fake timers. */
-export const settle = () => jest.advanceTimersByTimeAsync(0);
+export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
