@@ -33,7 +33,7 @@ const asCsv = (rows: unknown[], columns: string[], isStart: boolean) =>
     quoted_string: true,
     escape_formulas: true,
     cast: {
-      object: (list) => Object.values(list).join('; '),
+      object: (list) => ({ value: Object.values(list).join('; '), quoted: true }),
       number: (value) => ({ value: String(value), escape_formulas: false }),
       boolean: String,
     },

@@ -45,6 +45,6 @@ test('as CSV they carry names and registrations, which stay text', async () => {
   const csv = await office.get<string>('/reports/hours', { ...WEEK, format: 'csv' });
   expect(csv.split('\r\n').slice(0, 2)).toEqual([
     '"date","operatorName","workedMinutes","breakMinutes","open","registrations","flags","operatorId"',
-    `"2027-06-10","'=Zoë, ""Z""",480,0,false,YX24 ABC,,"${driver.id}"`,
+    `"2027-06-10","'=Zoë, ""Z""",480,0,false,"YX24 ABC",,"${driver.id}"`,
   ]);
 });

@@ -3,7 +3,7 @@ import { invalid } from '../../core/errors';
 import { liftLockOuts } from '../auth/auth.throttle';
 import { PLACED_RECORDS } from '../retention/retention.places';
 import { forgetPositionsOf } from '../tracks/tracks.retention';
-import { findDriver, SESSIONS_AND_SHIFTS } from './driverData.model';
+import { CORRECTIONS_ON_DRIVER, findDriver } from './driverData.model';
 
 const ERASURES = [
   `update operators set name = 'Erased driver', email = id || '@erased.invalid', password_hash = '',
@@ -17,8 +17,7 @@ const ERASURES = [
   'delete from refused_work where operator_id = $1',
   'delete from unknown_tags where operator_id = $1',
   // The office's reasons are about the person, and often name them.
-  `update corrections set reason = 'Erased' where record_id in (${SESSIONS_AND_SHIFTS})
-     or $1::text in (before ->> 'operatorId', after ->> 'operatorId')`,
+  `update corrections set reason = 'Erased' where ${CORRECTIONS_ON_DRIVER}`,
   ...PLACED_RECORDS.map(
     ({ table, placed, forget }) =>
       `update ${table} set ${forget} where operator_id = $1 and ${placed}`,

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Sql } from '../../core/database';
 import { invalid } from '../../core/errors';
-import { findDriver, SESSIONS, SESSIONS_AND_SHIFTS } from './driverData.model';
+import { CORRECTIONS_ON_DRIVER, findDriver, SESSIONS, SESSIONS_AND_SHIFTS } from './driverData.model';
 
 const OWN = 'operator_id = $1';
 const OF_OWN_SESSION = `session_id in (${SESSIONS})`;
@@ -21,7 +21,7 @@ export const ROWS_ON_DRIVER = {
   sign_ins: OWN,
   shifts: OWN,
   vehicle_sessions: OWN,
-  corrections: `record_id in (${SESSIONS_AND_SHIFTS})`,
+  corrections: CORRECTIONS_ON_DRIVER,
   position_fixes: OF_OWN_SESSION,
   track_totals: OF_OWN_SESSION,
   tracking_reports: OF_OWN_SESSION,

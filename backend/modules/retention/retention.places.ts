@@ -1,5 +1,6 @@
 const NO_PLACE = 'lat = null, lng = null';
-const COORDINATE_IN_JSON = `'"(lat|lng)":(-?[0-9][0-9.e+-]*|"[0-9.-]+")'`;
+/** Its quotes are escaped where it lies in the text of a damaged value. */
+const COORDINATE_IN_JSON = String.raw`'("(?:lat|lng)\\*":)(-?[0-9][0-9.e+-]*|"[0-9.-]+")'`;
 
 /** Every record but a track's that says where a driver stood, with the SQL to forget that. */
 export const PLACED_RECORDS = [
@@ -16,6 +17,6 @@ export const PLACED_RECORDS = [
     table: 'refused_work',
     time: 'received_at',
     placed: `change ~ ${COORDINATE_IN_JSON}`,
-    forget: `change = regexp_replace(change, ${COORDINATE_IN_JSON}, '"\\1":null', 'g')`,
+    forget: `change = regexp_replace(change, ${COORDINATE_IN_JSON}, '\\1null', 'g')`,
   },
 ];
