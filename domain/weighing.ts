@@ -1,6 +1,6 @@
 import type { Change } from './changes';
 import { sortedBy, where } from './collections';
-import type { WeighKind, WeighRequest, WeighResult } from './records';
+import type { Task, WeighKind, WeighRequest, WeighResult } from './records';
 import type { RecordSet } from './replay/recordSet';
 import { attemptOf } from './tasks';
 import { SECOND, toEpochMs, type Instant } from './time';
@@ -72,13 +72,8 @@ export const weightsDiffer = ({ weightKg, bridgeWeightKg }: WeighRequest) =>
   weightKg !== null && bridgeWeightKg !== null && weightKg !== bridgeWeightKg;
 
 /** Another attempt at a task is another load, so it needs weights of its own. */
-export function weighsOfTask(
-  { tasks, weighs }: Pick<RecordSet, 'tasks' | 'weighs'>,
-  taskId: string,
-) {
-  const attempt = attemptOf(tasks.get(taskId) ?? {});
-  return where(weighs, (weigh) => weigh.taskId === taskId && attemptOf(weigh) === attempt);
-}
+export const weighsOfTask = (weighs: RecordSet['weighs'], task: Task) =>
+  where(weighs, (weigh) => weigh.taskId === task.id && attemptOf(weigh) === attemptOf(task));
 
 const newestFirst = (weighs: WeighRequest[]) =>
   sortedBy(weighs, (weigh) => weigh.requestedAt).reverse();

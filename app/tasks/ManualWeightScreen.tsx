@@ -17,12 +17,15 @@ export function ManualWeightScreen({ route }: ScreenProps<'ManualWeight'>) {
   const { weighing } = useServices();
   const action = useAction();
   const site = useAppStore('records', ({ weighbridges }) => weighbridges.get(weighbridgeId ?? ''));
+  const [requestId] = useState(() => weighing.unansweredRequestId(taskId, kind));
   const [weight, setWeight] = useState('');
   const [ticketNo, setTicketNo] = useState('');
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const leave = useDiscardGuard(weight !== '' || ticketNo !== '' || photoIds.length > 0);
   const save = () =>
-    weighing.enterByHand(taskId, kind, { weighbridgeId, weight, ticketNo, photoIds }).then(leave);
+    weighing
+      .enterByHand(taskId, kind, { requestId, weighbridgeId, weight, ticketNo, photoIds })
+      .then(leave);
 
   return (
     <Screen

@@ -45,7 +45,7 @@ export function WeighbridgeScreen({ route, navigation }: ScreenProps<'Weighbridg
   const byHandIsBest = !weighbridgeId || latest?.status === 'timed_out';
 
   const askingFirst = (weigh: () => void) => () =>
-    wouldReplace && wouldReplace === latest
+    wouldReplace && !(latest && isUnanswered(latest))
       ? overlay.open(<ReplaceWeightSheet weigh={wouldReplace} onReplace={weigh} />)
       : weigh();
 

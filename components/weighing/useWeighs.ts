@@ -1,5 +1,8 @@
 import { weighsOfTask } from '../../domain/weighing';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useTaskInHand } from '../../hooks/useTodaysTasks';
 
-export const useWeighs = (taskId: string) =>
-  useAppStore('records', (records) => weighsOfTask(records, taskId));
+export function useWeighs(taskId: string) {
+  const task = useTaskInHand(taskId);
+  return useAppStore('records', ({ weighs }) => (task ? weighsOfTask(weighs, task) : []));
+}

@@ -9,23 +9,36 @@ import type { WorkContext } from './workContext';
 
 export interface ManualWeighForm {
   weighbridgeId: string | null;
+  /** The request that was open when the form was, which the bridge may since have answered. */
+  requestId?: string;
   weight: string;
   ticketNo: string;
   photoIds: string[];
 }
 
 export function createWeighActions(context: WorkContext) {
-  const { commit, device, operatorId, records, vehicleId } = context;
+  const { commit, device, operatorId, records, task, vehicleId } = context;
 
   const newWeigh = (taskId: string, kind: WeighKind) => ({
     weighId: device.newId(),
     taskId,
-    attempt: records().tasks.get(taskId)?.attempt,
+    attempt: task(taskId).attempt,
     kind,
     vehicleId: vehicleId(),
   });
 
+  /** A typed weight answers the request that the bridge did not. */
+  function unansweredRequestId(taskId: string, kind: WeighKind) {
+    const own = weighsOfTask(records().weighs, task(taskId)).filter(
+      (weigh) => weigh.operatorId === operatorId() && weigh.vehicleId === vehicleId(),
+    );
+    const latest = latestWeigh(own, kind);
+    return latest && isUnanswered(latest) ? latest.id : undefined;
+  }
+
   return {
+    unansweredRequestId,
+
     async request(taskId: string, kind: WeighKind, weighbridgeId: string) {
       await commit({ type: 'weigh.request', data: { ...newWeigh(taskId, kind), weighbridgeId } });
     },
@@ -40,12 +53,7 @@ export function createWeighActions(context: WorkContext) {
 
       const { weighbridgeId, photoIds } = form;
       const data = { ...newWeigh(taskId, kind), weighbridgeId, weightKg, ticketNo };
-      const own = weighsOfTask(records(), taskId).filter(
-        (weigh) => weigh.operatorId === operatorId() && weigh.vehicleId === data.vehicleId,
-      );
-      // A typed weight answers the request that the bridge did not.
-      const latest = latestWeigh(own, kind);
-      const weighId = latest && isUnanswered(latest) ? latest.id : data.weighId;
+      const weighId = form.requestId ?? unansweredRequestId(taskId, kind) ?? data.weighId;
       await commit(
         { type: 'weigh.manual', data: { ...data, weighId } },
         ...attachPhotos(context, { parentType: 'weigh', parentId: weighId }, photoIds),

@@ -186,3 +186,19 @@ test('a typed weight is whole kilograms from 0 to 60,000', async () => {
   }
   expect(accepted).toEqual([0, 60_000]);
 });
+
+test("last night's driver changes a colleague's net only with a flag, and not once deactivated", async () => {
+  const night = await company.signedInDriver();
+  await night.scans(lorry, today('01:00'));
+  await answer(await request('gross'), 18_400);
+  await answer(await request('tare'), 11_200);
+  backend.advance(SECOND);
+  const typeTare = (weightKg: number) =>
+    night.attempt('weigh.manual', { ...newWeigh('tare'), weightKg, ticketNo: null });
+
+  await typeTare(11_300);
+  expect(await company.office.list('/flags', { name: 'replaces_colleague' })).toHaveLength(1);
+
+  await company.office.patch(`/operators/${night.id}`, { active: false });
+  expect([(await typeTare(17_600)).status, (await weights()).netKg]).toEqual(['refused', 7100]);
+});

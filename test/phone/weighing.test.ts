@@ -64,6 +64,18 @@ test('a typed weight answers the request and stands beside a late one', async ()
   ]);
 });
 
+test('a weight typed while the bridge answers is kept beside that answer', async () => {
+  const { phone, task, bridgeSays } = await onTheBridge();
+  const requestId = phone.weighing.unansweredRequestId(task.id, 'gross');
+  await bridgeSays(14_950);
+  const form = { requestId, weighbridgeId: null, weight: '11,200', ticketNo: '' };
+  await phone.weighing.enterByHand(task.id, 'gross', {
+    ...form,
+    photoIds: [await phone.takePhoto()],
+  });
+  expect(weighsOn(phone)).toMatchObject([{ weightKg: 11_200, bridgeWeightKg: 14_950 }]);
+});
+
 test('a typed weight is whole, at most 60,000 kg, and comes with a photo', async () => {
   const { phone, typeIn } = await onTheBridge();
   for (const weight of ['', '-1', '18.4', '60001'])

@@ -1,7 +1,9 @@
 import type { Change } from '../../../domain/changes';
 import type { WeighRequest } from '../../../domain/records';
+import { Refusal } from '../../../domain/refusal';
 import { attemptFor } from '../../../domain/tasks';
 import { cancelledWeighEffect, manualWeighEffect, requestedWeigh } from '../../../domain/weighing';
+import { SIGN_IN_AGAIN } from '../../../domain/wire';
 import type { ChangeHandler } from '../../core/changeHandler';
 import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
@@ -9,7 +11,7 @@ import { notFound } from '../../core/errors';
 import { ownedBy } from '../../core/table';
 import { taskOfDriver } from '../tasks/tasks.access';
 import { weighbridges, weighs } from './weighing.model';
-import { keepExtraResult, saveWeigh } from './weighing.service';
+import { isWeighedByColleague, keepExtraResult, saveWeigh } from './weighing.service';
 import { manualWeight, weighCancelled, weighRequested } from './weighing.validation';
 
 /** A weight put down to a colleague's vehicle would change their net. */
@@ -32,9 +34,12 @@ async function findOrAddWeigh(
   const task = await taskOfDriver(write, weigh.operatorId, (known ?? weigh).taskId, change.at);
   await checkVehicleWasHeld(write, weigh);
   if (weigh.weighbridgeId) await weighbridges.get(write, weigh.weighbridgeId);
-  return (
-    known ?? weighs.insert(write, { ...weigh, attempt: attemptFor(task, change, weigh.vehicleId) })
-  );
+  const stored =
+    known ??
+    (await weighs.insert(write, { ...weigh, attempt: attemptFor(task, change, weigh.vehicleId) }));
+  if (driver.cutOffAt && (await isWeighedByColleague(write, stored)))
+    throw new Refusal(SIGN_IN_AGAIN, "Sign in again to replace another driver's weight.");
+  return stored;
 }
 
 const requestWeigh: ChangeHandler<'weigh.request'> = async (write, change, driver) =>

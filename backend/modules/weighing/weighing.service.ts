@@ -19,9 +19,21 @@ import { weighs, type WeighRecord } from './weighing.model';
 
 const EXTRA_RESULTS_KEPT = 10;
 
+export async function isWeighedByColleague(scope: Scope, weigh: WeighRequest) {
+  const others = await weighs.all(scope, {
+    'r.task_id = ?': weigh.taskId,
+    'r.attempt = ?': attemptOf(weigh),
+    'r.kind = ?': weigh.kind,
+    'r.operator_id <> ? and r.weight_kg is not null': weigh.operatorId,
+  });
+  return others.length > 0;
+}
+
 /** Stores an effect, flags what then disagrees, and tells the phones and the office. */
 export async function saveWeigh(write: Write, weigh: WeighRequest, effect?: Partial<WeighRequest>) {
   const after = { ...weigh, ...effect };
+  if (after.weightKg !== weigh.weightKg && (await isWeighedByColleague(write, weigh)))
+    await raiseFlag(write, 'weighs', weigh.id, 'replaces_colleague');
   if (weightsDiffer(after)) await raiseFlag(write, 'weighs', weigh.id, 'weights_differ');
   if (after.status === 'cancelled' && after.bridgeWeightKg !== null)
     await raiseFlag(write, 'weighs', weigh.id, 'weighed_but_cancelled');
