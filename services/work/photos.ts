@@ -3,16 +3,20 @@ import { where } from '../../domain/collections';
 import { LIMITS } from '../../domain/limits';
 import type { Photo } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
+import { countsFor } from '../../domain/tasks';
 import type { WorkContext } from './workContext';
 
 /** The changes that attach kept files to a record. */
 export function attachPhotos(
   { records, whereabouts }: WorkContext,
-  parent: Pick<Photo, 'parentType' | 'parentId'>,
+  parent: Pick<Photo, 'parentType' | 'parentId' | 'attempt'>,
   photoIds: string[],
 ): Action<'photo.add'>[] {
   const most = LIMITS.photosPerParent[parent.parentType];
-  const attached = where(records().photos, ({ parentId }) => parentId === parent.parentId);
+  const attached = where(
+    records().photos,
+    (photo) => photo.parentId === parent.parentId && countsFor(photo, parent),
+  );
   if (attached.length + photoIds.length > most) {
     throw new Refusal(
       'too_many_photos',
