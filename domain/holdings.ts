@@ -10,7 +10,7 @@ export interface Holdings {
   /** The vehicles held in this shift: all their tasks, with proof. */
   heldVehicleIds: string[];
   /** Vehicles that the driver may take next: their unstarted tasks that are due before a time. */
-  standby: { vehicleIds: string[]; dueBefore: Instant } | null;
+  standby: { vehicleIds: string[]; dueBefore: Instant; listedAt: Instant } | null;
 }
 
 export const NO_HOLDINGS: Holdings = { vehiclesAt: null, heldVehicleIds: [], standby: null };
@@ -25,6 +25,15 @@ export const holdsTasksOf = (
   (standby !== null &&
     standby.vehicleIds.includes(vehicleId) &&
     now < toEpochMs(standby.dueBefore));
+
+/** When the vehicle's tasks were last brought up to date, if the phone has them. */
+export function tasksListedAt(
+  { heldVehicleIds, vehiclesAt, standby }: Holdings,
+  vehicleId: string,
+) {
+  if (heldVehicleIds.includes(vehicleId)) return vehiclesAt;
+  return standby?.vehicleIds.includes(vehicleId) ? standby.listedAt : null;
+}
 
 /** The vehicles whose tasks are no longer kept up to date, since others have taken their place. */
 export function droppedFromStandby(before: Holdings, after: Holdings) {

@@ -5,12 +5,13 @@ import type { Core } from '../core';
 import { announceNews } from '../sync/news';
 import type { Outbox } from '../sync/outbox';
 import { RetryLoop } from '../sync/retryLoop';
-import { every } from '../time/timers';
+import { every, resultWithin } from '../time/timers';
 import { createLiveLink } from './liveLink';
 import type { Snapshot } from './snapshot';
 
 /** Catches what a dead socket would have said, such as a takeover while the screen is locked. */
 const PULL_AT_LEAST_EVERY = 2 * MINUTE;
+export const WAIT_FOR_OWN_UPLOAD_MS = 100;
 
 interface ReceiverListener {
   /** The snapshot has a new page, and these queued changes may not be in it. */
@@ -29,6 +30,7 @@ export function createReceiver(
 ) {
   const { api, device, errors, stores, time } = core;
   let lastPullStartedAt = -Infinity;
+  let pullsStarted = 0;
   let closed = false;
 
   /** A run with no screen may last only seconds, which would not repay a socket. */
@@ -45,6 +47,7 @@ export function createReceiver(
   /** Each page is shown and stored as it comes, so a weak signal never has to start again. */
   async function pull() {
     lastPullStartedAt = device.clock.now();
+    pullsStarted += 1;
     // Only what the server had before this pull began is sure to be in it, and only by its end.
     const delivered = outbox.delivered();
     // A server in trouble turns sockets away, and each of those would cut the backoff short.
@@ -75,9 +78,12 @@ export function createReceiver(
     listener.onPullEnded,
     errors.noting('pull'),
   );
-  const liveLink = createLiveLink(core.realtime, device.clock, () => {
+  const liveLink = createLiveLink(core.realtime, device.clock, async () => {
     for (const loop of outbox.loops) if (loop.trouble === 'no_answer') void loop.runNow();
-    void pullLoop.runNow();
+    // Most events are echoes of this phone's own upload, whose answer starts a pull anyway.
+    const pullsBefore = pullsStarted;
+    await resultWithin(device.clock, WAIT_FOR_OWN_UPLOAD_MS, outbox.changeLoop.idle);
+    if (pullsStarted === pullsBefore) void pullLoop.runNow();
   });
 
   function pullIfDue() {

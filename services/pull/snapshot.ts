@@ -13,13 +13,7 @@ import {
 import type { RecordLists, SyncPage } from '../../domain/wire';
 import type { Core } from '../core';
 import { readStored, removeKeys, writeJson } from '../store/json';
-import {
-  manifestShape,
-  NO_MANIFEST,
-  readContents,
-  type Contents,
-  type Manifest,
-} from './snapshotManifest';
+import { NO_MANIFEST, readSnapshot, type Contents, type Manifest } from './snapshotManifest';
 import { splitIntoParts } from './snapshotParts';
 
 const MOST_ADDITIONS = 100;
@@ -60,13 +54,12 @@ function updateFrom({ changed, removed }: SyncPage, before: Contents, holdings: 
  * those parts is what commits a page. New records can be read at once, and stay readable even if
  * storing them fails.
  */
-export async function openSnapshot({ device: { storage }, errors }: Core, key: string) {
-  const read = (name: string) =>
-    readStored(storage, name, z.unknown()).catch(errors.noting('snapshot.read'));
+export async function openSnapshot(core: Core, key: string) {
+  const { storage } = core.device;
   const partKey = (number: number) => `${key}/${number}`;
   const writing = new Mutex();
-  let manifest = manifestShape.catch(NO_MANIFEST).parse(await read(key));
-  let contents = await readContents(manifest, (part) => read(partKey(part)));
+  const opened = await readSnapshot(core, key);
+  let { manifest, contents } = opened;
   let nextPart = Math.max(0, ...manifest.outgoingParts, ...manifest.parts) + 1;
   let storedIsCurrent = true;
 
@@ -110,6 +103,7 @@ export async function openSnapshot({ device: { storage }, errors }: Core, key: s
   }
 
   return {
+    wasDamaged: !opened.isWhole,
     read: (): Omit<Contents, 'incoming'> => contents,
 
     /** A full copy replaces the last only once it is whole, so nothing goes missing meanwhile. */

@@ -29,6 +29,10 @@ export async function openWorkspace(
   const keys = KEYS.of(operator.id);
   const snapshot = await openSnapshot(core, keys.snapshot);
   let scannedHere = (await readStored(device.storage, keys.scannedHere, z.array(z.string()))) ?? [];
+  if (snapshot.wasDamaged) {
+    const text = 'Some saved lists were damaged. They will load again with signal.';
+    stores.toast.setState({ toast: { tone: 'warning', text } });
+  }
   let { records } = snapshot.read();
   let networkIsUp = true;
   let closed = false;

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
+import type { Driver } from '../../backend/core/context';
+import { createIdentify } from '../../backend/modules/auth/auth.identity';
 import { trimFeed } from '../../backend/modules/feed/feed.model';
+import { pull } from '../../backend/modules/sync/sync.service';
 import { editVehicle } from '../../backend/modules/vehicles/vehicles.service';
 import type { Vehicle } from '../../domain/records';
 import { DAY, HOUR } from '../../domain/time';
@@ -16,7 +20,7 @@ beforeEach(async () => {
   [driver, lorry] = [await company.signedInDriver(), await company.addVehicle()];
 });
 
-const kindsPulledBy = async ({ pull }: WireDriver) => Object.keys((await pull()).changed).sort();
+const kindsPulledBy = async (who: WireDriver) => Object.keys((await who.pull()).changed).sort();
 
 async function daysPass(days: number) {
   backend.advance(days * DAY);
@@ -117,6 +121,32 @@ test('a ticket that has gone quiet comes back whole when the office replies', as
     photos: [{}],
     messages: [{}, {}],
   });
+});
+
+test('a full copy has a record that changes while the copy is being read', async () => {
+  const { shiftId } = await driver.scans(lorry);
+  const { sql } = backend.context;
+  const caller = (await createIdentify(backend.context)(driver.token, 'driver')) as Driver;
+  let interrupt = () => driver.does('break.start', { shiftId, breakId: randomUUID() });
+  async function rows<Row>(text: string, values?: unknown[]) {
+    const answer = await sql.rows<Row>(text, values);
+    await interrupt().then(() => (interrupt = async () => {}));
+    return answer;
+  }
+  const scope = { sql: { rows }, companyId: company.companyId, now: backend.instant() };
+  expect(await pull(scope, caller)).toMatchObject({
+    more: false,
+    changed: { shifts: [{ id: shiftId, breaks: [{}] }] },
+  });
+});
+
+test('a cursor outlives a new sign-in', async () => {
+  const { cursor } = await driver.pull((await driver.pull()).cursor);
+  const again = await signInDriver(backend, driver.login, backend.now);
+  const page = await again.pull(cursor);
+  expect([page, await again.pull(page.cursor)]).toMatchObject(
+    Array(2).fill({ reset: false, restored: false }),
+  );
 });
 
 test('a pull never skips a change whose transaction commits late', async () => {

@@ -73,5 +73,7 @@ test('files put back as they were are noticed, however much is written afterward
   expect(await driver.pull(cursor)).toMatchObject(fullCopy);
   const page = await driver.pull(cursor);
   expect(page).toMatchObject(fullCopy);
+  const signedInAgain = await signInDriver(backend, driver.login);
+  expect(await signedInAgain.pull(cursor)).toMatchObject(fullCopy);
   expect(await driver.pull(page.cursor)).toMatchObject({ reset: false, restored: false });
 });

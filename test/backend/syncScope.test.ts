@@ -51,7 +51,11 @@ test('of other vehicles a phone gets the unstarted tasks due by tomorrow, and no
   expect(page.holdings).toEqual({
     vehiclesAt: backend.instant(),
     heldVehicleIds: [],
-    standby: { vehicleIds: idsOf([lorry, other]), dueBefore: '2027-06-15T23:00:00.000Z' },
+    standby: {
+      vehicleIds: idsOf([lorry, other]),
+      dueBefore: '2027-06-15T23:00:00.000Z',
+      listedAt: backend.instant(),
+    },
   });
 });
 

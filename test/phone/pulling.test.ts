@@ -1,8 +1,10 @@
-import { holdsTasksOf } from '../../domain/holdings';
+import { holdsTasksOf, tasksListedAt } from '../../domain/holdings';
 import { withRecords } from '../../domain/replay/recordSet';
-import { DAY, MINUTE, toInstant } from '../../domain/time';
+import { tasksOfTheDay, workingDayOf } from '../../domain/tasks';
+import { DAY, HOUR, MINUTE, toInstant } from '../../domain/time';
 import type { SyncPage } from '../../domain/wire';
 import { ApiFailure } from '../../services/api/api';
+import { KEYS } from '../../services/store/format';
 import type { createStandInServer } from '../standIn/standInServer';
 import { dayBegun, listOf, standInDepot, type TestPhone } from './depot';
 
@@ -139,6 +141,61 @@ test('tasks that change again and again do not pile up in storage', async () => 
     await officeReorders(sortOrder);
     expect(storedSize()).toBeLessThan(2.5 * oneCopy);
   }
+});
+
+test.each(['{}', '{"las', null])(
+  'a manifest that reads %s costs no record, and the driver is told',
+  async (damage) => {
+    const { phone, driver, vehicle, task, restart } = await dayBegun();
+    await phone.set({ online: false });
+    const [{ storage }, key] = [phone.device, KEYS.of(driver.id).snapshot];
+    await (damage ? storage.set(key, damage) : storage.remove(key));
+
+    const reopened = await restart(phone);
+    const { workday, day } = reopened.records();
+    expect(workday).toMatchObject({ session: {}, vehicle: { nfcTagUid: vehicle.nfcTagUid } });
+    expect(tasksOfTheDay(reopened.records(), workingDayOf(workday, day)!).open).toEqual([task]);
+    expect(reopened.toast()).toContain('damaged');
+    await reopened.set({ online: true });
+    expect((await restart(reopened)).toast()).toBeUndefined();
+  },
+);
+
+test('a copy that 1.0 stored is shown, and replaced at the first pull', async () => {
+  const { phone, driver, vehicle, server, restart } = await dayBegun();
+  await phone.set({ online: false });
+  const [{ stored }, key] = [phone.hardware, KEYS.of(driver.id).snapshot];
+  const { lastPull, parts, additions } = JSON.parse(stored.get(key)!);
+  stored.set(key, JSON.stringify({ lastPull, parts, additions }));
+  const pull = jest.spyOn(server.api, 'pull');
+
+  const reopened = await restart(phone);
+  expect([hasTasksOf(reopened, vehicle), reopened.toast()]).toEqual([true, undefined]);
+  await reopened.set({ online: true });
+  expect(pull).toHaveBeenNthCalledWith(1, expect.any(String), null);
+});
+
+test('standby tasks keep their own age while a vehicle is held', async () => {
+  const { office, vehicle, atWork, pass, clock } = await standInDepot();
+  const [spare, atSignIn] = [await office.addVehicle(), toInstant(clock.now())];
+  const phone = await atWork();
+  await pass(HOUR);
+  const ages = [vehicle, spare].map(({ id }) => tasksListedAt(phone.records().holdings, id));
+  expect(ages).toEqual([toInstant(clock.now()), atSignIn]);
+});
+
+test('an event that echoes the phone’s own upload costs no second pull', async () => {
+  const { phone, server, office, task, pass } = await dayBegun();
+  server.trouble = { delay: (name) => (name === 'sendChanges' ? 50 : 0) };
+  server.requests.length = 0;
+  await phone.tasks.start(task.id).then(() => pass());
+  await office.editTask(task.id, { instructions: 'Side gate' });
+  await pass(1000);
+  expect(server.requests).toEqual(['sendChanges', 'pull']);
+  expect(phone.records().tasks.get(task.id)).toMatchObject({
+    status: 'en_route',
+    instructions: 'Side gate',
+  });
 });
 
 test('the age of the vehicle list outlives a restart', async () => {

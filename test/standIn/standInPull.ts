@@ -109,7 +109,11 @@ export function createStandInPull(tables: Tables, now: () => number) {
       removed: byKind(
         (kind) => last?.ownIds[kind]?.filter((id) => !ownIds[kind]?.includes(id)) ?? [],
       ),
-      holdings: { vehiclesAt: toInstant(now()), heldVehicleIds, ...(withStandby && { standby }) },
+      holdings: {
+        vehiclesAt: toInstant(now()),
+        heldVehicleIds,
+        ...(withStandby && { standby: { ...standby, listedAt: toInstant(now()) } }),
+      },
       ...(last?.versions[ownKey] === undefined && { operator }),
       reset: !last,
       databaseId,

@@ -9,7 +9,8 @@ export interface Progress {
 
 export interface Cursor {
   databaseId: string;
-  /** The sign-in's count of pulls. */
+  /** The start of the sign-in's id, and its count of pulls. */
+  signIn: string;
   pulls: number;
   /** The time, and the feed's head, when the phone's last full copy began. */
   copiedAt: number;
@@ -19,7 +20,9 @@ export interface Cursor {
   streams: Progress[];
 }
 
-const FORM = /^\w+(\.\d{1,15}){4}(\.[\w-]+~\d{1,15})+$/;
+const FORM = /^\w+\.\w{8}(\.\d{1,15}){4}(\.[\w-]+~\d{1,15})+$/;
+
+export const shortId = (id: string) => id.slice(0, 8);
 
 export const keyOf = (covered: unknown) =>
   hash('sha256', JSON.stringify(covered), 'base64url').slice(0, 6);
@@ -28,6 +31,7 @@ export const keyOf = (covered: unknown) =>
 export const writeCursor = (cursor: Cursor) =>
   [
     cursor.databaseId,
+    cursor.signIn,
     cursor.pulls,
     cursor.copiedAt,
     cursor.copyPosition,
@@ -37,9 +41,11 @@ export const writeCursor = (cursor: Cursor) =>
 
 export function readCursor(text = ''): Cursor | null {
   if (!FORM.test(text)) return null;
-  const [databaseId, pulls, copiedAt, copyPosition, unfinished, ...streams] = text.split('.');
+  const [databaseId, signIn, pulls, copiedAt, copyPosition, unfinished, ...streams] =
+    text.split('.');
   return {
     databaseId: databaseId!,
+    signIn: signIn!,
     pulls: Number(pulls),
     copiedAt: Number(copiedAt),
     copyPosition: Number(copyPosition),

@@ -55,6 +55,15 @@ export async function beginPull(
   return head!;
 }
 
+/** Zero for a sign-in that the database does not have. */
+export async function pullsOfEarlierSignIn({ sql }: Scope, operatorId: string, idStart: string) {
+  const [signIn] = await sql.rows<{ pulls: number }>(
+    'select pulls from sign_ins where operator_id = $1 and starts_with(id::text, $2)',
+    [operatorId, idStart],
+  );
+  return signIn?.pulls ?? 0;
+}
+
 /** The vehicle that the office planned for the driver, those last driven, then others. */
 export async function chooseStandbyVehicles({ sql, companyId }: Scope, operatorId: string) {
   const candidates = await sql.rows<{ id: string }>(
@@ -88,6 +97,7 @@ export interface FeedQuery {
   limit: number;
 }
 
+/** Reads past the head too, or a record that has changed again since then would be left out. */
 export function readFeed({ sql }: Scope, head: Head, { streams, copyPosition, limit }: FeedQuery) {
   const audiences = streams.flatMap(({ audienceIds, after, standby = false }, stream) =>
     after < head.position ? audienceIds.map((id) => ({ id, stream, after, standby })) : [],
@@ -98,13 +108,13 @@ export function readFeed({ sql }: Scope, head: Head, { streams, copyPosition, li
      from json_to_recordset($1) as audience (id uuid, stream int, after bigint, standby boolean),
        lateral (
          select kind, record_id as id, position from feed
-         where audience_id = audience.id and position > after and position <= $2
-           and (not standby or earliest_date <= $3 and (position > $4 or (
+         where audience_id = audience.id and position > after
+           and (not standby or earliest_date <= $2 and (position > $3 or (
              select status = 'assigned' and cancelled_at is null
-               and assigned_vehicle_id = audience_id and coalesce(scheduled_date, $3) <= $3
+               and assigned_vehicle_id = audience_id and coalesce(scheduled_date, $2) <= $2
              from tasks where id = record_id)))
-         order by position limit $5) entry
-     order by stream, position limit $5`,
-    [JSON.stringify(audiences), head.position, head.tomorrow, copyPosition, limit],
+         order by position limit $4) entry
+     order by stream, position limit $4`,
+    [JSON.stringify(audiences), head.tomorrow, copyPosition, limit],
   );
 }

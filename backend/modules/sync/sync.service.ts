@@ -1,8 +1,8 @@
 import { HOUR, toEpochMs } from '../../../domain/time';
 import type { SyncPage } from '../../../domain/wire';
 import type { Driver, Scope } from '../../core/context';
-import { readCursor, writeCursor, type Cursor } from './sync.cursor';
-import { beginPull, readFeed, type Head } from './sync.model';
+import { readCursor, shortId, writeCursor, type Cursor } from './sync.cursor';
+import { beginPull, pullsOfEarlierSignIn, readFeed, type Head } from './sync.model';
 import { readRecords } from './sync.records';
 import { everydayStreams, standbyStream, type Stream } from './sync.streams';
 
@@ -10,13 +10,13 @@ const PAGE_SIZE = 500;
 /** Shorter than a finished record stays in the feed. */
 const CURSOR_LIFE = 36 * HOUR;
 
+type Place = Omit<Cursor, 'databaseId' | 'signIn' | 'pulls'>;
+
 /** A full copy each day clears finished work off the phone. It waits until no vehicle is held. */
 const isCopyDue = ({ copiedAt }: Cursor, scope: Scope, driver: Driver, head: Head) =>
   copiedAt < (driver.openSession ? toEpochMs(scope.now) - CURSOR_LIFE : toEpochMs(head.dayStart));
 
-const startOfCopy = ({ now }: Scope, { databaseId, pulls, position }: Head): Cursor => ({
-  databaseId,
-  pulls,
+const startOfCopy = ({ now }: Scope, { position }: Head): Place => ({
   copiedAt: toEpochMs(now),
   copyPosition: position,
   standbyUnfinished: true,
@@ -24,7 +24,7 @@ const startOfCopy = ({ now }: Scope, { databaseId, pulls, position }: Head): Cur
 });
 
 /** Reads the streams in turn until the page is full, and says how far each has then been read. */
-async function readPage(scope: Scope, head: Head, from: Cursor, wanted: Stream[]) {
+async function readPage(scope: Scope, head: Head, from: Place, wanted: Stream[]) {
   const streams = wanted.map((stream, index) => {
     const progress = from.streams[index];
     return { ...stream, after: progress?.key === stream.key ? progress.position : 0 };
@@ -43,11 +43,21 @@ async function readPage(scope: Scope, head: Head, from: Cursor, wanted: Stream[]
   return { entries, progress, finished: streams.slice(0, finishedCount), more: !!lastToFit };
 }
 
+/** The database has been restored if it does not remember the pull that gave out the cursor. */
+async function beginAfter(scope: Scope, driver: Driver, sent: Cursor | null) {
+  const isThisSignIn = sent?.signIn === shortId(driver.signInId);
+  const head = await beginPull(scope, driver, isThisSignIn ? sent.pulls : 0);
+  if (!sent) return { head, restored: false };
+  const isRemembered = isThisSignIn
+    ? head.pulls > sent.pulls
+    : (await pullsOfEarlierSignIn(scope, driver.operatorId, sent.signIn)) >= sent.pulls;
+  return { head, restored: !isRemembered || head.databaseId !== sent.databaseId };
+}
+
 /** A cursor that cannot be followed is never an error: it gets a full copy. */
 export async function pull(scope: Scope, driver: Driver, cursor?: string): Promise<SyncPage> {
   const sent = readCursor(cursor);
-  const head = await beginPull(scope, driver, sent?.pulls ?? 0);
-  const restored = !!sent && (head.databaseId !== sent.databaseId || head.pulls <= sent.pulls);
+  const { head, restored } = await beginAfter(scope, driver, sent);
   const reset = !sent || restored || isCopyDue(sent, scope, driver, head);
   const from = reset ? startOfCopy(scope, head) : sent;
 
@@ -66,6 +76,8 @@ export async function pull(scope: Scope, driver: Driver, cursor?: string): Promi
     restored,
     cursor: writeCursor({
       ...from,
+      databaseId: head.databaseId,
+      signIn: shortId(driver.signInId),
       pulls: head.pulls,
       standbyUnfinished: withStandby && more,
       streams: [...progress, ...from.streams.slice(progress.length)],

@@ -35,6 +35,6 @@ export async function standbyStream(scope: Scope, head: Head): Promise<Stream> {
     key: keyOf(standby),
     audienceIds: vehicleIds.filter((id) => !head.heldVehicleIds.includes(id)),
     standby: true,
-    holdings: { standby },
+    holdings: { standby: { ...standby, listedAt: scope.now } },
   };
 }

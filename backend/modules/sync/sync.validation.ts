@@ -38,7 +38,7 @@ export const syncPage = shape<SyncPage>({
   holdings: shape<Holdings>({
     vehiclesAt: instant.optional(),
     heldVehicleIds: ids.optional(),
-    standby: shape({ vehicleIds: ids, dueBefore: instant }).optional(),
+    standby: shape({ vehicleIds: ids, dueBefore: instant, listedAt: instant }).optional(),
   }).description('The lists that are whole with this page. One that is left out is as it was.'),
   operator: operatorRecord.optional().description('In a full copy, and after a change'),
   reset: Joi.boolean().description('This page starts a full copy, replacing all pulled before'),
