@@ -14,7 +14,7 @@ const ERASURES = [
      app_version = null, recent_errors = default
    where operator_id = $1`,
   'update applied_changes set data = null where operator_id = $1',
-  'delete from refused_work where operator_id = $1',
+  "delete from refused_work where coalesce((made_by ->> 'id')::uuid, operator_id) = $1",
   'delete from unknown_tags where operator_id = $1',
   // The office's reasons are about the person, and often name them.
   `update corrections set reason = 'Erased' where ${CORRECTIONS_ON_DRIVER}`,

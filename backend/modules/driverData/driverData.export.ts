@@ -37,7 +37,7 @@ export const ROWS_ON_DRIVER = {
   ticket_messages: `ticket_id in (select id from tickets where ${OWN})`,
   flags: `record_id in (${OWN_RECORDS})`,
   applied_changes: OWN,
-  refused_work: OWN,
+  refused_work: "coalesce((made_by ->> 'id')::uuid, operator_id) = $1",
 };
 
 const LEFT_OUT = "array['password_hash', 'token_hash', 'device_hash', 'file']";
@@ -60,7 +60,8 @@ async function* jsonLines(sql: Sql, rows: string, driverId: string) {
 const PHOTO_FILES = `
   select id || case media_type when 'image/png' then '.png' else '.jpg' end as name, file
   from photos where ${OWN} and file is not null
-  union all select id || '.jpg', file from refused_work where ${OWN} and file is not null`;
+  union all select id || '.jpg', file from refused_work
+  where coalesce((made_by ->> 'id')::uuid, operator_id) = $1 and file is not null`;
 
 /** Writes all that is held on a driver to a new folder, from within a transaction. */
 export async function exportDriver(sql: Sql, idOrEmail: string, folder: string) {
