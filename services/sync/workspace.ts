@@ -28,7 +28,9 @@ export async function openWorkspace(
   const { device, stores, time } = core;
   const keys = KEYS.of(operator.id);
   const snapshot = await openSnapshot(core, keys.snapshot);
-  let scannedHere = (await readStored(device.storage, keys.scannedHere, z.array(z.string()))) ?? [];
+  let scannedHere =
+    (await readStored(device.storage, keys.scannedHere, z.array(z.string()))) ??
+    (await outbox.scannedSessionIds());
   if (snapshot.wasDamaged) {
     const text = 'Some saved lists were damaged. They will load again with signal.';
     stores.toast.setState({ toast: { tone: 'warning', text } });
