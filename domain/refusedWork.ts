@@ -15,6 +15,8 @@ export interface LeftWork {
   /** A change as it was queued, or one of the types `fixes`, `damaged.value` and `damaged.photo`. */
   change: { id?: string; type: string; data: object };
   error: WireError;
+  /** Whose it is, when a colleague hands it in for a driver who can no longer sign in. */
+  madeBy?: { id: string; name: string | null };
 }
 
 /** The code of a 409: the phone has yet to send again what a restore of the database lost. */

@@ -12,6 +12,8 @@ create table refused_work (
   -- When the phone gave up on it. Until then it may yet be applied.
   left_at timestamptz,
   file bytea,
+  -- Whose it is by the phone's account, when it was handed in for a colleague.
+  made_by jsonb,
   unique (operator_id, change_id)
 );
 create index on refused_work (company_id, received_at, id);

@@ -13,7 +13,7 @@ import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { LeaveWithOffice } from './LeaveWithOffice';
 import { OthersWork } from './OthersWork';
 import { TROUBLE_WORDS } from './syncWords';
 import { FailedRow, UnsyncedRows } from './UnsyncedRows';
@@ -29,26 +29,6 @@ function TroubleNotice({ trouble }: { trouble: SyncTrouble }) {
   );
   return (
     <Notice tone="warning" icon="cloud-offline" title={title} detail={detail} action={signIn} />
-  );
-}
-
-function LeaveWithOffice() {
-  const { sync } = useServices();
-  const action = useAction({ showsOwnErrors: true });
-  const failure = action.errorFor();
-  return (
-    <>
-      <Text variant="small" muted>
-        If Retry does not help, the office can sort it out. Photos and signatures go too.
-      </Text>
-      {failure && <Notice tone="danger" title={failure.message} />}
-      <Button
-        kind="plain"
-        label="Leave with the office"
-        busy={action.busy}
-        onPress={() => action.run(sync.leaveFailed)}
-      />
-    </>
   );
 }
 
@@ -81,7 +61,11 @@ export function SyncSheet() {
         <Card>
           <UnsyncedRows unsynced={failed} />
           {telemetryRefusal && <FailedRow title="Positions" reason={telemetryRefusal} />}
-          <LeaveWithOffice />
+          <LeaveWithOffice
+            advice="If Retry does not help, the office can sort it out. Photos and signatures go too."
+            label="Leave with the office"
+            leave={sync.leaveFailed}
+          />
         </Card>
       )}
       <OthersWork />

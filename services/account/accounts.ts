@@ -123,9 +123,13 @@ export function createAccounts(core: Core) {
       const { token, operator } = await requestSignIn(core, email, password);
       await inTurn(async ({ queues, signedOut }) => {
         if (workspace && workspace.operator.id !== operator.id) {
-          discard(token);
-          const message = 'That is another driver’s e-mail. Sign out first.';
-          throw new Refusal('other_operator', message, 'email');
+          if (workspace.operator.email !== operator.email) {
+            discard(token);
+            const message = 'That is another driver’s e-mail. Sign out first.';
+            throw new Refusal('other_operator', message, 'email');
+          }
+          // The office has added this driver anew, after a restore lost their account.
+          await leave(signedOut, workspace);
         }
         const own = await queues.outboxOf(operator.id);
         try {
@@ -152,6 +156,8 @@ export function createAccounts(core: Core) {
         await queues.save({ signedIn: null });
         await leave(signedOut, workspace);
       }),
+
+    leaveWorkOf: async (operatorId: string) => phone?.signedOut.leaveWorkOf(operatorId, signedIn()),
 
     changePassword: async (current: string, next: string) =>
       requestPasswordChange(core, signedIn().outbox.credential, current, next),

@@ -1,5 +1,6 @@
 import type { Mutex } from 'async-mutex';
 
+import { Refusal } from '../../domain/refusal';
 import { MINUTE } from '../../domain/time';
 import type { WaitingWork } from '../../stores/accountStore';
 import { ApiFailure } from '../api/api';
@@ -8,9 +9,14 @@ import { KEYS } from '../store/format';
 import { removeKeys } from '../store/json';
 import type { Outbox } from '../sync/outbox';
 import { RetryLoop } from '../sync/retryLoop';
+import type { Workspace } from '../sync/workspace';
 import type { PhoneQueues } from './phoneQueues';
 
 const RESTORE_CHECKED_EVERY = 30 * MINUTE;
+const ORPHANED = { code: 'orphaned', message: 'Its driver could not sign in to send this.' };
+
+const needsSignIn = ({ loops }: Outbox) =>
+  loops.some(({ trouble }) => trouble === 'needs_password');
 
 /**
  * Looks after the queues of drivers who have signed out. Each is sent, then its token is revoked,
@@ -20,17 +26,20 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
   const { api, device, errors, stores } = core;
   const loops = new Map<Outbox, RetryLoop>();
 
+  const driverOf = (operatorId: string) =>
+    queues.stored().drivers.find(({ id }) => id === operatorId) ?? null;
+
   function waitingIn(outbox: Outbox): WaitingWork | [] {
     const { operatorId } = outbox.credential;
     const { unsynced, telemetryWaiting } = outbox.status();
-    const records = unsynced.length + outbox.countDamaged();
+    const records = unsynced.length + outbox.countToLeave();
     if (records + telemetryWaiting === 0) return [];
     return {
       operatorId,
-      driver: queues.stored().drivers.find(({ id }) => id === operatorId) ?? null,
+      driver: driverOf(operatorId),
       records,
       positions: telemetryWaiting,
-      needsSignIn: outbox.loops.some(({ trouble }) => trouble === 'needs_password'),
+      needsSignIn: needsSignIn(outbox),
     };
   }
   const show = () => stores.account.setState({ waitingWork: [...loops.keys()].flatMap(waitingIn) });
@@ -75,7 +84,7 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
 
     async function finish(): Promise<void> {
       await retireDelivered();
-      if (!outbox.isEmpty() && !outbox.isAtDeadEnd()) return;
+      if (!outbox.isEmpty() && !outbox.isAtDeadEnd() && !needsSignIn(outbox)) return;
       // With no token, a restore could only be shown, and there is no screen.
       if (device.lifecycle.isHeadless() && !(await credential.find())) return;
       await outbox.checkDatabase(await api.readTime());
@@ -95,7 +104,17 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
     onChange();
   }
 
-  return { add, remove, loops: () => [...loops.values()] };
+  /** The way out for a queue whose driver can never sign in again. */
+  async function leaveWorkOf(operatorId: string, { operator, outbox: own }: Workspace) {
+    const orphan = [...loops.keys()].find(({ credential }) => credential.operatorId === operatorId);
+    const driver = driverOf(operatorId);
+    if (driver && driver.companyId !== operator.companyId)
+      throw new Refusal('other_company', 'That work belongs to another company.');
+    const madeBy = { id: operatorId, name: driver?.name ?? null };
+    await orphan?.leaveAll((work) => own.leave({ madeBy, ...work, error: ORPHANED }));
+  }
+
+  return { add, remove, leaveWorkOf, loops: () => [...loops.values()] };
 }
 
 export type SignedOut = ReturnType<typeof createSignedOut>;

@@ -6,16 +6,20 @@ import { KEYS, ownerOfKey } from '../store/format';
 import { readStored, writeJson } from '../store/json';
 import { isTokenProblem } from './credential';
 
-const driverSchema = z.object({ name: z.string(), email: z.string() });
+const operatorSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  name: z.string(),
+  email: z.string(),
+  active: z.boolean(),
+});
 
 const accountsSchema = z.object({
-  signedIn: driverSchema
-    .extend({ id: z.string(), companyId: z.string(), active: z.boolean() })
-    .nullable(),
+  signedIn: operatorSchema.nullable(),
   /** Everyone with a token or work on this phone. */
   operatorIds: z.array(z.string()),
   /** Who they are. Format 1 did not say. */
-  drivers: z.array(driverSchema.extend({ id: z.string() })).default([]),
+  drivers: z.array(operatorSchema).default([]),
   lockOut: z
     .object({ name: z.string(), reason: z.custom<TokenProblem>(isTokenProblem) })
     .nullable()

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '../../domain/time';
+import { DAY, HOUR, MINUTE } from '../../domain/time';
 import { SIGN_IN_AGAIN, type WireError } from '../../domain/wire';
 import { ApiFailure } from '../api/api';
 import type { Clock } from '../device/clock/clock';
@@ -29,9 +29,18 @@ export interface Link {
   isWorking(): Promise<boolean>;
 }
 
-/** False where the item may yet go by itself, once the server is mended or its driver signs in. */
-export const isFinal = ({ code }: WireError) =>
-  code !== KEEPS_FAILING.code && code !== SIGN_IN_AGAIN;
+/** A record that is missing may yet come from another phone, as it does after a restore. */
+const NOT_FOUND = 'not_found';
+
+const PATIENCE = new Map([
+  [KEEPS_FAILING.code, 7 * DAY],
+  [SIGN_IN_AGAIN, 7 * DAY],
+  [NOT_FOUND, 3 * DAY],
+]);
+
+/** Whether a failed item of this age may yet go, with nobody there to press Retry. */
+export const isWorthWaitingFor = ({ code }: WireError, ageMs: number) =>
+  ageMs < (PATIENCE.get(code) ?? -Infinity);
 
 /** What the driver is shown as the reason that an item failed. Wanting a password is no failure. */
 export const refusalOf = (error: WireError | undefined) =>
@@ -53,16 +62,11 @@ export function createBatchSender<T extends object>(link: Link, batches: Batches
     return failure ? Math.max(0, failure.waitMs - Math.abs(link.clock.now() - failure.since)) : 0;
   }
 
-  function noteFailure(item: T, error: WireError) {
-    const repeats = (errorCounts.get(item) ?? 0) - ERRORS_BEFORE_SET_APART;
-    const waitMs =
-      error === KEEPS_FAILING ? Math.min(LONGEST_SET_APART, MINUTE * 2 ** repeats) : Infinity;
-    failures.set(item, {
-      code: error.code,
-      message: error.message,
-      since: link.clock.now(),
-      waitMs,
-    });
+  function noteFailure(item: T, { code, message }: WireError) {
+    const doubled = 2 * (failures.get(item)?.waitMs ?? MINUTE / 2);
+    const mayMend = code === KEEPS_FAILING.code || code === NOT_FOUND;
+    const waitMs = mayMend ? Math.min(LONGEST_SET_APART, doubled) : Infinity;
+    failures.set(item, { code, message, since: link.clock.now(), waitMs });
   }
 
   /** Narrows a failed request down to the item at fault, if one is. Null asks for a smaller batch. */

@@ -1,10 +1,16 @@
+import type { LeftWork } from '../../domain/refusedWork';
 import type { Storage } from '../device/storage/storage';
 import { KEYS, ownerOfKey } from '../store/format';
 
 /** Followed by its id, this stands in for the key of a photo that has lost its record. */
 const PHOTO = 'photo/';
 
-export const photoIdIn = (key: string) => (key.startsWith(PHOTO) ? key.slice(PHOTO.length) : null);
+function reportOf(key: string, text: string): LeftWork {
+  const [type, data, message] = key.startsWith(PHOTO)
+    ? ['damaged.photo', { photoId: key.slice(PHOTO.length) }, 'This photo has lost its record.']
+    : ['damaged.value', { key, text }, 'This is what damage left of some unsent work.'];
+  return { change: { type, data }, error: { code: 'damaged', message } };
+}
 
 /** What is left of damaged work, kept until the office has it. */
 export async function openDamage(storage: Storage) {
@@ -28,7 +34,7 @@ export async function openDamage(storage: Storage) {
     /** With what is nobody's, which whoever can send first hands in. */
     of: (operatorId: string) =>
       [...remains]
-        .map(([key, text]) => ({ key, text }))
+        .map(([key, text]) => ({ key, report: reportOf(key, text) }))
         .filter(({ key }) => (ownerOfKey(key) ?? operatorId) === operatorId),
 
     async remove(key: string) {

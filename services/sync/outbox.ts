@@ -1,21 +1,18 @@
-import { DAY, toEpochMs } from '../../domain/time';
+import { toEpochMs } from '../../domain/time';
 import type { Credential } from '../account/credential';
 import { ApiFailure } from '../api/api';
 import type { Core } from '../core';
 import { ownerOfKey } from '../store/format';
 import type { Deletion } from '../store/makeRoom';
-import { isFinal, refusalOf } from './batchSender';
+import { isWorthWaitingFor, refusalOf } from './batchSender';
 import type { Damage } from './damage';
-import { openDamageReports } from './damageReports';
+import { openLeftWork, type Leave } from './leftWork';
 import type { QueuedChange } from './queuedChange';
 import { openRecordQueue } from './recordQueue';
 import { openRestoreWatch } from './restoreWatch';
 import { RetryLoop, type Job } from './retryLoop';
 import { openTelemetryQueue, type Telemetry } from './telemetryQueue';
 import { createUplink } from './uplink';
-
-/** How long an item that fails, but has not been refused for good, is worth waiting for. */
-const WORTH_RETRYING_FOR = 7 * DAY;
 
 export interface OutboxListener {
   onChange(): void;
@@ -31,6 +28,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
   const { operatorId } = credential;
   const uplink = createUplink(core, credential);
   let listener = NOBODY;
+  let handingOver = 0;
   const onChange = () => listener.onChange();
 
   const watch = await openRestoreWatch(core, operatorId, {
@@ -39,7 +37,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
       telemetry.sender.reset();
       await records.stored.requeueSent();
       await telemetry.lane.requeueSent();
-      await reports.requeueSent();
+      await left.stored.requeueSent();
     },
     afterRequeue() {
       recount();
@@ -50,10 +48,15 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
       await records.leaveRoomForCamera();
     },
   });
-  const shared = { setAside: damage.setAside, isPaused: watch.isRequeueing };
+  const shared = {
+    setAside: damage.setAside,
+    isPaused: () => watch.isRequeueing() || handingOver > 0,
+  };
+  const left = await openLeftWork(core, credential, damage);
 
   const records = await openRecordQueue(core, uplink, {
     ...shared,
+    leave: left.leave,
     databaseId: watch.databaseId,
     onProgress() {
       recount();
@@ -77,8 +80,7 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
     onProgress: onChange,
   });
 
-  const reports = await openDamageReports(core, uplink, damage);
-  const keepers = [records.stored, telemetry.stored, reports];
+  const keepers = [records.stored, telemetry.stored, left.stored];
 
   const sendChanges = () =>
     records.changes.sendAll().catch(async (error: unknown) => {
@@ -90,13 +92,26 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
   const changeLoop = loopFor('changes', sendChanges);
   const fileLoop = loopFor('files', records.files.sendAll);
   const telemetryLoop = loopFor('telemetry', telemetry.sender.sendAll);
-  const damageLoop = loopFor('damage', reports.sendAll);
-  const loops = [changeLoop, telemetryLoop, fileLoop, damageLoop];
+  const leftWorkLoop = loopFor('leftWork', left.sendAll);
+  const loops = [changeLoop, telemetryLoop, fileLoop, leftWorkLoop];
   const senders = [records.changes, records.files, telemetry.sender];
 
-  function isOverdue(item: QueuedChange | Telemetry) {
-    const { at } = item.change ?? item.fix;
-    return core.time.now() - toEpochMs(at) - core.time.errorOf(item.era) > WORTH_RETRYING_FOR;
+  const ageOf = (item: QueuedChange | Telemetry) =>
+    core.time.now() - toEpochMs((item.change ?? item.fix).at) - core.time.errorOf(item.era);
+
+  /** Sending pauses meanwhile, so that nothing is both applied and left. */
+  async function handOver(which: 'failed' | 'all', leave: Leave) {
+    const stuck = records.stuckRecords();
+    handingOver += 1;
+    try {
+      await telemetry.handOver((sessionId) => which === 'all' || stuck.has(sessionId), leave);
+      await records.handOver(which, leave);
+      if (which === 'all') await left.sendAll(leave);
+      senders.forEach((sender) => sender.reset());
+    } finally {
+      handingOver -= 1;
+      for (const loop of loops) void loop.restart();
+    }
   }
 
   return {
@@ -107,12 +122,15 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
     isEmpty: () =>
       records.stored.lane.isEmpty &&
       telemetry.lane.isEmpty() &&
+      left.stored.lane.isEmpty &&
       damage.of(operatorId).length === 0 &&
       !watch.isRequeueing(),
-    countDamaged: () => damage.of(operatorId).filter(({ key }) => ownerOfKey(key)).length,
+    countToLeave: () =>
+      left.stored.lane.length + damage.of(operatorId).filter(({ key }) => ownerOfKey(key)).length,
     keepsSentWork: () => keepers.some(({ sent }) => !sent.isEmpty()),
     queued: () => records.stored.lane.take(),
-    photoIds: async () => [...(await records.photoIds()), ...(await reports.photoIds())],
+    photoIds: async () => [...(await records.photoIds()), ...(await left.photoIds())],
+    scannedSessionIds: records.scannedSessionIds,
     delivered: records.delivered,
     retire: records.retire,
     checkDatabase: watch.check,
@@ -143,15 +161,15 @@ export async function openOutbox(core: Core, credential: Credential, damage: Dam
         ...telemetry.sender.failures,
       ];
       return (
-        failed.length > 0 && failed.every(([item, error]) => isFinal(error) || isOverdue(item))
+        failed.length > 0 && !failed.some(([item, error]) => isWorthWaitingFor(error, ageOf(item)))
       );
     },
 
     /** Hands the office all that has failed, with what depends on it, and stops sending it. */
-    async leaveFailed() {
-      await telemetry.leaveFailed(records.stuckRecords());
-      await records.leaveFailed();
-    },
+    leaveFailed: () => handOver('failed', left.leave),
+    /** For a queue whose own token is no use: `leave` is that of another outbox. */
+    leaveAll: (leave: Leave) => handOver('all', leave),
+    leave: left.leave,
 
     /** What a full phone can delete, in the order in which it can best be spared. */
     async listSpare(): Promise<Deletion[][]> {

@@ -4,6 +4,7 @@ import type { Core } from '../core';
 import { KEYS } from '../store/format';
 import type { SetAside } from '../store/lane';
 import { createBatchSender, refusalOf } from './batchSender';
+import { HELD_BACK, type Leave } from './leftWork';
 import {
   photoIdOf,
   photoIdsOf,
@@ -12,15 +13,16 @@ import {
   type QueuedChange,
 } from './queuedChange';
 import { openStoredQueue } from './storedQueue';
-import { HELD_BACK, type Uplink } from './uplink';
+import type { Uplink } from './uplink';
 
 const FILE_IS_GONE = {
   code: 'file_missing',
-  message: 'The photo’s file was no longer on the phone.',
+  message: 'This photo was never uploaded.',
 };
 
 interface Surroundings {
   setAside: SetAside;
+  leave: Leave;
   /** The database that has acknowledged all that was sent so far. */
   databaseId(): string | undefined;
   /** True while sent work is being put back, which nothing may overtake. */
@@ -101,7 +103,7 @@ export async function openRecordQueue(core: Core, uplink: Uplink, around: Surrou
       const jpeg = await photoFiles.read(photoId);
       if (jpeg)
         await uplink.credential.use((token) => core.api.sendPhotoFile(token, photoId, jpeg));
-      else await uplink.leave({ change: item!.change, error: FILE_IS_GONE });
+      else await around.leave({ change: item!.change, error: FILE_IS_GONE });
       return [];
     },
     delivered: (items) => mark(items, fileSent),
@@ -128,10 +130,11 @@ export async function openRecordQueue(core: Core, uplink: Uplink, around: Surrou
       files.reset();
     },
 
-    /** The lane is read on both sides of the log, since an item may move while that is read. */
-    photoIds: async () =>
-      photoIdsOf([...lane.take(), ...(await stored.sent.all()), ...lane.take()]),
-
+    photoIds: async () => photoIdsOf(await stored.all()),
+    scannedSessionIds: async () =>
+      (await stored.all()).flatMap(({ change }) =>
+        change.type === 'session.start' ? change.data.sessionId : [],
+      ),
     uploadedPhotoDeletions,
 
     /** The camera writes for itself, so its failure would never make room as ours do. */
@@ -142,14 +145,13 @@ export async function openRecordQueue(core: Core, uplink: Uplink, around: Surrou
     },
 
     /** They leave the queue together: a scan that outlasted its own end would start tracking again. */
-    async leaveFailed() {
-      const items = stuck();
-      for (const item of items) {
-        const error = failureOf(item) ?? HELD_BACK;
-        await uplink.leave({ change: item.change, error }, photoIdOf(item));
-      }
+    async handOver(which: 'failed' | 'all', leave: Leave) {
+      const items = which === 'all' ? undelivered() : stuck();
+      for (const item of items)
+        await leave({ change: item.change, error: failureOf(item) ?? HELD_BACK });
+      await lane.remove(items.filter((item) => !acknowledged.has(item)));
       for (const { failures } of [changes, files]) items.forEach((item) => failures.delete(item));
-      await mark(items, acknowledged, fileSent);
+      await mark(items, fileSent);
     },
 
     unsynced(): UnsyncedRecord[] {

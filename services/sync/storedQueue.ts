@@ -30,6 +30,7 @@ export async function openStoredQueue<T extends object>(
   return {
     lane,
     sent,
+    all: () => moving.runExclusive(async () => [...(await sent.all()), ...lane.take()]),
 
     /** Items leave the lane even when there is no room for their copy. */
     retire: (items: T[]) =>

@@ -27,6 +27,9 @@ export function createSyncControl(accounts: Accounts, { api, device }: Core) {
       return idle();
     },
 
+    leaveWorkOf: (operatorId: string) =>
+      accounts.leaveWorkOf(operatorId).catch(explainFailure(device, 'This')),
+
     async leaveFailed() {
       await accounts.signedIn().outbox.leaveFailed().catch(explainFailure(device, 'This'));
     },

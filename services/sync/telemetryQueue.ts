@@ -8,10 +8,11 @@ import type { Core } from '../core';
 import { KEYS } from '../store/format';
 import type { SetAside } from '../store/lane';
 import { createBatchSender } from './batchSender';
+import { HELD_BACK, type Leave } from './leftWork';
 import { changeSchema } from './queuedChange';
 import { openStoredQueue } from './storedQueue';
 import { createTelemetryStore } from './telemetryStore';
-import { HELD_BACK, type Uplink } from './uplink';
+import type { Uplink } from './uplink';
 
 const FIXES_PER_LEFT_ITEM = 500;
 
@@ -74,8 +75,8 @@ export async function openTelemetryQueue(core: Core, uplink: Uplink, around: Sur
     return batch.map((_, index) => results[index]!.error);
   }
 
-  async function retire(items: Telemetry[]) {
-    await lane.retire(items);
+  async function retire(items: Telemetry[], options?: { keepCopy: boolean }) {
+    await lane.retire(items, options);
     around.onProgress();
   }
 
@@ -96,18 +97,17 @@ export async function openTelemetryQueue(core: Core, uplink: Uplink, around: Sur
     },
   });
 
-  /** Also hands over all that waits for one of these sessions. */
-  async function leaveFailed(stuckSessions: Set<string>) {
-    const isStuck = (item: Telemetry) =>
-      sender.failures.has(item) || stuckSessions.has(item.sessionId);
+  /** Hands over what has failed, and all that waits for a session which passes the test. */
+  async function handOver(isLost: (sessionId: string) => boolean, leave: Leave) {
+    const isStuck = (item: Telemetry) => sender.failures.has(item) || isLost(item.sessionId);
     const next = () => firstGroupOf(lane.take(FIXES_PER_LEFT_ITEM, isStuck));
     for (let group = next(); group[0]; group = next()) {
       const [first] = group;
       const items = first.fix ? group : [first];
       const change = first.change ?? { type: 'fixes', data: await fixesRequest(items) };
-      await uplink.leave({ change, error: sender.failures.get(first) ?? HELD_BACK });
+      await leave({ change, error: sender.failures.get(first) ?? HELD_BACK });
       items.forEach((item) => sender.failures.delete(item));
-      await retire(items);
+      await retire(items, { keepCopy: false });
     }
   }
 
@@ -116,5 +116,5 @@ export async function openTelemetryQueue(core: Core, uplink: Uplink, around: Sur
       ? toInstant(toEpochMs(lastFixSent.fix.at) + core.time.errorOf(lastFixSent.era))
       : null;
 
-  return { stored, lane, sender, leaveFailed, lastFixSentAt };
+  return { stored, lane, sender, handOver, lastFixSentAt };
 }

@@ -35,11 +35,12 @@ export function createTelemetryStore<T extends object>(queue: StoredQueue<T>) {
         }
       }),
 
-    retire: (items: T[]) =>
+    retire: (items: T[], { keepCopy } = { keepCopy: true }) =>
       writing.runExclusive(async () => {
         const leaving = new Set([...leftOver, ...items]);
         unsaved = unsaved.filter((item) => !leaving.has(item));
-        const stillStored = await retire([...leaving]).then(
+        const removal = keepCopy ? retire([...leaving]) : lane.remove([...leaving]);
+        const stillStored = await removal.then(
           () => [],
           () => lane.take(leaving.size, (item) => leaving.has(item)),
         );

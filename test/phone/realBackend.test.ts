@@ -106,6 +106,41 @@ describe('after pg_restore', () => {
     const file = await client.bytes(byType['photo.add'].fileUrl.replace('/v1/office', ''));
     expect(new Uint8Array(file)).toEqual(jpeg);
   });
+
+  test('the work of a driver whose account was lost is handed in under their new one', async () => {
+    const { phone, office, client, vehicle, tasks, pass } = await atWork();
+    await phone.shift.signOut();
+    await pass(3 * MINUTE);
+    const restore = await backUp(backend.databaseUrl);
+    const { id, name, email, password } = await office.addDriver('New Starter');
+    await phone.signIn(email, password).then(() => pass());
+    await phone.tapTag(vehicle.nfcTagUid).then(() => pass());
+    await phone.drive(MINUTE);
+    await phone.doTask(tasks[0].id).then(() => pass());
+
+    await restore();
+    await client.post('/operators', { name, email, password });
+    await phone.signIn(email, password).then(() => pass());
+    const { waitingWork } = phone.account();
+    expect(waitingWork).toMatchObject([
+      { needsSignIn: true },
+      { operatorId: id, needsSignIn: true },
+    ]);
+    for (const { operatorId } of waitingWork)
+      await phone.sync.leaveWorkOf(operatorId).then(() => pass());
+
+    const refused = await client.list('/refused-work');
+    // The first driver's work was all in the backup.
+    expect(refused.filter(({ madeBy }) => madeBy.id !== id)).toEqual([]);
+    const theirs = { madeBy: { id, name }, error: { code: 'orphaned' } };
+    expect(Object.fromEntries(refused.map((work) => [work.change.type, work]))).toMatchObject({
+      'session.start': theirs,
+      'signature.add': theirs,
+      'photo.add': { ...theirs, fileUrl: expect.any(String) },
+      fixes: theirs,
+    });
+    expect([phone.account().waitingWork, phone.hardware.secrets.size]).toEqual([[], 1]);
+  });
 });
 
 test('work done offline across a password reset arrives after sign-out, flagged', async () => {

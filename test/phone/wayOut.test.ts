@@ -95,6 +95,57 @@ describe('refused work', () => {
     expect([(await restart(phone)).badge(), phone.records().tickets.size]).toEqual([0, 0]);
   });
 
+  test('once left is never applied, though a restore has it handed in again', async () => {
+    const { phone, server, pass, atOffice } = await dayBegun();
+    const restore = server.backUp();
+    server.trouble.refuse = ({ type }) => type === 'ticket.create' && 'No.';
+    await phone.raiseTicket('Left', [await phone.takePhoto()]);
+    await pass().then(phone.sync.leaveFailed);
+    server.trouble = {};
+    restore();
+    await phone.comeToFront();
+    expect([atOffice().tickets.size, phone.records().tickets.size, phone.badge()]).toEqual([
+      0, 0, 0,
+    ]);
+    expect(listOf(server.tables.leftWork).map(({ jpeg }) => !!jpeg)).toEqual([false, true]);
+  });
+
+  test('is left even where a file is too large or cannot be read, with a note of that', async () => {
+    const { phone, server, pass } = await dayBegun();
+    const [large, unreadable] = [await phone.takePhoto(), await phone.takePhoto()];
+    const { photos } = phone.hardware;
+    const read = photos.get.bind(photos);
+    photos.get = (id) => {
+      if (id === unreadable) throw new Error('EIO');
+      return read(id);
+    };
+    server.trouble.fail = (_name, args) => !!args[2] && new ApiFailure('too_large');
+    await phone.raiseTicket('Two photos', [large, unreadable]);
+    await pass(10 * SECOND).then(phone.sync.leaveFailed);
+    expect([
+      phone.badge(),
+      ...listOf(server.tables.leftWork).map(({ error }) => error.message),
+    ]).toEqual([
+      0,
+      expect.stringContaining('too large'),
+      expect.stringContaining('no readable file'),
+    ]);
+  });
+
+  test('that lacks a record goes by itself once the record is there, even after sign-out', async () => {
+    const { phone, server, task, pass, atOffice } = await dayBegun();
+    const lacking = jest.spyOn(server.tables, 'holds').mockImplementation((id) => id !== task.id);
+    await phone.doTask(task.id);
+    await phone.shift.signOut();
+    await pass(HOUR);
+    lacking.mockRestore();
+    await pass(HOUR);
+    expect([atOffice().tasks.get(task.id)!.status, server.tables.leftWork.size]).toEqual([
+      'completed',
+      0,
+    ]);
+  });
+
   test('goes to the office by itself after sign-out, and the token is then revoked', async () => {
     const { phone, server, pass } = await dayBegun();
     server.trouble.refuse = ({ type }) => type === 'ticket.create' && 'No.';

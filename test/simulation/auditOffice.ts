@@ -75,7 +75,7 @@ const auditPhotos = ({ files }: Office, { accepted, photos, photosGivenUp }: Led
 
 function auditFixes({ fixes, refused }: Office, ledger: Ledger) {
   const unstored = [
-    ...refused.flatMap(({ data }) =>
+    ...[...refused, ...ledger.destroyed.flatMap(({ change }) => change ?? [])].flatMap(({ data }) =>
       (data.fixes ?? []).map((fix) => ({ sessionId: data.vehicleSessionId, fix })),
     ),
     ...ledger.destroyed,

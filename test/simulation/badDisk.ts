@@ -1,9 +1,8 @@
 import type { MemoryDevice } from '../../dev/node/memoryDevice';
-import { photoIdIn } from '../../services/sync/damage';
 import type { Ledger } from './ledger';
 import type { World } from './world';
 
-export const QUEUE = /\/(changes|telemetry)\//;
+export const QUEUE = /\/(changes|telemetry|leftWork)\//;
 const COPY = /\/sent\w+\//;
 
 /** Damages a phone's stored values, and writes down exactly what that and a lack of room may cost. */
@@ -21,7 +20,7 @@ export function badDisk(world: World, ledger: Ledger, { device, hardware }: Memo
     for (const entry of JSON.parse(whole)) {
       if (whatIsLeft.includes(JSON.stringify(entry))) continue;
       ledger.destroyed.push(entry.item ?? entry);
-      const photoId = entry.item?.change?.data.photoId ?? photoIdIn(entry.item?.key ?? '');
+      const photoId = entry.item?.change?.data.photoId;
       if (photoId) ledger.photosGivenUp.add(photoId);
     }
   }

@@ -1,4 +1,4 @@
-import { REFUSED_WORK_LIMITS } from '../../../domain/refusedWork';
+import { REFUSED_WORK_LIMITS, type LeftWork } from '../../../domain/refusedWork';
 import { toInstant, type Instant } from '../../../domain/time';
 import type { WireError } from '../../../domain/wire';
 import type { Write } from '../../core/companyWrite';
@@ -13,6 +13,7 @@ export interface RefusedWork {
   error: WireError;
   leftAt: Instant | null;
   fileUrl: string | null;
+  madeBy: LeftWork['madeBy'] | null;
 }
 
 export interface RefusedRow {
@@ -24,7 +25,7 @@ export interface RefusedRow {
 export const refusedWork = defineTable<RefusedWork>({
   name: 'refused_work',
   noun: 'refused work',
-  columns: ['id', 'operatorId', 'receivedAt', 'change', 'error', 'leftAt'],
+  columns: ['id', 'operatorId', 'receivedAt', 'change', 'error', 'leftAt', 'madeBy'],
   computed: {
     fileUrl: "case when r.file is not null then '/v1/office/refused-work/' || r.id || '/file' end",
   },
@@ -39,9 +40,13 @@ export const refusedFiles = defineTable<{ id: string; file: Buffer | null }>({
   orderBy: 'received_at',
 });
 
-/** SQL for a row `r` whose change went through at a later try. */
-export const APPLIED_SINCE = `r.left_at is null and exists(
-  select from applied_changes where operator_id = r.operator_id and id = r.change_id)`;
+/**
+ * SQL for a row `r` whose change went through at a later try, or before a colleague handed it in.
+ * A photo that a colleague hands in never counts, since its file may be all that is missing.
+ */
+export const APPLIED_SINCE = `(r.left_at is null or r.made_by is not null and r.change not like '%"photo.add"%')
+  and exists(select from applied_changes where id = r.change_id
+    and operator_id = coalesce((r.made_by ->> 'id')::uuid, r.operator_id))`;
 
 /** SQL for what is held of the operator `$1`. */
 const HELD = `select count(*) as items,

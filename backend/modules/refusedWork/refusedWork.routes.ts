@@ -13,6 +13,10 @@ import { takeLeftFile, takeLeftWork } from './refusedWork.service';
 /** What the phone's camera makes. The bytes go unchecked, since they may be why it was refused. */
 const JPEG = 'image/jpeg';
 
+const madeBy = shape({ id, name: name.allow(null) }).description(
+  'Whose work it is, if `operatorId` only handed it in',
+);
+
 const refusedRecord = shape<RefusedWork>({
   id,
   operatorId: id,
@@ -21,6 +25,7 @@ const refusedRecord = shape<RefusedWork>({
   error: wireError,
   leftAt: instant.allow(null).description('When the phone stopped trying to send it'),
   fileUrl: name.allow(null).description("The path of its photo's file on this API"),
+  madeBy: madeBy.allow(null),
 });
 
 export const refusedWorkRoutes = [
@@ -29,6 +34,7 @@ export const refusedWorkRoutes = [
     body: shape<LeftWork>({
       change: Joi.object(),
       error: shape<WireError>({ code: name, message: Joi.string().max(1000) }),
+      madeBy: madeBy.optional(),
     }),
     answer: refusedRecord,
     handle: takeLeftWork,

@@ -42,7 +42,7 @@ export const takeLeftWork = ({ write, driver: { operatorId }, body }: Call<'uplo
   write(async (tx) => {
     const [stored] = await storeRefused(tx, operatorId, [rowOf(body)], true);
     if (!stored) throw noRoom();
-    return refusedWork.get(tx, stored.id, ownedBy(operatorId));
+    return refusedWork.update(tx, stored.id, { madeBy: body.madeBy });
   });
 
 export const takeLeftFile = ({
