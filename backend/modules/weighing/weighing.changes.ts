@@ -1,5 +1,4 @@
 import type { Change } from '../../../domain/changes';
-import type { WeighRequest } from '../../../domain/records';
 import { Refusal } from '../../../domain/refusal';
 import { attemptFor } from '../../../domain/tasks';
 import { cancelledWeighEffect, manualWeighEffect, requestedWeigh } from '../../../domain/weighing';
@@ -9,19 +8,10 @@ import type { Write } from '../../core/companyWrite';
 import type { Driver } from '../../core/context';
 import { notFound } from '../../core/errors';
 import { ownedBy } from '../../core/table';
-import { taskOfDriver } from '../tasks/tasks.access';
+import { taskOfDriver, vehiclesHeld } from '../tasks/tasks.access';
 import { weighbridges, weighs } from './weighing.model';
 import { isWeighedByColleague, keepExtraResult, saveWeigh } from './weighing.service';
 import { manualWeight, weighCancelled, weighRequested } from './weighing.validation';
-
-/** A weight put down to a colleague's vehicle would change their net. */
-async function checkVehicleWasHeld({ sql }: Write, { operatorId, vehicleId }: WeighRequest) {
-  const sessions = await sql.rows(
-    'select from vehicle_sessions where operator_id = $1 and vehicle_id = $2 limit 1',
-    [operatorId, vehicleId],
-  );
-  if (sessions.length === 0) throw notFound('vehicle among those that you have held');
-}
 
 /** A request and the typed weight that answers it share an id, and may arrive in either order. */
 async function findOrAddWeigh(
@@ -32,7 +22,11 @@ async function findOrAddWeigh(
   const weigh = requestedWeigh(change, driver.operatorId);
   const known = await weighs.find(write, weigh.id, ownedBy(driver.operatorId));
   const task = await taskOfDriver(write, weigh.operatorId, (known ?? weigh).taskId, change.at);
-  await checkVehicleWasHeld(write, weigh);
+  // A weight put down to a colleague's vehicle would change their net.
+  const holds = (await vehiclesHeld(write, weigh.operatorId, change.at)).filter(({ vehicleIds }) =>
+    vehicleIds.includes(weigh.vehicleId),
+  );
+  if (holds.length === 0) throw notFound('vehicle among those that you have held');
   if (weigh.weighbridgeId) await weighbridges.get(write, weigh.weighbridgeId);
   const stored =
     known ??
