@@ -4,12 +4,12 @@ import type { World } from './world';
 const RATE = 0.05;
 
 /** Picks a few items that the real backend will always refuse, or that will always get a 500. */
-export function badItems(world: World) {
+export function badItems(world: World, faultsGoOn: () => boolean) {
   const fates = new Map<unknown, 'sound' | 'refused' | 'error'>();
 
   function fateOf(key: unknown) {
     if (!fates.has(key)) {
-      const isBad = world.hazards.includes('refusals') && world.happens(RATE);
+      const isBad = world.hazards.includes('refusals') && faultsGoOn() && world.happens(RATE);
       fates.set(key, isBad ? world.pick(['refused', 'error'] as const) : 'sound');
       if (isBad) world.count(`bad items: ${fates.get(key)}`);
     }

@@ -33,7 +33,8 @@ export function createFrailPhone(
   const disk = createMemoryDevice(clock);
   disk.hardware.set({ clockErrorMs: world.pick([0, 0, 40 * SECOND, 3 * HOUR, -400 * DAY]) });
   const { storage, watching, damageOneValue, clockIsLost } = badDisk(world, ledger, disk);
-  const withBadItems = badItems(world);
+  let faultsGoOn = true;
+  const withBadItems = badItems(world, () => faultsGoOn);
   const ids = new Set<string>();
   let signal: Signal = 'clear';
   let writesLeft = Infinity;
@@ -115,6 +116,7 @@ export function createFrailPhone(
     withApp,
     ids,
     clockIsLost,
+    spoilNoMoreItems: () => void (faultsGoOn = false),
     disk: disk.hardware,
     dieAfterWrites: (count: number) => void (writesLeft = count),
     /** A socket event only prompts a pull, so here it comes at a seeded moment instead. */

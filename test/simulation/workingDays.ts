@@ -128,7 +128,11 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
     return signedInId(app) === id || waiting?.needsSignIn || mayHaveFailed;
   }
 
+  /** At the longest backoff, each item that always fails takes a few minutes to be set apart. */
   async function leaveFailed() {
+    const isStillTrying = async (app: NodePhone) => app.stores.sync.getState().trouble === 'server';
+    for (let waits = 0; waits < 5 && (await phone.withApp(isStillTrying)); waits += 1)
+      await clock.sleep(4 * MINUTE);
     await attempt((app) => app.sync.leaveFailed());
     await clock.sleep(MINUTE);
   }
@@ -155,6 +159,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       phone.setSignal('clear');
       phone.disk.set({ storageFull: false });
       phone.dieAfterWrites(Infinity);
+      phone.spoilNoMoreItems();
       await leaveAlone();
       for (const driver of [...holders].reverse()) {
         if (!(await phone.withApp(async (app) => isWanted(app, driver)))) continue;
