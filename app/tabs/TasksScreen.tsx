@@ -11,7 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Segments } from '../../components/ui/Segments';
 import { inRow, space } from '../../components/ui/theme/tokens';
 import { useServices } from '../../contexts/ServicesContext';
-import { holdsTasksOf } from '../../domain/holdings';
+import { holdsTasksOf, tasksListedAt } from '../../domain/holdings';
 import { matching } from '../../domain/input/search';
 import { bareCode } from '../../domain/input/text';
 import type { Task } from '../../domain/records';
@@ -79,10 +79,10 @@ export function TasksScreen() {
   const format = useFormat();
   const { now } = useServices();
   const { vehicle } = useWorkday();
-  const lastPullAt = useAppStore('sync', (sync) => sync.lastPullAt);
   const isCutOff = useAppStore('sync', ({ trouble }) => trouble !== null);
   const holdings = useAppStore('records', (records) => records.holdings);
   const isLoaded = useFromTime((time) => !vehicle || holdsTasksOf(holdings, vehicle.id, time));
+  const listedAt = vehicle && tasksListedAt(holdings, vehicle.id);
   const day = useWorkingDay();
   const { open, done, stopNumbers } = useTodaysTasks();
   const [filter, setFilter] = useState<'open' | 'done'>('open');
@@ -134,7 +134,7 @@ export function TasksScreen() {
       title="Tasks"
       subtitle={dotted(
         vehicle?.registration,
-        lastPullAt && `synced\u00a0${format.when(lastPullAt, now())}`,
+        listedAt && `synced\u00a0${format.when(listedAt, now())}`,
       )}
     >
       <FlatList
