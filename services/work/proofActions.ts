@@ -4,14 +4,8 @@ import { typedText } from '../../domain/input/text';
 import { LIMITS } from '../../domain/limits';
 import { Refusal } from '../../domain/refusal';
 import { signaturePath, type Stroke } from '../../domain/signature';
-import {
-  attemptOf,
-  chipMatches,
-  isFinished,
-  photosOf,
-  scansOf,
-  tasksOfTheDay,
-} from '../../domain/tasks';
+import { attemptOf, chipMatches, isFinished, scansOf, tasksOfTheDay } from '../../domain/tasks';
+import { attachPhotos } from './photos';
 import { hereOnTask } from './taskActions';
 import type { WorkContext } from './workContext';
 
@@ -48,12 +42,8 @@ export function createProofActions(context: WorkContext) {
 
   return {
     async addPhoto(parentId: string, photoId: string) {
-      const most = LIMITS.photosPerParent.task;
-      if (photosOf(records(), task(parentId)).length >= most)
-        throw new Refusal('too_many_photos', `A task takes up to ${most} photos.`);
-      const { attempt, lat, lng } = hereOnTask(context, parentId);
-      const data = { photoId, parentType: 'task', parentId, attempt, lat, lng } as const;
-      await commit({ type: 'photo.add', data });
+      const parent = { parentType: 'task', parentId, attempt: attemptOf(task(parentId)) } as const;
+      await commit(...attachPhotos(context, parent, [photoId]));
     },
 
     async removePhoto(taskId: string, photoId: string) {
