@@ -59,9 +59,11 @@ function auditActions({ applied, refused, lists }: Office, ledger: Ledger, copie
     ).length;
     const records = lists[record[0]] ?? [...copies.get(operatorId)![record[0]].values()];
     const found = records.filter(record[1]).length;
+    // Only its time tells a step from the same step on a later attempt.
+    const isOnce = times === 1 || (times > 1 && madeBy.clockIsLost());
     // Once one change is missing, others may rightly have no effect, or be done over again.
     const isSound =
-      unapplied.length > 0 ? times > 0 || unapplied.some(isIt) : times === 1 && found === 1;
+      unapplied.length > 0 ? times > 0 || unapplied.some(isIt) : isOnce && found === 1;
     if (isSound) return [];
     return `${type} at ${toInstant(at)} was applied ${times} times, and is in ${found} ${record[0]}`;
   });
