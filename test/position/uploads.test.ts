@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { checkedFix } from '../../backend/modules/positions/positions.validation';
 import { startLoopbackBackend } from '../../dev/server/loopbackBackend';
 import { HOUR, toInstant } from '../../domain/time';
 import { SIGN_IN_AGAIN } from '../../domain/wire';
 import { depotForTests } from './depot';
+import { fixAt } from './drives';
 
 const { clock, backend, startDriving } = depotForTests();
 const timesOf = ({ fixes }: { fixes: { at: string }[] }) => fixes.map(({ at }) => at);
@@ -55,6 +57,25 @@ test('each malformed fix is refused with its cause', async () => {
   );
   expect(await stored()).toEqual([]);
   await send(Array(1001).fill(fix(0))).expect(400, /1000/);
+});
+
+test('a fix that skips Joi is judged as Joi would judge it', () => {
+  function outcomeOf(fix: object) {
+    try {
+      return checkedFix(fix);
+    } catch {
+      return 'refused';
+    }
+  }
+  const times = ['06:00:00.000Z', '06:00:00Z', '06:00:00.0001Z', '06:61:00.000Z'];
+  const values = [undefined, null, true, '7', [], -1, 0, 91, 181, 361, 2001, 3e7, -Infinity];
+  for (const at of times.map((time) => `2027-03-01T${time}`)) {
+    for (const field of ['lat', 'lng', 'speedKmh', 'heading', 'accuracyM', 'mocked']) {
+      const fixes = values.map((value) => ({ ...fixAt(0), at, [field]: value }));
+      // Only Joi takes a time with a space before it.
+      expect(fixes.map(outcomeOf)).toEqual(fixes.map((fix) => outcomeOf({ ...fix, at: ` ${at}` })));
+    }
+  }
 });
 
 test('unknown values are null however they are sent, and times may carry an offset', async () => {

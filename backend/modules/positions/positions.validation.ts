@@ -6,7 +6,15 @@ import type { PositionFix } from '../../../domain/records';
 import type { Instant } from '../../../domain/time';
 import type { FixesAnswer } from '../../../domain/wire';
 import { invalid } from '../../core/errors';
-import { checked, coordinates, id, instant, shape, wireError } from '../../core/schemas';
+import {
+  checked,
+  coordinates,
+  id,
+  instant,
+  parseInstant,
+  shape,
+  wireError,
+} from '../../core/schemas';
 
 export interface FixBatch {
   vehicleSessionId: string;
@@ -48,10 +56,25 @@ const batchOf = (fixes: Joi.ArraySchema) =>
 export const uncheckedFixes = batchOf(Joi.array());
 export const documentedFixes = batchOf(Joi.array().items(positionFix));
 
+const isMeasure = (value: unknown, most: number) =>
+  value === null || (Number.isFinite(value) && Number(value) <= most);
+
+/** A fix as the app writes it skips Joi, which would halve the speed of a backlog. */
+const isPlainFix = (fix: PositionFix | null): fix is PositionFix =>
+  typeof fix?.at === 'string' &&
+  /\.\d{3}Z$/.test(fix.at) &&
+  [parseInstant(fix.at), fix.lat, fix.lng].every(Number.isFinite) &&
+  isRealPlace(fix) &&
+  isMeasure(fix.speedKmh, MOST.speedKmh) &&
+  isMeasure(fix.heading, MOST.heading) &&
+  isMeasure(fix.accuracyM, MOST.accuracyM) &&
+  typeof (fix.mocked ?? false) === 'boolean';
+
 const known = (value: number | null) => (value !== null && value >= 0 ? value : null);
 
 export function checkedFix(item: unknown): Required<PositionFix> {
-  const fix = checked(positionFix, item);
+  const sent = item as PositionFix | null;
+  const fix = isPlainFix(sent) ? sent : checked(positionFix, item);
   if (!isRealPlace(fix)) throw invalid('"lat" and "lng" are both 0, which means no position.');
   return {
     at: fix.at,
@@ -60,7 +83,7 @@ export function checkedFix(item: unknown): Required<PositionFix> {
     speedKmh: known(fix.speedKmh),
     heading: known(fix.heading),
     accuracyM: known(fix.accuracyM),
-    mocked: fix.mocked,
+    mocked: fix.mocked ?? false,
   };
 }
 
