@@ -10,6 +10,7 @@ import type { Context } from './core/context';
 import { createPool, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
+import { messageClassesFor } from './core/messageClasses';
 import { migrate } from './core/migrate';
 import { createRelay } from './core/relay';
 import { repeat } from './core/repeat';
@@ -53,7 +54,7 @@ export async function startBackend(options: BackendOptions) {
   relay.onListening(() => void reviewSockets({ eventsMissed: true }));
 
   const app = createHttpApp(context, routes(context), identify, options);
-  const server = options.createServer({ keepAliveTimeout: KEEP_ALIVE });
+  const server = options.createServer({ ...messageClassesFor(app), keepAliveTimeout: KEEP_ALIVE });
   server.on('request', app);
   io.attach(server);
   const jobs = [
