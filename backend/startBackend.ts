@@ -20,7 +20,7 @@ import { reviewTracking, TRACKING_REVIEW_INTERVAL } from './modules/fleet/fleet.
 import { frequentJobs, housekeeping, routes } from './modules/registry';
 import { admitSockets } from './modules/sockets/sockets.service';
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 20;
 const SOCKET_REVIEW_INTERVAL = 30 * SECOND;
 const DRAIN_LIMIT = 20 * SECOND;
 /** Longer than the 2 min between parked fixes, so a phone pays for one TLS handshake, not many. */

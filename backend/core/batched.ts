@@ -1,11 +1,12 @@
 import DataLoader from 'dataloader';
 
-/** Serves the calls of one turn of the event loop in one round trip. Answers keep their order. */
+/** Serves the calls made during one round trip together in the next. Answers keep their order. */
 export function batched<In, Out>(serve: (inputs: readonly In[]) => Promise<Out[]>) {
-  const loader = new DataLoader(serve, {
+  let underWay: Promise<unknown> | undefined;
+  const loader = new DataLoader<In, Out>((inputs) => (underWay = serve(inputs)), {
     cache: false,
     maxBatchSize: 500,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: (send) => void Promise.allSettled([underWay]).then(() => setImmediate(send)),
   });
   return (input: In) => loader.load(input);
 }
