@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 
 import { where } from '../../domain/collections';
 import { droppedFromStandby, type Holdings } from '../../domain/holdings';
@@ -12,7 +11,7 @@ import {
 } from '../../domain/replay/recordSet';
 import type { RecordLists, SyncPage } from '../../domain/wire';
 import type { Core } from '../core';
-import { readStored, removeKeys, writeJson } from '../store/json';
+import { removeKeys, writeJson } from '../store/json';
 import { NO_MANIFEST, readSnapshot, type Contents, type Manifest } from './snapshotManifest';
 import { splitIntoParts } from './snapshotParts';
 

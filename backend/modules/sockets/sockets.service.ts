@@ -12,8 +12,9 @@ import { latestPositions } from '../feed/feed.model';
 
 /** Their tokens are checked in the same queries as those of requests, which wait meanwhile. */
 const REVIEWED_AT_ONCE = 20;
-/** Each hint brings a pull, and all at once they would hold up new work for many seconds. */
-const BETWEEN_HINTED_GROUPS_MS = 200;
+const BETWEEN_GROUPS_MS = 100;
+/** Each hint brings a pull, and thousands would hold up new work. The rest pull within 2 min. */
+const PHONES_HINTED_AFTER_OUTAGE = 300;
 
 /** On each server process. A phone needs one, but those that it lost linger for up to 45 s. */
 const MOST_SOCKETS = { driver: 10, key: 100 };
@@ -36,16 +37,18 @@ const roomsOf = (caller: Caller) =>
 const audiencesOf = (caller: Caller) =>
   'operatorId' in caller ? [caller.operatorId, caller.openSession?.vehicleId ?? []].flat() : [];
 
-/** Offices, then the phones whose records changed last. */
-async function likeliestToHaveNewsFirst(context: Context, sockets: Socket[]) {
+/** The offices, and then the phones whose records changed last. */
+async function likeliestToHaveNews(context: Context, sockets: Socket[]) {
   const idsOf = (socket: Socket) => audiencesOf(socket.data.caller);
   // If the database has gone again, its return will call for another round.
   const positions = await latestPositions(context, sockets.flatMap(idsOf)).catch(() => null);
-  const ranked = sockets.map((socket) => {
+  const phones = sockets.flatMap((socket) => {
     const latest = idsOf(socket).map((id) => positions?.get(id) ?? 0);
-    return { socket, rank: latest.length > 0 ? -Math.max(...latest) : -Infinity };
+    return latest.length > 0 ? { socket, position: Math.max(...latest) } : [];
   });
-  return sortedBy(ranked, ({ rank }) => rank).map(({ socket }) => socket);
+  const latestFirst = sortedBy(phones, ({ position }) => -position).map(({ socket }) => socket);
+  const offices = sockets.filter((socket) => idsOf(socket).length === 0);
+  return [...offices, ...latestFirst.slice(0, PHONES_HINTED_AFTER_OUTAGE)];
 }
 
 /**
@@ -117,11 +120,12 @@ export function admitSockets(io: Server, context: Context, identify: Identify) {
 
   return async ({ eventsMissed = false } = {}) => {
     const all = [...sockets.values()];
-    const waiting = eventsMissed ? await likeliestToHaveNewsFirst(context, all) : all;
+    const hinted = new Set(eventsMissed ? await likeliestToHaveNews(context, all) : []);
+    const waiting = [...new Set([...hinted, ...all])];
     while (waiting.length > 0) {
       const group = waiting.splice(0, REVIEWED_AT_ONCE).filter(({ connected }) => connected);
-      await Promise.all(group.map(eventsMissed ? reviewAndHint : review));
-      if (eventsMissed) await pause(BETWEEN_HINTED_GROUPS_MS, null, { ref: false });
+      await Promise.all(group.map((each) => (hinted.has(each) ? reviewAndHint : review)(each)));
+      if (group.length > 0 && waiting.length > 0) await pause(BETWEEN_GROUPS_MS);
     }
   };
 }
