@@ -20,6 +20,7 @@ import { reviewTracking, TRACKING_REVIEW_INTERVAL } from './modules/fleet/fleet.
 import { frequentJobs, housekeeping, routes } from './modules/registry';
 import { admitSockets } from './modules/sockets/sockets.service';
 
+/** Each company that is writing holds one, and reads and fixes need the rest. */
 const POOL_SIZE = 20;
 const SOCKET_REVIEW_INTERVAL = 30 * SECOND;
 const DRAIN_LIMIT = 20 * SECOND;
@@ -32,16 +33,17 @@ export interface BackendOptions extends HttpOptions {
   host: string;
   port: number;
   databaseUrl: string;
+  poolSize?: number;
   now(): number;
   log: Log;
 }
 
 /** Migrates, then serves the API and sockets. */
 export async function startBackend(options: BackendOptions) {
-  const { host, port, databaseUrl, now, log } = options;
+  const { host, port, databaseUrl, poolSize = POOL_SIZE, now, log } = options;
   await migrate(databaseUrl);
 
-  const pool = createPool(databaseUrl, POOL_SIZE, QUERY_LIMIT);
+  const pool = createPool(databaseUrl, poolSize, QUERY_LIMIT);
   const relay = createRelay(databaseUrl, log);
   const io = createSocketServer(relay, options);
   const live = createLive(io);

@@ -22,6 +22,8 @@ export async function startLoopbackBackend(options: Options & { databaseUrl: str
     now,
     log,
     createServer: http.createServer,
+    // Tests run many of these at once, within PostgreSQL's usual 100 connections.
+    poolSize: 10,
     host: '127.0.0.1',
     isSecure: () => true,
   });

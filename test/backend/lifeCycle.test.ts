@@ -63,7 +63,12 @@ async function dayOf(name: string) {
   await driver.does('signature.add', signatureFor(taskId));
   await driver.does('task.complete', { taskId, ...here });
   await driver.does('ticket.create', { ...newTicket(taskId), ...here });
-  await driver.attempt('ticket.create', { ...newTicket(), ...here, category: 'gossip', notes: JSON.stringify(here) });
+  await driver.attempt('ticket.create', {
+    ...newTicket(),
+    ...here,
+    category: 'gossip',
+    notes: JSON.stringify(here),
+  });
   await driver.does('shift.end', { shiftId });
   await company.office.patch(`/shifts/${shiftId}`, {
     reason: `${name} left early`,

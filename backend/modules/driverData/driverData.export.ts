@@ -3,7 +3,12 @@ import path from 'node:path';
 
 import type { Sql } from '../../core/database';
 import { invalid } from '../../core/errors';
-import { CORRECTIONS_ON_DRIVER, findDriver, SESSIONS, SESSIONS_AND_SHIFTS } from './driverData.model';
+import {
+  CORRECTIONS_ON_DRIVER,
+  findDriver,
+  SESSIONS,
+  SESSIONS_AND_SHIFTS,
+} from './driverData.model';
 
 const OWN = 'operator_id = $1';
 const OF_OWN_SESSION = `session_id in (${SESSIONS})`;

@@ -83,7 +83,8 @@ export async function phoneAtWork({
     app = headlessUntil = null;
     timers.clear();
     forgetAppStateListeners();
-    if (systemGps.watch()) jest.requireActual('@react-native-community/geolocation').default.clearWatch(FIRST_WATCH);
+    if (systemGps.watch())
+      jest.requireActual('@react-native-community/geolocation').default.clearWatch(FIRST_WATCH);
   }
 
   async function runJob(task: string, data?: unknown) {
