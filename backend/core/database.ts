@@ -4,7 +4,8 @@ import pg from 'pg';
 import { MINUTE, SECOND } from '../../domain/time';
 
 export interface Sql {
-  rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** Each connection parses and plans a statement with a name only once. */
+  rows<Row>(text: string, values?: unknown[], name?: string): Promise<Row[]>;
 }
 
 const { builtins, getTypeParser } = pg.types;
@@ -46,7 +47,7 @@ export function createPool(databaseUrl: string, size: number, queryLimit?: numbe
 }
 
 export const sqlOn = (connection: pg.Pool | pg.PoolClient): Sql => ({
-  rows: async (text, values) => (await connection.query(text, values)).rows,
+  rows: async (text, values, name) => (await connection.query({ text, values, name })).rows,
 });
 
 export async function inTransaction<T>(pool: pg.Pool, work: (sql: Sql) => Promise<T>): Promise<T> {

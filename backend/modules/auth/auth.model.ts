@@ -54,16 +54,21 @@ export interface TokenHolder
 
 const TOKEN_HOLDERS = `
   select asked.place, sign_in.id as "signInId", sign_in.company_id as "companyId",
-    operator_id as "operatorId", active, app_version as "appVersion", revoked_at as "revokedAt",
+    operator_id as "operatorId", (select active from operators where id = operator_id),
+    app_version as "appVersion", revoked_at as "revokedAt",
     cut_off_at as "cutOffAt", clock_shift_ms as "clockShiftMs", last_used_at as "lastUsedAt",
     ${trackedSession('s.operator_id = sign_in.operator_id and s.end_at is null')} as "openSession"
-  from unnest($1::bytea[]) with ordinality asked (token_hash, place)
-    join sign_ins sign_in using (token_hash)
-    join operators on operators.id = operator_id`;
+  from unnest((select $1::bytea[])) with ordinality asked (hash, place),
+    -- The limit holds the kept plan to the index, however small the table was when it was made.
+    lateral (select * from sign_ins where token_hash = hash limit 1) sign_in`;
 
 /** In the order asked, with undefined for a token that is unknown. */
 export async function findTokenHolders(sql: Sql, tokenHashes: readonly Buffer[]) {
-  const rows = await sql.rows<TokenHolder & { place: number }>(TOKEN_HOLDERS, [tokenHashes]);
+  const rows = await sql.rows<TokenHolder & { place: number }>(
+    TOKEN_HOLDERS,
+    [tokenHashes],
+    'token holders',
+  );
   const byPlace = new Map(rows.map((row) => [row.place, row]));
   return tokenHashes.map((_, index) => byPlace.get(index + 1));
 }

@@ -53,9 +53,10 @@ const STORE = `
  */
 export async function storeUploads(sql: Sql, uploads: readonly Upload[]): Promise<void[]> {
   const summaries = uploads.map(({ fixes, ...upload }) => ({ ...upload, oldestAt: fixes[0]!.at }));
-  await sql.rows(STORE, [
-    JSON.stringify(uploads.flatMap(({ fixes }) => fixes)),
-    JSON.stringify(summaries),
-  ]);
+  await sql.rows(
+    STORE,
+    [JSON.stringify(uploads.flatMap(({ fixes }) => fixes)), JSON.stringify(summaries)],
+    'store fixes',
+  );
   return uploads.map(() => undefined);
 }
