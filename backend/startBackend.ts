@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { Server, ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { HOUR, SECOND } from '../domain/time';
+import { HOUR, MINUTE, SECOND } from '../domain/time';
 import type { Log } from './config/logger';
 import { StartupError } from './config/startup';
 import { createCompanyWriter } from './core/companyWrite';
@@ -22,7 +22,8 @@ import { admitSockets } from './modules/sockets/sockets.service';
 
 /** Each company that is writing holds one, and reads and fixes need the rest. */
 const POOL_SIZE = 20;
-const SOCKET_REVIEW_INTERVAL = 30 * SECOND;
+/** Only a backstop: a revocation or a move reaches its sockets at once. */
+const SOCKET_REVIEW_INTERVAL = 2 * MINUTE;
 const DRAIN_LIMIT = 20 * SECOND;
 /** Longer than the 2 min between parked fixes, so a phone pays for one TLS handshake, not many. */
 const KEEP_ALIVE = 150 * SECOND;

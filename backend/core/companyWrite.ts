@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type pg from 'pg';
+import pg from 'pg';
 
 import { toInstant } from '../../domain/time';
 import type { Scope } from './context';
@@ -34,27 +34,30 @@ export function createCompanyWriter(pool: pg.Pool, now: () => number, live: Live
     const queue = queues.get(companyId) ?? new Mutex();
     queues.set(companyId, queue);
 
+    const lock = `select pg_advisory_xact_lock(hashtextextended(${pg.escapeLiteral(companyId)}, 0))`;
     const result = await queue.runExclusive(() =>
-      inTransaction(pool, async (sql) => {
-        await sql.rows('select pg_advisory_xact_lock(hashtextextended($1, 0))', [companyId]);
-        return work({
-          sql,
-          companyId,
-          now: toInstant(now()),
-          announce: (announcement) => announcements.push(announcement),
-          async attempt(step) {
-            const announced = announcements.length;
-            await sql.rows('savepoint attempt');
-            try {
-              return await step();
-            } catch (error) {
-              announcements.length = announced;
-              await sql.rows('rollback to savepoint attempt');
-              throw error;
-            }
-          },
-        });
-      }),
+      inTransaction(
+        pool,
+        (sql) =>
+          work({
+            sql,
+            companyId,
+            now: toInstant(now()),
+            announce: (announcement) => announcements.push(announcement),
+            async attempt(step) {
+              const announced = announcements.length;
+              await sql.rows('savepoint attempt');
+              try {
+                return await step();
+              } catch (error) {
+                announcements.length = announced;
+                await sql.rows('rollback to savepoint attempt');
+                throw error;
+              }
+            },
+          }),
+        lock,
+      ),
     );
     for (const announcement of announcements) await announcement(live);
     return result;

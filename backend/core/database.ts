@@ -50,11 +50,16 @@ export const sqlOn = (connection: pg.Pool | pg.PoolClient): Sql => ({
   rows: async (text, values, name) => (await connection.query({ text, values, name })).rows,
 });
 
-export async function inTransaction<T>(pool: pg.Pool, work: (sql: Sql) => Promise<T>): Promise<T> {
+/** `opening` is SQL that shares the round trip of the `begin`. */
+export async function inTransaction<T>(
+  pool: pg.Pool,
+  work: (sql: Sql) => Promise<T>,
+  opening = '',
+): Promise<T> {
   const client = await pool.connect();
   let broken = false;
   try {
-    await client.query('begin');
+    await client.query(`begin; ${opening}`);
     const result = await work(sqlOn(client));
     await client.query('commit');
     return result;
