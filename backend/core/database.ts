@@ -4,7 +4,7 @@ import pg from 'pg';
 import { MINUTE, SECOND } from '../../domain/time';
 
 export interface Sql {
-  /** Each connection parses and plans a statement with a name only once. */
+  /** A named statement keeps its plan. Name none that searches a table, which may outgrow it. */
   rows<Row>(text: string, values?: unknown[], name?: string): Promise<Row[]>;
 }
 

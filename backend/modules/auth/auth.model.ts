@@ -58,17 +58,12 @@ const TOKEN_HOLDERS = `
     app_version as "appVersion", revoked_at as "revokedAt",
     cut_off_at as "cutOffAt", clock_shift_ms as "clockShiftMs", last_used_at as "lastUsedAt",
     ${trackedSession('s.operator_id = sign_in.operator_id and s.end_at is null')} as "openSession"
-  from unnest((select $1::bytea[])) with ordinality asked (hash, place),
-    -- The limit holds the kept plan to the index, however small the table was when it was made.
+  from unnest($1::bytea[]) with ordinality asked (hash, place),
     lateral (select * from sign_ins where token_hash = hash limit 1) sign_in`;
 
 /** In the order asked, with undefined for a token that is unknown. */
 export async function findTokenHolders(sql: Sql, tokenHashes: readonly Buffer[]) {
-  const rows = await sql.rows<TokenHolder & { place: number }>(
-    TOKEN_HOLDERS,
-    [tokenHashes],
-    'token holders',
-  );
+  const rows = await sql.rows<TokenHolder & { place: number }>(TOKEN_HOLDERS, [tokenHashes]);
   const byPlace = new Map(rows.map((row) => [row.place, row]));
   return tokenHashes.map((_, index) => byPlace.get(index + 1));
 }
