@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions, PHONE_CONTEXT } from './test/browser/support/chromium';
@@ -8,7 +9,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

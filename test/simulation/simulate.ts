@@ -10,6 +10,17 @@ import { createLedger } from './ledger';
 import { workingDays } from './workingDays';
 import { createWorld, type World } from './world';
 
+const DEADLOCK = '40P01';
+
+/** Their rows would only slow the dump down. One of the server's regular jobs may be in the way. */
+async function clearEarlierSeeds(backend: Backend): Promise<unknown> {
+  return backend.context.sql
+    .rows('truncate companies, feed, position_fixes cascade')
+    .catch((error) =>
+      error.code === DEADLOCK ? clearEarlierSeeds(backend) : Promise.reject(error),
+    );
+}
+
 async function backUpAndRestore(
   { clock, span, really, count }: World,
   backend: Backend,
@@ -24,11 +35,7 @@ async function backUpAndRestore(
 
 /** A day or two of work by a small firm, and then the audit. Phones may change hands overnight. */
 async function play(world: World, backend: Backend, planted: PlantedFaults) {
-  // Earlier seeds' rows would only slow the dump down.
-  if (world.hazards.includes('restore'))
-    await world.really(() =>
-      backend.context.sql.rows('truncate companies, feed, position_fixes cascade'),
-    );
+  if (world.hazards.includes('restore')) await world.really(() => clearEarlierSeeds(backend));
   const firm = await world.really(() => createFirm(backend, world));
   const { drivers, vehicles } = firm;
   const ledger = createLedger();
