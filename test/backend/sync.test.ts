@@ -10,7 +10,7 @@ import type { Vehicle } from '../../domain/records';
 import { DAY, HOUR } from '../../domain/time';
 import { waitUntil } from '../support/waitUntil';
 import { signInDriver, type WireDriver } from '../support/wireDriver';
-import { newTicket, photoOf, signatureFor } from './samples';
+import { fixAt, newTicket, photoOf, signatureFor } from './samples';
 import { backendForTests, type Company } from './testBackend';
 
 const backend = backendForTests();
@@ -37,6 +37,14 @@ test('the first pull is a full copy, and later ones hold only what changed', asy
   const second = await driver.pull(first.cursor);
   expect([second.reset, second.changed]).toEqual([false, { tasks: [cancelled] }]);
   expect((await driver.pull(second.cursor)).changed).toEqual({});
+});
+
+test('a flag reaches the phone, though nothing else about its record has changed', async () => {
+  const { sessionId } = await driver.scans(lorry);
+  const { cursor } = await driver.pull();
+  const fixes = [{ ...fixAt(backend.instant()), mocked: true }];
+  await driver.http.post('/v1/fixes', { vehicleSessionId: sessionId, fixes });
+  expect((await driver.pull(cursor)).changed).toMatchObject({ sessions: [{ flags: ['mocked'] }] });
 });
 
 test('a cursor that is unreadable, or over a day old, gets a full copy', async () => {

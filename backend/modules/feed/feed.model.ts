@@ -70,6 +70,13 @@ export async function publish(
   await moveToHead(write, kind, ids, entries);
 }
 
+/** Sends a record again to the phones that keep it, for no longer than they would have. */
+export const republish = ({ sql, companyId }: Write, kind: RecordKind, id: string) =>
+  sql.rows(
+    'update feed set position = default where record_id = $1 and kind = $2 and company_id = $3',
+    [id, kind, companyId],
+  );
+
 /** Publishes each task to its vehicle, and to any vehicle that it has lately left. */
 export function publishTasks(
   write: Write,

@@ -4,6 +4,7 @@ import type { Instant } from '../../../domain/time';
 import type { Write } from '../../core/companyWrite';
 import { tellOffice } from '../../core/officeEvents';
 import { defineTable } from '../../core/table';
+import { republish } from '../feed/feed.model';
 
 export interface Flag {
   id: string;
@@ -40,7 +41,9 @@ export async function raiseFlag(write: Write, kind: RecordKind, recordId: string
      returning id`,
     [write.companyId, kind, recordId, name, write.now],
   );
-  if (raised) tellOffice(write, 'flag', raised.id);
+  if (!raised) return;
+  tellOffice(write, 'flag', raised.id);
+  await republish(write, kind, recordId);
 }
 
 /** For flags that follow from other records, and so can stop being true. */
@@ -51,9 +54,11 @@ export async function setFlags(
   records: { id: string; flagged: boolean }[],
 ) {
   for (const { id, flagged } of records) if (flagged) await raiseFlag(write, kind, id, name);
-  await write.sql.rows(
+  const cleared = await write.sql.rows<{ id: string }>(
     `update flags set cleared = true
-     where record_kind = $1 and name = $2 and record_id = any($3::uuid[])`,
+     where record_kind = $1 and name = $2 and record_id = any($3::uuid[]) and not cleared
+     returning record_id as id`,
     [kind, name, records.filter(({ flagged }) => !flagged).map(({ id }) => id)],
   );
+  for (const { id } of cleared) await republish(write, kind, id);
 }
