@@ -49,7 +49,7 @@ export function createServices(platform: Platform) {
 
   const startUp = createStartUp(core, {
     async readQueues() {
-      await checkFormat(device.storage);
+      await checkFormat(device.storage, errors.noting('format.save'));
       await Promise.all([time.open(), activity.load(), proximity.load(), chipReader.load()]);
       await accounts.openQueues();
       await tracker.resume();

@@ -23,7 +23,7 @@ const needsSignIn = ({ loops }: Outbox) =>
  * and once its copy of sent work has expired its owner is cleared off the phone.
  */
 export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mutex) {
-  const { api, device, errors, stores } = core;
+  const { api, device, errors, stores, time } = core;
   const loops = new Map<Outbox, RetryLoop>();
 
   const driverOf = (operatorId: string) =>
@@ -84,10 +84,9 @@ export function createSignedOut(core: Core, queues: PhoneQueues, switching: Mute
 
     async function finish(): Promise<void> {
       await retireDelivered();
-      if (!outbox.isEmpty() && !outbox.isAtDeadEnd() && !needsSignIn(outbox)) return;
       // With no token, a restore could only be shown, and there is no screen.
       if (device.lifecycle.isHeadless() && !(await credential.find())) return;
-      await outbox.checkDatabase(await api.readTime());
+      await outbox.checkDatabase(await time.measuring(api.readTime));
       if (loops.get(outbox) === loop && outbox.isAtDeadEnd()) await outbox.leaveFailed();
       if (!outbox.isEmpty()) return;
       await revokeToken();

@@ -51,7 +51,7 @@ export const tokenKey = (operatorId: string) => `token.${operatorId}`;
  * Format 2 only adds keys and optional fields to format 1, so raising the number is the whole
  * migration. For the same reason a phone opens when the number is damaged, or cannot be written.
  */
-export async function checkFormat(storage: Storage) {
+export async function checkFormat(storage: Storage, onNotSaved: (error: unknown) => void) {
   const version = (await readStored(storage, KEYS.format, z.int())) ?? 0;
   if (version > FORMAT_VERSION) {
     throw new Refusal(
@@ -60,5 +60,5 @@ export async function checkFormat(storage: Storage) {
     );
   }
   if (version < FORMAT_VERSION)
-    await writeJson(storage, KEYS.format, FORMAT_VERSION).catch(() => {});
+    await writeJson(storage, KEYS.format, FORMAT_VERSION).catch(onNotSaved);
 }

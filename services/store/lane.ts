@@ -33,6 +33,7 @@ export class Lane<T extends object> {
     prefix: string,
     schema: ZodType,
     setAside: SetAside,
+    onMendFailed: (error: unknown) => void,
   ): Promise<Lane<T>> {
     const chunks = await Promise.all(
       (await listChunks(storage, prefix)).map(async (number) => ({
@@ -45,7 +46,7 @@ export class Lane<T extends object> {
       if (chunk.damagedText === null) continue;
       await setAside(prefix + chunk.number, chunk.damagedText)
         .then(() => lane.rewrite(chunk, chunk.items))
-        .catch(() => {});
+        .catch(onMendFailed);
     }
     return lane;
   }

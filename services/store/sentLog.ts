@@ -2,6 +2,7 @@ import { z, type ZodType } from 'zod';
 
 import { HOUR } from '../../domain/time';
 import type { Storage } from '../device/storage/storage';
+import type { StampClock } from '../time/stampClock';
 import { CHUNK_CHARACTERS, listChunks, readChunk } from './chunks';
 import { writeJson } from './json';
 import type { Deletion } from './makeRoom';
@@ -12,12 +13,19 @@ const CHUNK_SPAN = HOUR;
 
 interface Entry<T> {
   sentAt: number;
+  /** Of the clock that gave `sentAt`, which may since have proved wrong. */
+  era?: number;
   item: T;
 }
 
 /** Items that the server has acknowledged, oldest first. They are stored, and never held in memory. */
-export async function openSentLog<T>(storage: Storage, prefix: string, schema: ZodType) {
-  const entrySchema = z.object({ sentAt: z.number(), item: schema });
+export async function openSentLog<T>(
+  storage: Storage,
+  time: StampClock,
+  prefix: string,
+  schema: ZodType,
+) {
+  const entrySchema = z.object({ sentAt: z.number(), era: z.number().optional(), item: schema });
   const numbers = new Set(await listChunks(storage, prefix));
 
   // Unless it is restored, the server has all of this, so damage here is not worth reporting.
@@ -35,14 +43,15 @@ export async function openSentLog<T>(storage: Storage, prefix: string, schema: Z
     all: async () => itemsOf((await Promise.all([...numbers].map(read))).flat()),
     deletions: (): Deletion[] => [...numbers].map((number) => () => remove(number)),
 
-    async add(items: T[], sentAt: number) {
+    async add(items: T[]) {
+      const [sentAt, era] = [time.now(), time.era()];
       const last = Math.max(0, ...numbers);
       const earlier = await read(last);
       const isRecent = Math.abs(sentAt - (earlier[0]?.sentAt ?? Infinity)) < CHUNK_SPAN;
       let number = last;
       let room = isRecent ? CHUNK_CHARACTERS - JSON.stringify(earlier).length : 0;
       const changed = new Map<number, Entry<T>[]>();
-      for (const entry of items.map((item) => ({ sentAt, item }))) {
+      for (const entry of items.map((item) => ({ sentAt, era, item }))) {
         if (room <= 0) [number, room] = [number + 1, CHUNK_CHARACTERS];
         changed.set(number, [...(changed.get(number) ?? (number === last ? earlier : [])), entry]);
         room -= JSON.stringify(entry).length;
@@ -62,9 +71,11 @@ export async function openSentLog<T>(storage: Storage, prefix: string, schema: Z
     },
 
     async dropExpired(now: number, beforeDrop: (items: T[]) => Promise<void>) {
+      const isKept = ({ sentAt, era = 0 }: Entry<T>) =>
+        Math.abs(now - sentAt - time.errorOf(era)) <= SENT_WORK_KEPT_FOR;
       for (const number of [...numbers]) {
         const entries = await read(number);
-        if (entries.some(({ sentAt }) => Math.abs(now - sentAt) <= SENT_WORK_KEPT_FOR)) return;
+        if (entries.some(isKept)) return;
         await beforeDrop(itemsOf(entries));
         await remove(number);
       }

@@ -21,8 +21,14 @@ export async function openStoredQueue<T extends object>(
 ) {
   const { schema, release = async () => {} } = spec;
   const [lane, sent] = await Promise.all([
-    Lane.open<T>(device.storage, spec.waitingKey, schema, spec.setAside),
-    openSentLog<T>(device.storage, spec.sentKey, schema),
+    Lane.open<T>(
+      device.storage,
+      spec.waitingKey,
+      schema,
+      spec.setAside,
+      errors.noting('lane.mend'),
+    ),
+    openSentLog<T>(device.storage, time, spec.sentKey, schema),
   ]);
   // Each move writes before it removes, so a death between the two only sends something twice.
   const moving = new Mutex();
@@ -36,9 +42,7 @@ export async function openStoredQueue<T extends object>(
     retire: (items: T[]) =>
       moving.runExclusive(async () => {
         if (items.length === 0) return;
-        const isCopied = await sent
-          .add(items, time.now())
-          .then(() => true, errors.noting('sentLog.add'));
+        const isCopied = await sent.add(items).then(() => true, errors.noting('sentLog.add'));
         await lane.remove(items);
         if (!isCopied) await release(items);
       }),

@@ -1,5 +1,5 @@
-import { DAY, HOUR, MINUTE } from '../../domain/time';
-import { dayBegun, listOf } from './depot';
+import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
+import { dayBegun, listOf, type TestPhone } from './depot';
 
 async function backedUpBeforeWork() {
   const day = await dayBegun();
@@ -44,14 +44,18 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   },
 );
 
-test('a phone too full to requeue its copies keeps them until it has room', async () => {
-  const { phone, restore, pass, held, before } = await backedUpBeforeWork();
-  const { set } = phone.device.storage;
-  const full = jest
-    .spyOn(phone.device.storage, 'set')
+function nearlyFill({ device: { storage } }: TestPhone) {
+  const { set } = storage;
+  return jest
+    .spyOn(storage, 'set')
     .mockImplementation((key, value) =>
       value.length > 4000 ? Promise.reject(new Error('Full')) : set(key, value),
     );
+}
+
+test('a phone too full to requeue its copies keeps them until it has room', async () => {
+  const { phone, restore, pass, held, before } = await backedUpBeforeWork();
+  const full = nearlyFill(phone);
   restore();
   await phone.sync.runNow();
   expect([phone.status().trouble, phone.records().tickets.size]).toEqual(['phone_storage', 6]);
@@ -74,6 +78,38 @@ test('a driver who has signed out is asked for, and their work goes when they si
   await phone.signIn(driver.email, driver.password);
   await pass();
   expect([held(), phone.account().waitingWork]).toEqual([before, []]);
+});
+
+test('a signed-out driver is still asked for if the phone was too full at first', async () => {
+  const { phone, driver, restore, pass } = await backedUpBeforeWork();
+  await phone.shift.signOut();
+  await pass(HOUR);
+  const full = nearlyFill(phone);
+  restore();
+  await pass(HOUR);
+  full.mockRestore();
+  await pass(2 * MINUTE);
+  expect(phone.account().waitingWork).toMatchObject([{ operatorId: driver.id, needsSignIn: true }]);
+});
+
+test('what is sent before a reset clock has been checked is still kept for 48 h', async () => {
+  const { phone, server, restart, pass } = await dayBegun();
+  await phone.set({ online: false });
+  await phone.drive(5 * MINUTE);
+  await phone.close();
+  await pass(3 * DAY);
+  const restore = server.backUp();
+  phone.hardware.set({ online: true, clockErrorMs: -400 * DAY });
+  server.trouble.delay = (name) => (name === 'sendFixes' ? 0 : 5 * SECOND);
+  const charged = await restart(phone);
+  await pass(HOUR);
+  const sent = server.tables.fixes.size;
+  expect(sent).toBeGreaterThan(15);
+
+  restore();
+  await charged.comeToFront();
+  await pass(5 * MINUTE);
+  expect(server.tables.fixes.size).toBe(sent);
 });
 
 test('with no restore nothing is sent twice, and the copies go after 48 h', async () => {
