@@ -58,7 +58,7 @@ function auditActions({ applied, refused, lists }: Office, ledger: Ledger, copie
       (row) => isIt(row) && row.operatorId === operatorId && isOnTime(row.at, action),
     ).length;
     const records = lists[record[0]] ?? [...copies.get(operatorId)![record[0]].values()];
-    const found = records.filter(record[1]).length;
+    const found = records.filter((it) => record[1](it, records)).length;
     // Only its time tells a step from the same step on a later attempt.
     const isOnce = times === 1 || (times > 1 && madeBy.clockIsLost());
     // Once one change is missing, others may rightly have no effect, or be done over again.

@@ -19,7 +19,7 @@ const receipt = <K extends RecordKind>(
   type: ChangeType,
   data: object,
   kind: K,
-  test: (record: RecordTypes[K]) => unknown,
+  test: (record: RecordTypes[K], all: RecordTypes[K][]) => unknown,
 ): Receipt => ({ type, data, record: [kind, test] });
 
 function nextTask(app: NodePhone) {
@@ -85,10 +85,11 @@ export const startOrEndBreak: Deed = async (app) => {
   const ending = openBreak(shift);
   await (ending ? app.shift.endBreak() : app.shift.startBreak());
   const { id: breakId, start } = ending ?? shown(app).shifts.get(shift.id)!.breaks.at(-1)!;
-  const isKept = ({ id, breaks, clockOut }: Shift) =>
-    breaks.some((it) => it.id === breakId && (it.end || !ending)) ||
-    // The driver had already ended this shift on another phone, and a clock-out cuts its breaks.
-    (id === shift.id && clockOut && clockOut < start);
+  const holdsIt = ({ breaks }: Shift) =>
+    breaks.some((it) => it.id === breakId && (it.end || !ending));
+  // The driver had already ended this shift on another phone, and a clock-out cuts its breaks.
+  const cutsIt = ({ id, clockOut }: Shift) => id === shift.id && clockOut && clockOut < start;
+  const isKept = (it: Shift, all: Shift[]) => (all.some(holdsIt) ? holdsIt(it) : cutsIt(it));
   return [receipt(ending ? 'break.end' : 'break.start', { breakId }, 'shifts', isKept)];
 };
 

@@ -7,7 +7,7 @@ export interface Receipt {
   type: ChangeType;
   data: object;
   /** Exactly one record of this kind must pass the test. */
-  record: [kind: RecordKind, test: (record: never) => unknown];
+  record: [kind: RecordKind, test: (record: never, all: never[]) => unknown];
 }
 
 /** What the drivers saw, written down from outside the app. */

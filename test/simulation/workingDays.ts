@@ -78,8 +78,8 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
       const { storageFull } = phone.disk.get();
       ledger.fixes.push(entry);
       await app.deliver(reading);
-      entry.saved = !storageFull;
-      const { started, cannotSave } = app.stores.tracking.getState();
+      const { started, cannotSave, problem } = app.stores.tracking.getState();
+      entry.saved = !storageFull && problem !== 'paused';
       if (storageFull && started && !cannotSave)
         world.violations.push('A full phone gave no warning');
     });
@@ -124,7 +124,7 @@ export function workingDays(world: World, firm: Firm, ledger: Ledger, phone: Fra
   function isWanted(app: NodePhone, { id }: Driver) {
     const { waitingWork } = app.stores.account.getState();
     const waiting = waitingWork.find(({ operatorId }) => operatorId === id);
-    const mayHaveFailed = waiting && world.hazards.includes('refusals');
+    const mayHaveFailed = waiting && world.hazards.length > 0;
     return signedInId(app) === id || waiting?.needsSignIn || mayHaveFailed;
   }
 
