@@ -59,11 +59,10 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
       health.report(found),
       warnDriver(core, progress, before?.problem ?? null, found.problem),
     ]);
-    await saveProgress();
   }
 
   // A check that fails is soon made again.
-  const checkHealth = () => check().catch(errors.noting('tracking.check'));
+  const checkHealth = () => check().catch(errors.noting('tracking.check')).then(saveProgress);
 
   function close() {
     isOver = true;
@@ -93,7 +92,7 @@ export function trackSession(core: Core, outbox: Outbox, progress: Progress, tra
 
       const hasRecovered = usable && (afterSilence || progress.health?.problem);
       if (hasRecovered || since(progress.checkedAt) >= HEALTH_CHECK_EVERY) await checkHealth();
-      if (items.length > 0 || device.lifecycle.isHeadless()) await saveProgress();
+      else if (items.length > 0 || device.lifecycle.isHeadless()) await saveProgress();
     },
 
     /** True once every 2 min, however many headless runs ask. */

@@ -1,6 +1,7 @@
 import type { Sql } from '../../core/database';
 import { invalid } from '../../core/errors';
 import { liftLockOuts } from '../auth/auth.throttle';
+import { REFUSED_WORK_AUTHOR } from '../refusedWork/refusedWork.model';
 import { PLACED_RECORDS } from '../retention/retention.places';
 import { forgetPositionsOf } from '../tracks/tracks.retention';
 import { CORRECTIONS_ON_DRIVER, findDriver } from './driverData.model';
@@ -14,7 +15,7 @@ const ERASURES = [
      app_version = null, recent_errors = default
    where operator_id = $1`,
   'update applied_changes set data = null where operator_id = $1',
-  "delete from refused_work where coalesce((made_by ->> 'id')::uuid, operator_id) = $1",
+  `delete from refused_work r where ${REFUSED_WORK_AUTHOR} = $1`,
   'delete from unknown_tags where operator_id = $1',
   // The office's reasons are about the person, and often name them.
   `update corrections set reason = 'Erased' where ${CORRECTIONS_ON_DRIVER}`,

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { Sql } from '../../core/database';
 import { invalid } from '../../core/errors';
+import { REFUSED_WORK_AUTHOR } from '../refusedWork/refusedWork.model';
 import {
   CORRECTIONS_ON_DRIVER,
   findDriver,
@@ -42,7 +43,7 @@ export const ROWS_ON_DRIVER = {
   ticket_messages: `ticket_id in (select id from tickets where ${OWN})`,
   flags: `record_id in (${OWN_RECORDS})`,
   applied_changes: OWN,
-  refused_work: "coalesce((made_by ->> 'id')::uuid, operator_id) = $1",
+  refused_work: `${REFUSED_WORK_AUTHOR} = $1`,
 };
 
 const LEFT_OUT = "array['password_hash', 'token_hash', 'device_hash', 'file']";
@@ -65,8 +66,8 @@ async function* jsonLines(sql: Sql, rows: string, driverId: string) {
 const PHOTO_FILES = `
   select id || case media_type when 'image/png' then '.png' else '.jpg' end as name, file
   from photos where ${OWN} and file is not null
-  union all select id || '.jpg', file from refused_work
-  where coalesce((made_by ->> 'id')::uuid, operator_id) = $1 and file is not null`;
+  union all select id || '.jpg', file from refused_work r
+  where ${ROWS_ON_DRIVER.refused_work} and file is not null`;
 
 /** Writes all that is held on a driver to a new folder, from within a transaction. */
 export async function exportDriver(sql: Sql, idOrEmail: string, folder: string) {

@@ -40,13 +40,16 @@ export const refusedFiles = defineTable<{ id: string; file: Buffer | null }>({
   orderBy: 'received_at',
 });
 
+/** SQL for the operator who made the row `r`, which a colleague may have handed in. */
+export const REFUSED_WORK_AUTHOR = "coalesce((r.made_by ->> 'id')::uuid, r.operator_id)";
+
 /**
  * SQL for a row `r` whose change went through at a later try, or before a colleague handed it in.
  * A photo that a colleague hands in never counts, since its file may be all that is missing.
  */
 export const APPLIED_SINCE = `(r.left_at is null or r.made_by is not null and r.change not like '%"photo.add"%')
   and exists(select from applied_changes where id = r.change_id
-    and operator_id = coalesce((r.made_by ->> 'id')::uuid, r.operator_id))`;
+    and operator_id = ${REFUSED_WORK_AUTHOR})`;
 
 /** SQL for what is held of the operator `$1`. */
 const HELD = `select count(*) as items,
