@@ -7,7 +7,7 @@ import type { Log } from './config/logger';
 import { StartupError } from './config/startup';
 import { createCompanyWriter } from './core/companyWrite';
 import type { Context } from './core/context';
-import { createPool, QUERY_LIMIT, sqlOn } from './core/database';
+import { createPool, KEPT_PLANS, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
 import { messageClassesFor } from './core/messageClasses';
@@ -45,12 +45,14 @@ export async function startBackend(options: BackendOptions) {
   await migrate(databaseUrl);
 
   const pool = createPool(databaseUrl, poolSize, QUERY_LIMIT);
+  // Every request checks a token, and planning that query takes longer than running it.
+  const tokenPool = createPool(databaseUrl, 1, QUERY_LIMIT, KEPT_PLANS);
   const relay = createRelay(databaseUrl, log);
   const io = createSocketServer(relay, options);
   const live = createLive(io);
   const write = createCompanyWriter(pool, now, live);
   const context: Context = { pool, sql: sqlOn(pool), now, log, live, write };
-  const identify = createIdentify(context);
+  const identify = createIdentify({ ...context, sql: sqlOn(tokenPool) });
   const reviewSockets = admitSockets(io, context, identify);
   await relay.ready;
   // Makes up for the revocations, moves and events that other servers sent meanwhile.
@@ -78,7 +80,7 @@ export async function startBackend(options: BackendOptions) {
     await Promise.all([io.close(), ...jobs.map((stop) => stop())]);
     clearInterval(sweep);
     clearTimeout(deadline);
-    await Promise.all([relay.close(), pool.end()]);
+    await Promise.all([relay.close(), pool.end(), tokenPool.end()]);
   }
 
   try {

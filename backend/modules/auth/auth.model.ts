@@ -63,7 +63,11 @@ const TOKEN_HOLDERS = `
 
 /** In the order asked, with undefined for a token that is unknown. */
 export async function findTokenHolders(sql: Sql, tokenHashes: readonly Buffer[]) {
-  const rows = await sql.rows<TokenHolder & { place: number }>(TOKEN_HOLDERS, [tokenHashes]);
+  const rows = await sql.rows<TokenHolder & { place: number }>(
+    TOKEN_HOLDERS,
+    [tokenHashes],
+    'tokens',
+  );
   const byPlace = new Map(rows.map((row) => [row.place, row]));
   return tokenHashes.map((_, index) => byPlace.get(index + 1));
 }
