@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 
 import type { Driver } from '../../backend/core/context';
+import { inTransaction } from '../../backend/core/database';
 import { createIdentify } from '../../backend/modules/auth/auth.identity';
 import { trimFeed } from '../../backend/modules/feed/feed.model';
 import { pull } from '../../backend/modules/sync/sync.service';
@@ -82,6 +83,27 @@ test('a long copy comes in pages, with whatever changes between them', async () 
   const pulled = [...first.changed.vehicles, ...second.changed.vehicles];
   const copy = new Map(pulled.map((vehicle) => [vehicle.id, vehicle]));
   expect([copy.size, copy.get(lorry.id)]).toEqual([601, renamed]);
+});
+
+test('more full copies than the server has connections hold up no other work', async () => {
+  await backend.sql(
+    `with added as (
+       insert into weighbridges (company_id, site_name, lat, lng)
+       select $1, n, 53, -1 from generate_series(1, 500) n returning id)
+     insert into feed (kind, record_id, company_id, root_id) select 'weighbridges', id, $1, id from added`,
+    [company.companyId],
+  );
+  const { pool } = backend.context;
+  const length = pool.options.max + 5;
+  const { copies } = await inTransaction(pool, async (sql) => {
+    await sql.rows('lock table weighbridges');
+    const copies = Promise.all(Array.from({ length }, () => driver.pull()));
+    const begun = () => sql.rows('select pulls from sign_ins where operator_id = $1', [driver.id]);
+    await waitUntil(async () => (await begun())[0].pulls === length);
+    await driver.scans(lorry);
+    return { copies };
+  });
+  expect((await copies).map(({ more }) => more)).toEqual(Array(length).fill(true));
 });
 
 test("a driver gets none of a colleague's hours, tickets or signatures", async () => {

@@ -1,6 +1,9 @@
-import { HOUR, toEpochMs } from '../../../domain/time';
+import { Mutex, withTimeout } from 'async-mutex';
+
+import { HOUR, SECOND, toEpochMs } from '../../../domain/time';
 import type { SyncPage } from '../../../domain/wire';
 import type { Driver, Scope } from '../../core/context';
+import { HttpRefusal } from '../../core/errors';
 import { readCursor, shortId, writeCursor, type Cursor } from './sync.cursor';
 import { beginPull, pullsOfEarlierSignIn, readFeed, type Head } from './sync.model';
 import { readRecords } from './sync.records';
@@ -9,6 +12,16 @@ import { everydayStreams, standbyStream, type Stream } from './sync.streams';
 const PAGE_SIZE = 500;
 /** Shorter than a finished record stays in the feed. */
 const CURSOR_LIFE = 36 * HOUR;
+
+/**
+ * A fleet's full copies must not crowd out live fixes and small pulls. The wait ends before a
+ * phone's time-out, so that no turn is spent on a phone that has given up.
+ */
+const fullPages = withTimeout(
+  new Mutex(),
+  15 * SECOND,
+  new HttpRefusal(429, 'too_many_requests', 'Many phones are loading at once. Try again soon.', 10),
+);
 
 type Place = Omit<Cursor, 'databaseId' | 'signIn' | 'pulls'>;
 
@@ -66,9 +79,10 @@ export async function pull(scope: Scope, driver: Driver, cursor?: string): Promi
   if (withStandby) streams.push(await standbyStream(scope, head));
   const { entries, progress, finished, more } = await readPage(scope, head, from, streams);
   const knowsOperator = from.streams[0]?.key === progress[0]!.key;
+  const read = () => readRecords(scope, driver.operatorId, entries);
 
   return {
-    ...(await readRecords(scope, driver.operatorId, entries)),
+    ...(await (more ? fullPages.runExclusive(read) : read())),
     holdings: Object.assign({}, ...finished.map((stream) => stream.holdings)),
     operator: knowsOperator ? undefined : head.operator,
     reset,
