@@ -9,7 +9,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: availableParallelism() > 2 ? 3 : 2,
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

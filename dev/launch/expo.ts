@@ -32,7 +32,7 @@ function runExpo(args: string[], env: Record<string, string> = {}) {
 }
 
 export async function exportDevEntry(outputDir: string): Promise<void> {
-  const expo = runExpo(['export', '--platform', 'web', '--output-dir', outputDir], {
+  const expo = runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDir], {
     NODE_ENV: 'production',
   });
   const [exitCode] = await expo.exited;

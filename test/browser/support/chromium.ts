@@ -19,12 +19,20 @@ function findChromium(): string {
   return found;
 }
 
+const FEATURES_OFF = [
+  // Each new window would load two pages for its address bar, at a cost of nearly 2 s.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // This list replaces Playwright's own, of which these matter here.
+  ...['MediaRouter', 'OptimizationHints', 'PaintHolding', 'DestroyProfileOnBrowserClose'],
+];
+
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
   // No name resolves, so neither the app nor the browser can lean on the internet unnoticed.
   args: [
     '--disable-gpu',
     '--disable-quic',
+    `--disable-features=${FEATURES_OFF}`,
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],
 });

@@ -5,7 +5,7 @@ import express from 'express';
 import { DEV_PROJECT, exportDevEntry } from '../../../dev/launch/expo';
 import { serveOnLoopback } from '../../../dev/launch/loopback';
 
-/** Builds the dev entry as a release would be built, and serves it on a free port. */
+/** Builds the dev entry in production mode, and serves it on a free port. */
 export async function serveExportedApp() {
   const folder = path.join(DEV_PROJECT, '.cache', `site-${process.pid}`);
   await exportDevEntry(folder);

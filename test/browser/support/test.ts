@@ -65,7 +65,8 @@ export const test = base.extend<Options & Fixtures, { databaseUrl: string }>({
   async phone({ page, company, switches, consoleWatch }, provide) {
     consoleWatch.watch(page);
     await provide(await openPhone(page, siteUrl(), company, switches));
-    await page.close();
+    // A connection that Chromium opened ahead of need would hold the backend open for 20 s.
+    await page.context().close();
   },
 
   async openAnotherPhone({ browser, company, consoleWatch }, provide) {
