@@ -28,7 +28,7 @@ export const whereaboutsOf = (sql: Sql, vehicleIds: string[]) =>
     [vehicleIds],
   );
 
-/** Of every company. It leaves out the many that were live, and have been seen since that time. */
+/** Of each company, by its index. It leaves out the many that were live, and seen since that time. */
 export const vehiclesInDoubt = (sql: Sql, seenSince: Instant) =>
   sql.rows<{ companyId: string; vehicleIds: string[] }>(
     `select company_id as "companyId", array_agg(vehicle_id) as "vehicleIds"
@@ -36,7 +36,8 @@ export const vehiclesInDoubt = (sql: Sql, seenSince: Instant) =>
      full join (
        select s.company_id, s.vehicle_id, (p.trail -> -1 ->> 'at')::timestamptz as seen_at
        from vehicle_sessions s left join session_positions p on p.session_id = s.id
-       where ${IS_HELD}) held using (company_id, vehicle_id)
+       where s.company_id = any(array(select id from companies)) and ${IS_HELD}
+     ) held using (company_id, vehicle_id)
      where (a.tracking = 'live' and seen_at >= $1) is not true
      group by company_id`,
     [seenSince],
