@@ -20,6 +20,8 @@ import { useBreakEnds } from './useBreakEnds';
 import { useFinish } from './useFinish';
 import { useOdometerForm } from './useOdometerForm';
 
+const onOneLine = (words: string) => words.replaceAll(' ', '\u00a0');
+
 /** A shift as it will be saved. */
 function Outcome({ shift, now }: { shift: ShiftHours; now: number }) {
   const format = useFormat();
@@ -34,7 +36,7 @@ function Outcome({ shift, now }: { shift: ShiftHours; now: number }) {
       <Text variant="small" muted centre>
         {dotted(
           format.span(clockIn, clockOut, now),
-          breakMinutes > 0 ? `breaks ${hoursAndMinutes(breakMinutes)}` : 'no breaks',
+          breakMinutes > 0 ? onOneLine(`breaks ${hoursAndMinutes(breakMinutes)}`) : 'no breaks',
           isLong && 'over 15 hours',
         )}
       </Text>

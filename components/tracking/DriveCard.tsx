@@ -8,7 +8,7 @@ import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Stats } from '../ui/Stats';
 import { Text } from '../ui/Text';
-import { colours, inRow, space } from '../ui/theme/tokens';
+import { colours, inRow, rowWords, space, wrappingRow } from '../ui/theme/tokens';
 import { TrackingSheet } from './TrackingSheet';
 import { useOfficeView } from './useOfficeView';
 
@@ -27,12 +27,14 @@ export function DriveCard({ distanceM }: { distanceM: number }) {
       onPress={() => overlay.open(<TrackingSheet />)}
       style={{ backgroundColor: colours.raised }}
     >
-      <View style={{ ...inRow, gap: space.sm }}>
+      <View style={{ ...wrappingRow, justifyContent: 'flex-start', gap: space.sm }}>
         <Chip {...chip} />
-        <Text variant="small" muted style={{ flex: 1 }}>
-          {lastSeen}
-        </Text>
-        <Icon name="chevron-forward" size={18} colour={colours.muted} />
+        <View style={{ ...inRow, ...rowWords }}>
+          <Text variant="small" muted style={{ flex: 1 }}>
+            {lastSeen}
+          </Text>
+          <Icon name="chevron-forward" size={18} colour={colours.muted} />
+        </View>
       </View>
       <Stats
         variant="title"

@@ -28,5 +28,5 @@ export function Stats({ figures, variant = 'strong' }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.xs },
-  stat: { flexGrow: 1, minWidth: '30%' },
+  stat: { flexGrow: 1, minWidth: '24%' },
 });

@@ -1,6 +1,6 @@
-import { expect, test } from './support/test';
+import { expect, test } from './steps/test';
 
-test.use({ viewport: { width: 1280, height: 720 }, startTime: '2027-06-14T07:00:00Z' });
+test.use({ viewport: { width: 1280, height: 720 } });
 
 test("the desk shows the lorry's day and its visits to a task", async ({
   phone,

@@ -82,7 +82,7 @@ export const wrappingRow = {
   alignContent: 'center',
   justifyContent: 'flex-end',
 } as const;
-export const rowWords = { flexGrow: 1, flexBasis: '46%' } as const;
+export const rowWords = { flexGrow: 1, flexBasis: '50%' } as const;
 export const covering = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;
 /** Keeps lines readable on a tablet. */
 export const column = { width: '100%', maxWidth: sizes.widest, alignSelf: 'center' } as const;
