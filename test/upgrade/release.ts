@@ -17,7 +17,9 @@ import saved from './1.0.0/phone.json';
 async function loadDump(databaseUrl: string) {
   const [office, driver] = [newToken('office'), newToken('driver')];
   const pool = createPool(databaseUrl, 1);
-  await pool.query(readFileSync(path.join(__dirname, '1.0.0/database.sql'), 'utf8'));
+  const dump = readFileSync(path.join(__dirname, '1.0.0/database.sql'), 'utf8');
+  // PostgreSQL 15 wrote it, and 14 has no unlogged sequences.
+  await pool.query(dump.replace('UNLOGGED SEQUENCE', 'SEQUENCE'));
   await pool.query('update public.companies set office_key_hash = $1', [office.tokenHash]);
   await pool.query('update public.sign_ins set token_hash = $1 where operator_id = $2', [
     driver.tokenHash,
