@@ -7,7 +7,7 @@ import type { Log } from './config/logger';
 import { StartupError } from './config/startup';
 import { createCompanyWriter } from './core/companyWrite';
 import type { Context } from './core/context';
-import { createPool, KEPT_PLANS, QUERY_LIMIT, sqlOn } from './core/database';
+import { createPool, PLAN_ONCE, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
 import { messageClassesFor } from './core/messageClasses';
@@ -46,7 +46,7 @@ export async function startBackend(options: BackendOptions) {
 
   const pool = createPool(databaseUrl, poolSize, QUERY_LIMIT);
   // Every request checks a token, and planning that query takes longer than running it.
-  const tokenPool = createPool(databaseUrl, 1, QUERY_LIMIT, KEPT_PLANS);
+  const tokenPool = createPool(databaseUrl, 1, QUERY_LIMIT, PLAN_ONCE);
   const relay = createRelay(databaseUrl, log);
   const io = createSocketServer(relay, options);
   const live = createLive(io);

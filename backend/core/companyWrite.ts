@@ -3,12 +3,13 @@ import pg from 'pg';
 
 import { toInstant } from '../../domain/time';
 import type { Scope } from './context';
-import { inTransaction } from './database';
+import { inTransaction, type Transaction } from './database';
 import type { Live } from './live';
 
 type Announcement = (live: Live) => void | Promise<void>;
 
 export interface Write extends Scope {
+  sql: Transaction;
   /** Runs once the write has committed. */
   announce(announcement: Announcement): void;
   /** If the step throws, what it did is undone and the rest of the write can go on. */
@@ -46,7 +47,7 @@ export function createCompanyWriter(pool: pg.Pool, now: () => number, live: Live
             announce: (announcement) => announcements.push(announcement),
             async attempt(step) {
               const announced = announcements.length;
-              await sql.rows('savepoint attempt');
+              sql.send('savepoint attempt');
               try {
                 return await step();
               } catch (error) {

@@ -1,4 +1,4 @@
-import { createPool, KEPT_PLANS, type Sql, sqlOn } from '../../backend/core/database';
+import { createPool, PLAN_ONCE, type Sql, sqlOn } from '../../backend/core/database';
 import { migrate } from '../../backend/core/migrate';
 import { sha256 } from '../../backend/core/tokens';
 import { findTokenHolders } from '../../backend/modules/auth/auth.model';
@@ -23,7 +23,7 @@ beforeAll(async () => {
   database = await createScratchDatabase();
   await migrate(database.url);
   pool = createPool(database.url, 1);
-  tokenPool = createPool(database.url, 1, undefined, KEPT_PLANS);
+  tokenPool = createPool(database.url, 1, undefined, PLAN_ONCE);
   const sql = sqlOn(pool);
   const { drivers } = await seedCompany(sql, 300);
   await seedPastSessions(sql, drivers, now, 10);
@@ -67,5 +67,6 @@ test.each<[string, (sql: Sql) => Promise<unknown>]>([
 
 test('in the morning, so does checking a token', async () => {
   const hash = `decode('${sha256(driver.token).toString('hex')}', 'hex')`;
-  expect(await rowsPassedOver(tokenPool, `execute tokens(array[${hash}])`)).toBe(0);
+  const [{ name }] = (await tokenPool.query('select name from pg_prepared_statements')).rows;
+  expect(await rowsPassedOver(tokenPool, `execute "${name}"(array[${hash}])`)).toBe(0);
 });

@@ -63,11 +63,7 @@ const TOKEN_HOLDERS = `
 
 /** In the order asked, with undefined for a token that is unknown. */
 export async function findTokenHolders(sql: Sql, tokenHashes: readonly Buffer[]) {
-  const rows = await sql.rows<TokenHolder & { place: number }>(
-    TOKEN_HOLDERS,
-    [tokenHashes],
-    'tokens',
-  );
+  const rows = await sql.rows<TokenHolder & { place: number }>(TOKEN_HOLDERS, [tokenHashes]);
   const byPlace = new Map(rows.map((row) => [row.place, row]));
   return tokenHashes.map((_, index) => byPlace.get(index + 1));
 }

@@ -29,8 +29,8 @@ interface Entry {
 const later = ({ now }: Write, ms: number) => toInstant(toEpochMs(now) + ms);
 
 /** An audience that had one of the records, and has no entry now, hears of the change as well. */
-async function moveToHead(write: Write, kind: RecordKind, ids: string[], entries: Entry[]) {
-  await write.sql.rows(
+function moveToHead(write: Write, kind: RecordKind, ids: string[], entries: Entry[]) {
+  write.sql.send(
     `with placed as (
        insert into feed
          (kind, company_id, record_id, root_id, operator_id, vehicle_id, retire_at, earliest_date)
@@ -67,12 +67,12 @@ export async function publish(
   const entries = ids.flatMap((recordId) =>
     audiences.map((audience) => ({ ...audience, recordId, rootId: rootId ?? recordId, retireAt })),
   );
-  await moveToHead(write, kind, ids, entries);
+  moveToHead(write, kind, ids, entries);
 }
 
 /** Sends a record again to the phones that keep it, for no longer than they would have. */
 export const republish = ({ sql, companyId }: Write, kind: RecordKind, id: string) =>
-  sql.rows(
+  sql.send(
     'update feed set position = default where record_id = $1 and kind = $2 and company_id = $3',
     [id, kind, companyId],
   );
@@ -92,7 +92,7 @@ export function publishTasks(
       retireAt: task.finishedAt || task.cancelledAt ? later(write, FINISHED_RECORD_LIFE) : null,
       date: task.scheduledDate ?? '-infinity',
     }));
-  return moveToHead(write, 'tasks', [...latest.keys()], entries);
+  moveToHead(write, 'tasks', [...latest.keys()], entries);
 }
 
 /** Publishes a record that every phone of the company should have at once. */

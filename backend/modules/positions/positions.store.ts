@@ -53,10 +53,9 @@ const STORE = `
  */
 export async function storeUploads(sql: Sql, uploads: readonly Upload[]): Promise<void[]> {
   const summaries = uploads.map(({ fixes, ...upload }) => ({ ...upload, oldestAt: fixes[0]!.at }));
-  await sql.rows(
-    STORE,
-    [JSON.stringify(uploads.flatMap(({ fixes }) => fixes)), JSON.stringify(summaries)],
-    'store fixes',
-  );
+  await sql.rows(STORE, [
+    JSON.stringify(uploads.flatMap(({ fixes }) => fixes)),
+    JSON.stringify(summaries),
+  ]);
   return uploads.map(() => undefined);
 }

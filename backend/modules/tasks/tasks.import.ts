@@ -70,7 +70,7 @@ async function importSome(write: Write, items: unknown[]): Promise<ImportResult[
   const withBefore = (task: Task) => ({ task, before: before.get(task.externalId) });
   await beforeSaving(write, [...changed.values()].map(withBefore));
   const rows = [...changed.values()].map((task) => rowOf(write, task));
-  await afterSaving(write, (await tasks.saveAll(write, rows)).map(withBefore));
+  afterSaving(write, (await tasks.saveAll(write, rows)).map(withBefore));
   return results;
 }
 

@@ -31,7 +31,8 @@ export async function storedProof({ sql }: Scope, task: Task, attempt = attemptO
 export async function flagMissingProof(write: Write, task: Task) {
   if (task.status !== 'completed') return;
   const flagged = missingProof(task, await storedProof(write, task)) !== null;
-  await setFlags(write, 'tasks', 'proof_missing', [{ id: task.id, flagged }]);
+  if (flagged || task.flags.includes('proof_missing'))
+    await setFlags(write, 'tasks', 'proof_missing', [{ id: task.id, flagged }]);
 }
 
 export async function matchScansAgain(write: Write, task: Task) {
