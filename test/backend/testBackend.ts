@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import bcrypt from 'bcrypt';
 
 import { startLoopbackBackend, startScratchBackend } from '../../dev/server/loopbackBackend';
 import { toEpochMs, toInstant } from '../../domain/time';
@@ -7,6 +6,7 @@ import { apiClient } from '../support/apiClient';
 import { createCompany } from '../support/company';
 import { keptLog } from '../support/keptLog';
 import { listen, type Listener } from '../support/listener';
+import { addQuickDriver } from '../support/quickDriver';
 import { signInDriver } from '../support/wireDriver';
 
 /** A time on the day on which every test starts, at 18:00. */
@@ -37,14 +37,9 @@ export function backendForTests(options: Parameters<typeof startScratchBackend>[
   async function addCompany(timeZone?: string) {
     const company = await createCompany(main, timeZone);
 
-    /** A cheap hash, because these tests need hundreds of drivers. */
     async function addLogin(name = 'Driver One') {
-      const login = { email: `${randomUUID()}@example.test`, password: randomUUID() };
-      await sql(
-        'insert into operators (company_id, name, email, password_hash) values ($1, $2, $3, $4)',
-        [company.companyId, name, login.email, bcrypt.hashSync(login.password, 4)],
-      );
-      return login;
+      const { email, password } = await addQuickDriver(main.context.sql, company.companyId, name);
+      return { email, password };
     }
 
     return {

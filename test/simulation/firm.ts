@@ -1,16 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import bcrypt from 'bcrypt';
-
 import type { LoopbackBackend } from '../../dev/server/loopbackBackend';
 import type { Task, Vehicle } from '../../domain/records';
 import { createRealServer } from '../contract/realServer';
 import { TIP } from '../standIn/samples';
+import { addQuickDriver } from '../support/quickDriver';
 import type { World } from './world';
 
 const CREW = 3;
-const PASSWORD = randomUUID();
-// The backend checks a hash at the cost it was made with, and the real cost is most of a seed's time.
-const CHEAP_HASH = bcrypt.hashSync(PASSWORD, 4);
 
 export type Backend = Pick<LoopbackBackend, 'url' | 'addCompany' | 'context'> & {
   databaseUrl: string;
@@ -27,13 +22,7 @@ export async function createFirm(backend: Backend, world: World) {
 
   await office.addWeighbridge(TIP);
   for (let number = 1; number <= CREW; number += 1) {
-    const id = randomUUID();
-    const email = `${id}@example.test`;
-    await sql.rows(
-      'insert into operators (id, company_id, name, email, password_hash) values ($1, $2, $3, $4, $5)',
-      [id, companyId, `Driver ${number}`, email, CHEAP_HASH],
-    );
-    drivers.push({ id, email, password: PASSWORD });
+    drivers.push(await addQuickDriver(sql, companyId, `Driver ${number}`));
     vehicles.push(await office.addVehicle());
     tasks.push(await office.addTask(vehicles.at(-1)!));
   }

@@ -3,14 +3,15 @@ import { seedCompany, seedRounds } from '../../../dev/demo/seed';
 import type { DeskSetup } from '../../../dev/desk/setup';
 import type { DeskBackend } from '../../../dev/launch/deskBackend';
 import { createCompany } from '../../support/company';
+import { addQuickDriver } from '../../support/quickDriver';
 
 /** A test company with two drivers, the demo's vehicles, weighbridges and worker tags, and no tasks. */
 export async function createHaulier(backend: DeskBackend) {
   const company = await createCompany(backend);
   const { office, companyId, officeKey } = company;
   const [driver, otherDriver, { vehicles, weighbridges, workerTags }] = await Promise.all([
-    company.addDriver('Alex Carter'),
-    company.addDriver('Bea Okafor'),
+    addQuickDriver(backend.context.sql, companyId, 'Alex Carter'),
+    addQuickDriver(backend.context.sql, companyId, 'Bea Okafor'),
     seedCompany(office, []),
   ]);
   const vehicle = vehicles[0]!;
