@@ -11,6 +11,8 @@ import type { TrackedSession } from './trackedSession';
 export interface Context {
   pool: pg.Pool;
   sql: Sql;
+  /** For the few statements that phones run all day. Reports and jobs are planned afresh. */
+  preparedSql: Sql;
   now(): number;
   log: Log;
   live: Live;

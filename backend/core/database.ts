@@ -64,7 +64,11 @@ const prepared = (text: string, values?: unknown[]) => ({
   name: values && hash('sha1', text),
 });
 
-export const sqlOn = (connection: pg.Pool | pg.PoolClient): Sql => ({
+export const sqlOn = (pool: pg.Pool): Sql => ({
+  rows: async (text, values) => (await pool.query(text, values)).rows,
+});
+
+export const preparedSqlOn = (connection: pg.Pool | pg.PoolClient): Sql => ({
   rows: async (text, values) => (await connection.query(prepared(text, values))).rows,
 });
 
@@ -81,7 +85,7 @@ export async function inTransaction<T>(
     void client.query(prepared(text, values)).catch((error: unknown) => (failedSend ??= error));
   try {
     await client.query(`begin; ${opening}`);
-    const result = await work({ ...sqlOn(client), send });
+    const result = await work({ ...preparedSqlOn(client), send });
     // After a failure, PostgreSQL takes this for a rollback and raises no error.
     await client.query('commit');
     if (failedSend) throw failedSend;

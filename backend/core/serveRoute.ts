@@ -19,7 +19,8 @@ async function sendFile(response: Response, { mediaType, content, fileName }: Fi
 }
 
 async function companyCall(context: Context, caller: Caller, query: object) {
-  const scope = { sql: context.sql, companyId: caller.companyId, now: toInstant(context.now()) };
+  const sql = 'signInId' in caller ? context.preparedSql : context.sql;
+  const scope = { sql, companyId: caller.companyId, now: toInstant(context.now()) };
   return {
     driver: caller,
     office: caller,

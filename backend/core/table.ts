@@ -39,6 +39,10 @@ interface TableSpec<T> {
   finish?(row: T, now: Instant): T;
 }
 
+const IN_COMPANY = 'r.company_id = $1';
+/** The same in a form that no index serves, so that no plan looks for an id among a company's rows. */
+const FOUND_IN_COMPANY = 'r.company_id is not distinct from $1';
+
 const columnOf = (field: string) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const given = (values: object) => Object.entries(values).filter(([, value]) => value !== undefined);
 
@@ -50,9 +54,9 @@ export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T
     ...Object.entries(spec.computed ?? {}).map(([field, sql]) => `(${sql}) as "${field}"`),
   ].join(', ');
 
-  async function select(scope: Scope, filters: Filters, limit?: number) {
+  async function select(scope: Scope, filters: Filters, company = IN_COMPANY, limit?: number) {
     const { companyId, now } = scope;
-    const conditions = Object.entries({ 'r.company_id = ?': companyId, ...filters });
+    const conditions = Object.entries({ [company]: companyId, ...filters });
     const where = conditions.map(([text], index) => `(${text.replaceAll('?', `$$${index + 1}`)})`);
     const rows = await scope.sql.rows<T>(
       `select ${selection} from ${name} r where ${where.join(' and ')}
@@ -64,10 +68,11 @@ export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T
 
   const all = (scope: Scope, filters: Filters) => select(scope, filters);
 
-  const withIds = (scope: Scope, ids: string[]) => all(scope, { 'r.id = any(?::uuid[])': ids });
+  const withIds = (scope: Scope, ids: string[]) =>
+    select(scope, { 'r.id = any(?::uuid[])': ids }, FOUND_IN_COMPANY);
 
   async function find(scope: Scope, id: string, ...[owner]: Owner<T>): Promise<T | undefined> {
-    return (await all(scope, { 'r.id = ?': id, ...owner }))[0];
+    return (await select(scope, { 'r.id = ?': id, ...owner }, FOUND_IN_COMPANY))[0];
   }
 
   async function get(scope: Scope, id: string, ...owner: Owner<T>): Promise<T> {
@@ -83,7 +88,7 @@ export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T
   ): Promise<Page<T>> {
     const afterCursor = `(r.${orderBy}, r.id) > (select ${orderBy}, id from ${name} where company_id = $1 and id = ?)`;
     const wanted = { ...filters, ...ifGiven({ [afterCursor]: cursor }) };
-    const rows = await select(scope, wanted, PAGE_SIZE + 1);
+    const rows = await select(scope, wanted, IN_COMPANY, PAGE_SIZE + 1);
     if (cursor && rows.length === 0 && (await withIds(scope, [cursor])).length === 0) {
       throw invalid('"cursor" must be the "next" of an earlier page of this list.');
     }
@@ -114,11 +119,11 @@ export function defineTable<T extends { id: string }, Row = T>(spec: TableSpec<T
     // The id makes an edit of nothing a valid statement.
     const entries = given({ ...fields, id });
     const assignments = entries.map(([field], index) => `${columnOf(field)} = $${index + 3}`);
-    return change(write, `update ${name} r set ${assignments} where company_id = $1 and id = $2`, [
-      write.companyId,
-      id,
-      ...entries.map(([, value]) => value),
-    ]);
+    return change(
+      write,
+      `update ${name} r set ${assignments} where ${FOUND_IN_COMPANY} and id = $2`,
+      [write.companyId, id, ...entries.map(([, value]) => value)],
+    );
   }
 
   /** Adds or replaces one or more rows by their ids, in one statement. All give the same fields. */

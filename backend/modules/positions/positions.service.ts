@@ -57,7 +57,7 @@ async function flagSession({ scope, write, body }: UploadCall, name: FlagName) {
 }
 
 export function createFixIntake(context: Context) {
-  const store = (uploads: readonly Upload[]) => storeUploads(context.sql, uploads);
+  const store = (uploads: readonly Upload[]) => storeUploads(context.preparedSql, uploads);
   const storeLive = batched(store);
   const backlogs = new Semaphore(BACKLOGS_AT_ONCE);
   const storeBacklog = (upload: Upload) => backlogs.runExclusive(() => store([upload]));
