@@ -7,7 +7,7 @@ import type { Log } from './config/logger';
 import { StartupError } from './config/startup';
 import { createCompanyWriter } from './core/companyWrite';
 import type { Context } from './core/context';
-import { createPool, PLAN_ONCE, preparedSqlOn, QUERY_LIMIT, sqlOn } from './core/database';
+import { createPool, PLAN_ONCE, QUERY_LIMIT, sqlOn } from './core/database';
 import { createHttpApp, type HttpOptions } from './core/httpApp';
 import { createLive } from './core/live';
 import { messageClassesFor } from './core/messageClasses';
@@ -51,9 +51,9 @@ export async function startBackend(options: BackendOptions) {
   const io = createSocketServer(relay, options);
   const live = createLive(io);
   const write = createCompanyWriter(pool, now, live);
-  const [sql, preparedSql] = [sqlOn(pool), preparedSqlOn(pool)];
+  const [sql, preparedSql] = [sqlOn(pool), sqlOn(pool, { prepared: true })];
   const context: Context = { pool, sql, preparedSql, now, log, live, write };
-  const identify = createIdentify({ ...context, sql: preparedSqlOn(tokenPool) });
+  const identify = createIdentify({ ...context, sql: sqlOn(tokenPool, { prepared: true }) });
   const reviewSockets = admitSockets(io, context, identify);
   await relay.ready;
   // Makes up for the revocations, moves and events that other servers sent meanwhile.

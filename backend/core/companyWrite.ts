@@ -3,13 +3,12 @@ import pg from 'pg';
 
 import { toInstant } from '../../domain/time';
 import type { Scope } from './context';
-import { inTransaction, type Transaction } from './database';
+import { inTransaction } from './database';
 import type { Live } from './live';
 
 type Announcement = (live: Live) => void | Promise<void>;
 
 export interface Write extends Scope {
-  sql: Transaction;
   /** Runs once the write has committed. */
   announce(announcement: Announcement): void;
   /** If the step throws, what it did is undone and the rest of the write can go on. */
@@ -47,7 +46,7 @@ export function createCompanyWriter(pool: pg.Pool, now: () => number, live: Live
             announce: (announcement) => announcements.push(announcement),
             async attempt(step) {
               const announced = announcements.length;
-              sql.send('savepoint attempt');
+              await sql.rows('savepoint attempt');
               try {
                 return await step();
               } catch (error) {

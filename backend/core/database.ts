@@ -8,11 +8,6 @@ export interface Sql {
   rows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
 }
 
-export interface Transaction extends Sql {
-  /** For a statement whose answer is not needed. It runs in its turn, and if it fails, all does. */
-  send(text: string, values?: unknown[]): void;
-}
-
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -41,7 +36,6 @@ export function createPool(databaseUrl: string, size: number, queryLimit?: numbe
     // A connection keeps its plans, and a table may outgrow them.
     maxLifetimeSeconds: 60,
     idleTimeoutMillis: MINUTE,
-    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
     // Set after connecting, because a pooler turns away start-up options that it does not know.
@@ -57,42 +51,30 @@ export function createPool(databaseUrl: string, size: number, queryLimit?: numbe
   return pool;
 }
 
-/** PostgreSQL parses a named statement once, and keeps its plan if that suits any values. */
-const prepared = (text: string, values?: unknown[]) => ({
-  text,
-  values,
-  name: values && hash('sha1', text),
-});
-
-export const sqlOn = (pool: pg.Pool): Sql => ({
-  rows: async (text, values) => (await pool.query(text, values)).rows,
-});
-
-export const preparedSqlOn = (connection: pg.Pool | pg.PoolClient): Sql => ({
-  rows: async (text, values) => (await connection.query(prepared(text, values))).rows,
+/** PostgreSQL parses a prepared statement once, and keeps its plan if that suits any values. */
+export const sqlOn = (connection: pg.Pool | pg.PoolClient, { prepared = false } = {}): Sql => ({
+  async rows(text, values) {
+    const name = prepared && values ? hash('sha1', text) : undefined;
+    return (await connection.query({ name, text, values })).rows;
+  },
 });
 
 /** `opening` is SQL that shares the round trip of the `begin`. */
 export async function inTransaction<T>(
   pool: pg.Pool,
-  work: (sql: Transaction) => Promise<T>,
+  work: (sql: Sql) => Promise<T>,
   opening = '',
 ): Promise<T> {
   const client = await pool.connect();
   let broken = false;
-  let failedSend: unknown;
-  const send: Transaction['send'] = (text, values) =>
-    void client.query(prepared(text, values)).catch((error: unknown) => (failedSend ??= error));
   try {
     await client.query(`begin; ${opening}`);
-    const result = await work({ ...preparedSqlOn(client), send });
-    // After a failure, PostgreSQL takes this for a rollback and raises no error.
+    const result = await work(sqlOn(client, { prepared: true }));
     await client.query('commit');
-    if (failedSend) throw failedSend;
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => (broken = true));
-    throw failedSend ?? error;
+    throw error;
   } finally {
     client.release(broken);
   }

@@ -1,4 +1,4 @@
-import { createPool, PLAN_ONCE, preparedSqlOn, type Sql, sqlOn } from '../../backend/core/database';
+import { createPool, PLAN_ONCE, type Sql, sqlOn } from '../../backend/core/database';
 import { migrate } from '../../backend/core/migrate';
 import { sha256 } from '../../backend/core/tokens';
 import { findTokenHolders } from '../../backend/modules/auth/auth.model';
@@ -28,7 +28,7 @@ beforeAll(async () => {
   const { drivers } = await seedCompany(sql, 300);
   await seedPastSessions(sql, drivers, now, 10);
   await pool.query('analyze');
-  await findTokenHolders(preparedSqlOn(tokenPool), []);
+  await findTokenHolders(sqlOn(tokenPool, { prepared: true }), []);
 
   await seedOpenSessions(sql, drivers, now - HOUR);
   await pool.query(

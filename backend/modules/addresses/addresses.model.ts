@@ -20,7 +20,7 @@ const WHEN_KNOWN = {
   driver: 'lat = coalesce(known.lat, excluded.lat), lng = coalesce(known.lng, excluded.lng)',
 };
 
-export function rememberAddresses(
+export async function rememberAddresses(
   { sql, companyId, now }: Write,
   givenBy: keyof typeof WHEN_KNOWN,
   sites: AddressSuggestion[],
@@ -30,7 +30,7 @@ export function rememberAddresses(
     const { customerName: name, address, lat, lng } = site;
     return { hash: siteHash(site), key: siteKey(site), name, address, lat, lng };
   });
-  sql.send(
+  await sql.rows(
     `insert into addresses as known
        (company_id, search_hash, search_key, customer_name, address, lat, lng, used_at)
      select distinct on (hash) $1::uuid, hash, key, name, address, lat, lng, $2::timestamptz
@@ -44,9 +44,9 @@ export function rememberAddresses(
 }
 
 /** An address that its last task has left was a mistake, and is offered no more. */
-export function forgetUnusedAddresses({ sql, companyId }: Write, sites: Site[]) {
+export async function forgetUnusedAddresses({ sql, companyId }: Write, sites: Site[]) {
   if (sites.length === 0) return;
-  sql.send(
+  await sql.rows(
     `delete from addresses where company_id = $1 and search_hash = any($2::bytea[])
        and not exists (select from tasks where company_id = $1 and site_hash = search_hash)`,
     [companyId, sites.map(siteHash)],

@@ -29,8 +29,8 @@ interface Entry {
 const later = ({ now }: Write, ms: number) => toInstant(toEpochMs(now) + ms);
 
 /** An audience that had one of the records, and has no entry now, hears of the change as well. */
-function moveToHead(write: Write, kind: RecordKind, ids: string[], entries: Entry[]) {
-  write.sql.send(
+async function moveToHead(write: Write, kind: RecordKind, ids: string[], entries: Entry[]) {
+  await write.sql.rows(
     `with placed as (
        insert into feed
          (kind, company_id, record_id, root_id, operator_id, vehicle_id, retire_at, earliest_date)
@@ -67,18 +67,18 @@ export async function publish(
   const entries = ids.flatMap((recordId) =>
     audiences.map((audience) => ({ ...audience, recordId, rootId: rootId ?? recordId, retireAt })),
   );
-  moveToHead(write, kind, ids, entries);
+  await moveToHead(write, kind, ids, entries);
 }
 
 /** Sends a record again to the phones that keep it, for no longer than they would have. */
 export const republish = ({ sql, companyId }: Write, kind: RecordKind, id: string) =>
-  sql.send(
+  sql.rows(
     'update feed set position = default where record_id = $1 and kind = $2 and company_id = $3',
     [id, kind, companyId],
   );
 
 /** Publishes each task to its vehicle, and to any vehicle that it has lately left. */
-export function publishTasks(
+export async function publishTasks(
   write: Write,
   tasks: Pick<Task, 'id' | 'assignedVehicleId' | 'scheduledDate' | 'finishedAt' | 'cancelledAt'>[],
 ) {
@@ -92,7 +92,7 @@ export function publishTasks(
       retireAt: task.finishedAt || task.cancelledAt ? later(write, FINISHED_RECORD_LIFE) : null,
       date: task.scheduledDate ?? '-infinity',
     }));
-  moveToHead(write, 'tasks', [...latest.keys()], entries);
+  await moveToHead(write, 'tasks', [...latest.keys()], entries);
 }
 
 /** Publishes a record that every phone of the company should have at once. */

@@ -43,7 +43,7 @@ export async function raiseFlag(write: Write, kind: RecordKind, recordId: string
   );
   if (!raised) return;
   tellOffice(write, 'flag', raised.id);
-  republish(write, kind, recordId);
+  await republish(write, kind, recordId);
 }
 
 /** For flags that follow from other records, and so can stop being true. */
@@ -60,5 +60,5 @@ export async function setFlags(
      returning record_id as id`,
     [kind, name, records.filter(({ flagged }) => !flagged).map(({ id }) => id)],
   );
-  for (const { id } of cleared) republish(write, kind, id);
+  for (const { id } of cleared) await republish(write, kind, id);
 }

@@ -53,7 +53,7 @@ const takeStep: ChangeHandler<PlacedStep['type']> = async (write, sent, driver) 
   const work = await workOnTask(write, operatorId, sent.data.taskId, sent);
   const { task, change } = work;
   const isOutcome = change.type === 'task.complete' || change.type === 'task.fail';
-  keepStep(write, task, change, operatorId);
+  await keepStep(write, task, change, operatorId);
   if (isOutcome) await flagClashes(write, task, change, work.vehicleId);
   if (isHeeded(driver, work)) return applyStep(write, task, change, operatorId);
   if (isOutcome) await raiseFlag(write, 'tasks', task.id, 'outcome_not_applied');

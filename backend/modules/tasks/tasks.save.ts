@@ -21,15 +21,15 @@ const changing = (saved: Saved[], ...fields: (keyof Task)[]) =>
     fields.some((field) => !isDeepStrictEqual(task[field], before?.[field])),
   );
 
-function updateAddresses(write: Write, saved: Saved[]) {
+async function updateAddresses(write: Write, saved: Saved[]) {
   const sites: Record<Task['source'], Task[]> = { office: [], driver: [] };
   for (const { task, before } of saved) {
     const givenBy = task.pinnedByDriver ? 'driver' : before ? 'office' : task.source;
     sites[givenBy].push(task);
   }
-  rememberAddresses(write, 'office', sites.office);
-  rememberAddresses(write, 'driver', sites.driver);
-  forgetUnusedAddresses(
+  await rememberAddresses(write, 'office', sites.office);
+  await rememberAddresses(write, 'driver', sites.driver);
+  await forgetUnusedAddresses(
     write,
     saved.flatMap(({ before }) => before ?? []),
   );
@@ -62,17 +62,17 @@ export async function beforeSaving(write: Write, edits: Saved[]) {
 }
 
 /** All that follows from storing tasks, for one or for many. */
-export function afterSaving(write: Write, saved: Saved[]) {
-  updateAddresses(write, changing(saved, 'customerName', 'address', 'lat', 'lng'));
+export async function afterSaving(write: Write, saved: Saved[]) {
+  await updateAddresses(write, changing(saved, 'customerName', 'address', 'lat', 'lng'));
   const stored = saved.map(({ task }) => task);
-  publishTasks(write, stored);
+  await publishTasks(write, stored);
   write.announce((live) => live.toDriversInBulk(saved.flatMap(eventsFor)));
   tellOffice(write, 'task', ...stored.map(({ id }) => id));
 }
 
 export async function insertTask(write: Write, fields: Task) {
   const task = await tasks.insert(write, rowOf(write, fields));
-  afterSaving(write, [{ task }]);
+  await afterSaving(write, [{ task }]);
   return task;
 }
 
@@ -80,6 +80,6 @@ export async function updateTask(write: Write, before: Task, fields: Partial<Tas
   const edited = { ...before, ...fields };
   await beforeSaving(write, [{ task: edited, before }]);
   const task = await tasks.update(write, before.id, rowOf(write, edited));
-  afterSaving(write, [{ task, before }]);
+  await afterSaving(write, [{ task, before }]);
   return task;
 }

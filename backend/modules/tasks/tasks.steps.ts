@@ -37,13 +37,13 @@ function metresFromSite(task: Task, { lat = null, lng = null }: Partial<Place>) 
 export const isFarFromSite = (task: Task, place: Partial<Place>) =>
   (metresFromSite(task, place) ?? 0) > NEAR_SITE_M;
 
-export function keepStep(write: Write, task: Task, step: PlacedStep, operatorId: string) {
+export async function keepStep(write: Write, task: Task, step: PlacedStep, operatorId: string) {
   const what = [
     step.type.replace('task.', ''),
     step.type === 'task.fail' ? step.data.reason : null,
   ];
   const where = [step.data.lat, step.data.lng, metresFromSite(task, step.data)];
-  write.sql.send(
+  await write.sql.rows(
     `insert into task_steps
        (company_id, operator_id, task_id, attempt, at, type, fail_reason, lat, lng, distance_m)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
