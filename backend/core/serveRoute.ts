@@ -4,7 +4,7 @@ import type { RequestHandler, Response } from 'express';
 import { toInstant } from '../../domain/time';
 import type { Write } from './companyWrite';
 import type { Context } from './context';
-import type { Caller } from './middleware/identifyCaller';
+import { isDriver, type Caller } from './middleware/identifyCaller';
 import { withDatesAsMidnights } from './period';
 import { FileAnswer, type Route } from './route';
 import { checked, id } from './schemas';
@@ -19,7 +19,7 @@ async function sendFile(response: Response, { mediaType, content, fileName }: Fi
 }
 
 async function companyCall(context: Context, caller: Caller, query: object) {
-  const sql = 'signInId' in caller ? context.preparedSql : context.sql;
+  const sql = isDriver(caller) ? context.preparedSql : context.sql;
   const scope = { sql, companyId: caller.companyId, now: toInstant(context.now()) };
   return {
     driver: caller,

@@ -7,11 +7,13 @@ import { appVersionOf } from './appVersion';
 
 export type Caller = Driver | Office;
 
+export const isDriver = (caller: Caller) => 'operatorId' in caller;
+
 /** Rejects with a 401 unless the token has this access. */
 export type Identify = (token: string, access: Access, appVersion?: string) => Promise<Caller>;
 
 /** What a caller's share of the server is counted by. Signing in again gets a driver no more. */
-export const holderOf = (caller: Caller) => ('keyId' in caller ? caller.keyId : caller.operatorId);
+export const holderOf = (caller: Caller) => (isDriver(caller) ? caller.operatorId : caller.keyId);
 
 const ROLE_ALLOWS: Record<Office['role'], (route: Route) => boolean | undefined> = {
   full: () => true,
@@ -25,7 +27,7 @@ export const identifyCaller =
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw unauthorised('Send a token in the header "Authorization: Bearer …".');
     const caller = await identify(token, route.access, appVersionOf(request));
-    if ('role' in caller && !ROLE_ALLOWS[caller.role](route)) {
+    if (!isDriver(caller) && !ROLE_ALLOWS[caller.role](route)) {
       throw new HttpRefusal(
         403,
         'not_allowed',

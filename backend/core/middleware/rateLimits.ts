@@ -3,7 +3,7 @@ import { rateLimit, type Options } from 'express-rate-limit';
 
 import { MINUTE, SECOND } from '../../../domain/time';
 import { HttpRefusal } from '../errors';
-import type { Caller } from './identifyCaller';
+import { isDriver, type Caller } from './identifyCaller';
 
 const REQUESTS_PER_MINUTE = 30_000;
 /** Three tries each for a depot of 200 behind one address. */
@@ -27,7 +27,7 @@ export const limitCallers = (limit = REQUESTS_PER_MINUTE) =>
   perMinute(limit, 'token', {
     keyGenerator(_request, response) {
       const caller: Caller = response.locals.caller;
-      return 'signInId' in caller ? caller.signInId : caller.keyId;
+      return isDriver(caller) ? caller.signInId : caller.keyId;
     },
   });
 

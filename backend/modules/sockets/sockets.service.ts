@@ -6,7 +6,12 @@ import { Refusal } from '../../../domain/refusal';
 import type { Context } from '../../core/context';
 import { unauthorised } from '../../core/errors';
 import { rooms } from '../../core/live';
-import { holderOf, type Caller, type Identify } from '../../core/middleware/identifyCaller';
+import {
+  holderOf,
+  isDriver,
+  type Caller,
+  type Identify,
+} from '../../core/middleware/identifyCaller';
 import { TOKEN_PREFIX } from '../../core/tokens';
 import { latestPositions } from '../feed/feed.model';
 
@@ -20,7 +25,7 @@ const PHONES_HINTED_AFTER_OUTAGE = 300;
 const MOST_SOCKETS = { driver: 10, key: 100 };
 
 const roomsOf = (caller: Caller) =>
-  'operatorId' in caller
+  isDriver(caller)
     ? [
         rooms.company(caller.companyId),
         rooms.operator(caller.operatorId),
@@ -35,7 +40,7 @@ const roomsOf = (caller: Caller) =>
       ];
 
 const audiencesOf = (caller: Caller) =>
-  'operatorId' in caller ? [caller.operatorId, caller.openSession?.vehicleId ?? []].flat() : [];
+  isDriver(caller) ? [caller.operatorId, caller.openSession?.vehicleId ?? []].flat() : [];
 
 /** The offices, and then the phones whose records changed last. */
 async function likeliestToHaveNews(context: Context, sockets: Socket[]) {
@@ -83,7 +88,7 @@ export function admitSockets(io: Server, context: Context, identify: Identify) {
   const socketsByHolder = new Map<string, number>();
   async function takeSeat(socket: Socket) {
     const caller = (socket.data.caller = await callerOf(socket));
-    const [holder, kind] = [holderOf(caller), 'keyId' in caller ? 'key' : 'driver'] as const;
+    const [holder, kind] = [holderOf(caller), isDriver(caller) ? 'driver' : 'key'] as const;
     const held = socketsByHolder.get(holder) ?? 0;
     if (held >= MOST_SOCKETS[kind]) {
       throw new Refusal('too_many_sockets', `One ${kind} may hold ${MOST_SOCKETS[kind]} sockets.`);
