@@ -9,6 +9,7 @@ import { pull } from '../../backend/modules/sync/sync.service';
 import { editVehicle } from '../../backend/modules/vehicles/vehicles.service';
 import type { Vehicle } from '../../domain/records';
 import { DAY, HOUR } from '../../domain/time';
+import { refusal } from '../support/apiClient';
 import { waitUntil } from '../support/waitUntil';
 import { signInDriver, type WireDriver } from '../support/wireDriver';
 import { fixAt, newTicket, photoOf, signatureFor } from './samples';
@@ -85,14 +86,17 @@ test('a long copy comes in pages, with whatever changes between them', async () 
   expect([copy.size, copy.get(lorry.id)]).toEqual([601, renamed]);
 });
 
-test('more full copies than the server has connections hold up no other work', async () => {
-  await backend.sql(
+const fillAPage = () =>
+  backend.sql(
     `with added as (
        insert into weighbridges (company_id, site_name, lat, lng)
        select $1, n, 53, -1 from generate_series(1, 500) n returning id)
      insert into feed (kind, record_id, company_id, root_id) select 'weighbridges', id, $1, id from added`,
     [company.companyId],
   );
+
+test('more full copies than the server has connections hold up no other work', async () => {
+  await fillAPage();
   const { pool } = backend.context;
   const length = pool.options.max + 5;
   const { copies } = await inTransaction(pool, async (sql) => {
@@ -104,6 +108,22 @@ test('more full copies than the server has connections hold up no other work', a
     return { copies };
   });
   expect((await copies).map(({ more }) => more)).toEqual(Array(length).fill(true));
+});
+
+test('a full copy whose turn does not come is told to try again, and holds up no later one', async () => {
+  await fillAPage();
+  const firstPull = () => driver.http.get('/v1/sync');
+  const { copies } = await inTransaction(backend.context.pool, async (sql) => {
+    await sql.rows('lock table weighbridges');
+    const copies = [firstPull(), firstPull()];
+    expect(await Promise.race(copies)).toMatchObject({
+      ...refusal(429, /Try again/),
+      headers: { 'retry-after': '10' },
+    });
+    return { copies };
+  });
+  expect((await Promise.all(copies)).map(({ status }) => status).sort()).toEqual([200, 429]);
+  expect(await firstPull()).toMatchObject({ status: 200, data: { more: true } });
 });
 
 test("a driver gets none of a colleague's hours, tickets or signatures", async () => {
