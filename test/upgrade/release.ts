@@ -14,12 +14,12 @@ import { toEpochMs } from '../../domain/time';
 import saved from './1.0.0/phone.json';
 
 /** The dump holds only the hashes of its key and token, so it is given new ones. */
-async function loadDump(databaseUrl: string) {
+async function loadDump(databaseUrl: string, laterSql: string) {
   const [office, driver] = [newToken('office'), newToken('driver')];
   const pool = createPool(databaseUrl, 1);
   const dump = readFileSync(path.join(__dirname, '1.0.0/database.sql'), 'utf8');
   // PostgreSQL 15 wrote it, and 14 has no unlogged sequences.
-  await pool.query(dump.replace('UNLOGGED SEQUENCE', 'SEQUENCE'));
+  await pool.query(dump.replace('UNLOGGED SEQUENCE', 'SEQUENCE') + laterSql);
   await pool.query('update public.companies set office_key_hash = $1', [office.tokenHash]);
   await pool.query('update public.sign_ins set token_hash = $1 where operator_id = $2', [
     driver.tokenHash,
@@ -30,10 +30,10 @@ async function loadDump(databaseUrl: string) {
 }
 
 /** Today's server on the first release's database, and today's app on its phone. */
-export async function upgradeFirstRelease() {
+export async function upgradeFirstRelease(sqlBeforeUpgrade = '') {
   const clock = createVirtualClock(toEpochMs(saved.savedAt));
   const database = await createScratchDatabase();
-  const { officeKey, token } = await loadDump(database.url);
+  const { officeKey, token } = await loadDump(database.url, sqlBeforeUpgrade);
   const backend = await startLoopbackBackend({ databaseUrl: database.url, now: clock.now });
   let phone: NodePhone | undefined;
 

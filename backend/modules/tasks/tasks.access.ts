@@ -37,13 +37,23 @@ export const vehiclesHeld = ({ sql }: Scope, operatorId: string, at: Instant, si
     [operatorId, at, since],
   );
 
+/** A task that release 1.0.0 moved could have been on any vehicle. */
+async function mayHaveJustMoved({ sql }: Scope, { id }: Task, at: Instant) {
+  const moved = await sql.rows(
+    "select from tasks where id = $1 and maybe_moved_at + interval '24 hours' >= $2",
+    [id, at],
+  );
+  return moved.length > 0;
+}
+
 /** Refuses unless the task is or was on a vehicle that the driver held lately. */
 export async function holdOnTask(scope: Scope, operatorId: string, task: Task, at: Instant) {
   // A date from before the task existed must not bring back a vehicle held long ago.
   const held = await vehiclesHeld(scope, operatorId, at, laterOf(at, task.createdAt));
   const wasOn = [task, ...(task.earlierAttempts ?? [])].map((each) => each.assignedVehicleId);
   const withTask = ({ vehicleIds }: Holding) => vehicleIds.find((id) => wasOn.includes(id));
-  const grounds = held.filter(withTask);
+  const allCount = !held.some(withTask) && (await mayHaveJustMoved(scope, task, at));
+  const grounds = allCount ? held : held.filter(withTask);
   if (grounds.length === 0)
     throw notFound('task on a vehicle that you held in the 24 hours before');
   return {
