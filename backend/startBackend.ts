@@ -78,10 +78,12 @@ export async function startBackend(options: BackendOptions) {
     );
     const sweep = setInterval(() => server.closeIdleConnections(), 100);
     const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_LIMIT);
-    await Promise.all([io.close(), ...jobs.map((stop) => stop())]);
+    for (const stop of jobs) stop();
+    await io.close();
     clearInterval(sweep);
     clearTimeout(deadline);
-    await Promise.all([relay.close(), pool.end(), tokenPool.end()]);
+    await Promise.all([pool.end(), tokenPool.end()]);
+    await relay.close();
   }
 
   try {

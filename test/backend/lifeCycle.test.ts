@@ -8,6 +8,7 @@ import { exportDriver, ROWS_ON_DRIVER } from '../../backend/modules/driverData/d
 import { housekeeping } from '../../backend/modules/registry';
 import { DAY } from '../../domain/time';
 import { asType, refusal } from '../support/apiClient';
+import { waitUntil } from '../support/waitUntil';
 import { fixAt, JPEG, LEEDS, newTicket, photoOf, signatureFor } from './samples';
 import { backendForTests, today, type Company } from './testBackend';
 
@@ -127,6 +128,29 @@ test('nothing is deleted until a company sets a retention, which then covers eve
   expect(await company.office.list('/refused-work')).toMatchObject([
     { change: { data: { lat: null, lng: null, category: 'gossip' } } },
   ]);
+});
+
+test('a server that is told to stop leaves the rest of a clean-up for the next start', async () => {
+  const worked = [await dayOf('Driver One'), await dayOf('Driver Two')];
+  await company.office.patch('/company', { positionRetentionDays: 1 });
+  backend.advance(2 * DAY);
+  const tracksLeft = async () => {
+    const holding = await Promise.all(worked.map(({ place }) => tablesHolding(place)));
+    return holding.filter((tables) => tables.includes('position_fixes')).length;
+  };
+
+  const { stopped } = await inTransaction(backend.context.pool, async (sql) => {
+    await sql.rows('lock table position_fixes');
+    const { close, context } = await backend.startAnother();
+    const stopped = close();
+    await waitUntil(() => context.pool.ending);
+    return { stopped };
+  });
+  await stopped;
+
+  expect(await tracksLeft()).toBeGreaterThan(0);
+  await keepHouseAfter(0);
+  expect(await tracksLeft()).toBe(0);
 });
 
 test("a photo's file goes after the company's retention for photos, and its record stays", async () => {

@@ -33,6 +33,7 @@ export function backendForTests(options: Parameters<typeof startScratchBackend>[
   });
 
   const sql = (text: string, values?: unknown[]) => main.context.sql.rows(text, values);
+  const startAnother = () => startLoopbackBackend({ databaseUrl: main.databaseUrl, now, log });
 
   async function addCompany(timeZone?: string) {
     const company = await createCompany(main, timeZone);
@@ -64,8 +65,8 @@ export function backendForTests(options: Parameters<typeof startScratchBackend>[
     sql,
     addCompany,
     listen: (token: unknown) => listen(main, token),
-    secondServer: async () =>
-      (second ??= await startLoopbackBackend({ databaseUrl: main.databaseUrl, now, log })),
+    startAnother,
+    secondServer: async () => (second ??= await startAnother()),
 
     /** The names of all events sent to a socket so far. A marker that follows them shows the end. */
     async allHeardBy(listener: Listener) {
