@@ -170,6 +170,12 @@ describe('a socket', () => {
     await office.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' });
     await office.patch(`/vehicles/${vehicle.id}`, { registration: 'NEW 1' });
     await driver.does('session.odometer', { sessionId: ids.sessions, startOdometer: 1100 });
+    await driver.does('tracking.report', {
+      sessionId: ids.sessions,
+      problem: 'location_off',
+      batteryPercent: 80,
+      batteryRestricted: false,
+    });
     await driver.http.post('/v1/fixes', {
       vehicleSessionId: ids.sessions,
       fixes: [fixAt(today('18:00'))],
@@ -207,7 +213,7 @@ describe('a socket', () => {
 
     expect(await Promise.all(listeners.map(backend.allHeardBy))).toEqual([
       ['sync:hint', 'task:cancel', 'task:upsert', 'ticket:message', 'weigh:result'],
-      ['fleet:positions', 'fleet:session', 'office:changed'],
+      ['fleet:positions', 'fleet:session', 'fleet:tracking', 'office:changed'],
       ['sync:hint'],
       [],
       [],
