@@ -54,7 +54,11 @@ async function lockedShift({ killed = false, ...faults }: AndroidFaults & { kill
   };
   phone.lock();
   if (killed) phone.kill();
-  await drive(SHIFT);
+  for (let driven = 0; driven < SHIFT; driven += ROUND) {
+    await drive(ROUND);
+    // Jest keeps every call to a mock, which over one shift comes to nearly 1 GB.
+    jest.clearAllMocks();
+  }
 
   /** In seconds, apart from the excuses. A vehicle takes a few seconds to be seen moving off. */
   function longestWaits(times: number[], ...excuses: (typeof TUNNEL)[]) {
