@@ -89,6 +89,25 @@ describe('retiring', () => {
     expect(await edit(sold, { retired: false })).toMatchObject(refusal(409, /yx24abc/));
   });
 
+  test('waits until no open task would be left where no driver sees it', async () => {
+    const [sold, other] = [await company.addVehicle(), await company.addVehicle()];
+    const [failed, cancelled, moved] = [
+      await company.addTask(sold),
+      await company.addTask(sold),
+      await company.addTask(sold, { scheduledDate: '2027-07-01' }),
+    ];
+    const { sessionId } = await ada.scans(sold, today('06:00'));
+    await ada.does('task.fail', { taskId: failed.id, reason: 'Blocked' }, today('07:00'));
+    await ada.does('session.end', { sessionId }, today('09:00'));
+
+    const retire = () => edit(sold, { retired: true });
+    expect(await retire()).toMatchObject(refusal(409, /open tasks \(2\)/));
+    await company.office.post(`/tasks/${cancelled.id}/cancel`);
+    expect(await retire()).toMatchObject(refusal(409, new RegExp(`\\(1\\).+${moved.id}`)));
+    await company.office.patch(`/tasks/${moved.id}`, { assignedVehicleId: other.id });
+    expect((await retire()).data.retiredAt).toBe(today('18:00'));
+  });
+
   test('is undone only when asked for', async () => {
     const lorry = await company.addVehicle();
     await edit(lorry, { retired: true });

@@ -26,11 +26,24 @@ async function freeRegistrationKey({ sql, companyId }: Write, registration: stri
   );
 }
 
-function checkRetired({ registration, holder, retiredAt }: Vehicle, edits: VehicleEdits) {
-  if (holder && !retiredAt) {
+/** No driver can take a retired vehicle, so a task left on it would be on nobody's list. */
+async function refuseIfInUse({ sql }: Write, { id, registration, holder }: Vehicle) {
+  if (holder) {
     const message = `${holder.operatorName} holds ${registration}. First call POST /v1/office/sessions/${holder.sessionId}/end.`;
     throw new HttpRefusal(409, 'in_use', message);
   }
+  const open = await sql.rows<{ id: string }>(
+    `select id from tasks
+     where assigned_vehicle_id = $1 and finished_at is null and cancelled_at is null`,
+    [id],
+  );
+  if (open[0]) {
+    const message = `${registration} has open tasks (${open.length}), such as ${open[0].id}. First move or cancel them.`;
+    throw new HttpRefusal(409, 'in_use', message);
+  }
+}
+
+function refuseIfPutToWork(edits: VehicleEdits) {
   if (edits.nfcTagUid || edits.status === 'available') {
     const message = 'A retired vehicle has no tag and is off the road. Send "retired": false too.';
     throw new HttpRefusal(409, 'retired', message);
@@ -58,7 +71,8 @@ export async function editVehicle(write: Write, id: string, edits: VehicleEdits)
   const before = await vehicles.get(write, id);
   const { status, retired = Boolean(before.retiredAt), ...fields } = edits;
   const { registration = before.registration } = fields;
-  if (retired) checkRetired(before, edits);
+  if (retired && !before.retiredAt) await refuseIfInUse(write, before);
+  if (retired) refuseIfPutToWork(edits);
   // Two vehicles that shared a registration before it had to be unique can both still be edited.
   const keepsRegistration =
     !before.retiredAt && bareCode(registration) === bareCode(before.registration);
