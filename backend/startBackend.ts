@@ -42,7 +42,7 @@ export interface BackendOptions extends HttpOptions {
 /** Migrates, then serves the API and sockets. */
 export async function startBackend(options: BackendOptions) {
   const { host, port, databaseUrl, poolSize = POOL_SIZE, now, log } = options;
-  await migrate(databaseUrl);
+  await migrate(databaseUrl, (migration) => log.info('Updating the schema', { migration }));
 
   const pool = createPool(databaseUrl, poolSize, QUERY_LIMIT);
   // Every request checks a token, and planning that query takes longer than running it.

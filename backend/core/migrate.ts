@@ -4,8 +4,15 @@ import { runner } from 'node-pg-migrate';
 import { StartupError } from '../config/startup';
 import { createPool } from './database';
 
+const ignore = () => {};
+
 /** Brings the schema up to date. Servers that start together take turns. */
-export async function migrate(databaseUrl: string) {
+export async function migrate(databaseUrl: string, onMigration: (name: string) => void = ignore) {
+  function info(line: string) {
+    const name = /MIGRATION (\S+)/.exec(line)?.[1];
+    if (name) onMigration(name);
+  }
+
   const pool = createPool(databaseUrl, 1);
   let client;
   try {
@@ -24,7 +31,8 @@ export async function migrate(databaseUrl: string) {
       direction: 'up',
       singleTransaction: true,
       advisoryLockMode: 'wait',
-      log: () => {},
+      // A failure is thrown as well, and reported below.
+      logger: { info, warn: ignore, error: ignore },
     });
   } catch (cause) {
     throw new StartupError(

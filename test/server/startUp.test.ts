@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { basename } from 'node:path';
 
 import { readSettings } from '../../backend/config/settings';
 import { arrivedOverTls } from '../../backend/core/middleware/requireTls';
@@ -130,6 +132,11 @@ describe('the admin command', () => {
       ]),
     ).toEqual(['Use: ', 'not a time zone'].map(oneLine));
   });
+});
+
+test('the log names each migration as it starts, so that a long upgrade is seen to move', () => {
+  const names = readdirSync('backend/migrations').map((file) => basename(file, '.sql'));
+  expect(server.output.stdout).toMatch(new RegExp([...names, 'is listening'].join('.+'), 's'));
 });
 
 test('the log holds no token, password or position, even when the database turns a row down', async () => {
